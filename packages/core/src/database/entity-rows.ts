@@ -1,0 +1,49 @@
+import { CompiledQuery, sql } from 'kysely';
+import { splitIntoBatches } from '../collections/split-into-batches.ts';
+import type { CoreContext } from '../core-context.ts';
+import { indexEntities } from '../search/index-entities.ts';
+import { listEntityColumns, type Entity, type EntityName } from '../sync/entities.ts';
+
+// Keeps each statement below SQLite's limit of 32,766 parameters.
+const ROWS_PER_STATEMENT = 500;
+
+/** Returns the rows with the given ids, deleted ones included, in no particular order. */
+export async function readEntityRows<Name extends EntityName>(
+  { database }: CoreContext,
+  entity: Name,
+  ids: string[],
+): Promise<Entity<Name>[]> {
+  const query = sql<Entity<Name>>`
+    select * from ${sql.table(entity)} where id in (select value from json_each(${JSON.stringify(ids)}))`;
+  return (await query.execute(database)).rows;
+}
+
+// Compiled by hand: the query builder allocates a node for each value, which dominates bulk writes.
+function compileUpsert<Name extends EntityName>(entity: Name, rows: Entity<Name>[]): CompiledQuery {
+  const columns = listEntityColumns(entity);
+  const columnNames = columns.map((column) => `"${column}"`);
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const assignments = columnNames
+    .filter((name) => name !== '"id"')
+    .map((name) => `${name} = excluded.${name}`);
+  return CompiledQuery.raw(
+    `insert into ${entity} (${columnNames.join()}) values ${rows.map(() => placeholders).join()}
+     on conflict (id) do update set ${assignments.join()}`,
+    rows.flatMap((row) => columns.map((column) => row[column])),
+  );
+}
+
+/**
+ * Inserts or replaces whole rows and updates the indexes derived from them. It queues no SyncOp:
+ * a change made by the user goes through write-entities.ts.
+ */
+export async function storeEntityRows<Name extends EntityName>(
+  transaction: CoreContext,
+  entity: Name,
+  rows: Entity<Name>[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+    await transaction.database.executeQuery(compileUpsert(entity, batch));
+    await indexEntities(transaction, entity, batch);
+  }
+}

@@ -1,0 +1,7 @@
+import type { Instant } from '../time/time-zone.ts';
+
+export interface ReminderTables {
+  snoozes: { taskId: string; fireAt: Instant };
+  /** Notification actions that were applied, so a redelivered action is ignored. */
+  handledNotifications: { id: string; handledAt: Instant };
+}

@@ -1,0 +1,26 @@
+import { noteFieldsSchema } from '../notes/note.ts';
+import { settingsFieldsSchema } from '../settings/settings.ts';
+import { stepFieldsSchema } from '../tasks/step.ts';
+import { taskListFieldsSchema } from '../tasks/task-list.ts';
+import { taskFieldsSchema } from '../tasks/task.ts';
+import type { EntityMetadata } from './entity-metadata.ts';
+
+/** The synced entities. Each key is also the name of the entity's table. */
+export const ENTITY_SCHEMAS = {
+  settings: settingsFieldsSchema,
+  taskLists: taskListFieldsSchema,
+  tasks: taskFieldsSchema,
+  steps: stepFieldsSchema,
+  notes: noteFieldsSchema,
+};
+
+export type EntityName = keyof typeof ENTITY_SCHEMAS;
+type FieldsByEntity = { [Name in EntityName]: (typeof ENTITY_SCHEMAS)[Name]['infer'] };
+export type EntityFields<Name extends EntityName> = FieldsByEntity[Name];
+export type Entity<Name extends EntityName> = EntityFields<Name> & EntityMetadata;
+export type EntityTables = { [Name in EntityName]: Entity<Name> };
+
+export function listEntityColumns<Name extends EntityName>(entity: Name): (keyof Entity<Name> & string)[] {
+  const fieldNames = ENTITY_SCHEMAS[entity].props.map(({ key }) => key);
+  return ['id', 'updatedAt', ...fieldNames] as (keyof Entity<Name> & string)[];
+}
