@@ -1,42 +1,37 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Instant } from '../time/time-zone.ts';
+import type { CalendarEvent } from './calendar-event.ts';
+import type { Calendar, CalendarConnection } from './calendar.ts';
+import type { EventChange } from './event-change.ts';
+import type { EventDraft } from './event-draft.ts';
 
 export interface CalendarTables {
-  calendarConnections: {
-    id: string;
-    provider: 'google' | 'icloud' | 'outlook';
-    accountLabel: string;
-    status: 'ok' | 'needsReauth' | 'error';
-    lastSyncAt: Instant | null;
+  calendarConnections: CalendarConnection & {
+    /** True when the events come from this device's calendar store, which the server never sees. */
+    isDevice: Generated<boolean>;
   };
-  calendars: {
-    id: string;
-    connectionId: string;
-    externalId: string;
-    name: string;
-    color: string;
-    visible: boolean;
-    writable: boolean;
-  };
-  events: {
-    id: string;
-    calendarId: string;
-    externalId: string;
-    /** Identifies one occurrence across moves, resyncs and reconnections. */
-    eventKey: string;
-    /** Shared by the occurrences of a recurring event. */
-    seriesKey: string | null;
-    etag: string | null;
-    title: string;
-    /** An Instant, or a LocalDate when `allDay`. */
-    start: string;
-    /** Exclusive. An Instant, or a LocalDate when `allDay`. */
-    end: string;
-    allDay: boolean;
-    location: string | null;
-    meetingUrl: string | null;
-    description: string | null;
-  };
+  calendars: Calendar & { isVisibilityPending: Generated<boolean> };
+  /** What the user sees: the provider's events with the queued changes applied. */
+  events: CalendarEvent & { maxDurationDays: GeneratedAlways<number | null> };
   /** Event edits that the provider has not accepted yet. */
-  eventChanges: { sequence: Generated<number>; id: string; eventId: string; payload: object };
+  eventChanges: {
+    sequence: Generated<number>;
+    id: string;
+    eventId: string;
+    /** The change that must be accepted first. A move deletes the original only after creating the copy. */
+    prerequisiteId: string | null;
+    payload: { change: EventChange; draft: EventDraft };
+    attemptCount: Generated<number>;
+    retryAt: Instant | null;
+  };
+  /** The provider's version of each event that has queued changes. A rejection restores it. */
+  confirmedEvents: { id: string; payload: CalendarEvent };
+  rejectedEventChanges: {
+    id: string;
+    eventId: string;
+    kind: EventChange['kind'];
+    /** Written for the user. */
+    reason: string;
+    payload: EventDraft;
+  };
 }

@@ -1,46 +1,46 @@
+import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
-import type { LocalDate } from '../time/local-date.ts';
-import { getStartOfDay } from '../time/time-zone.ts';
-import type { CalendarTables } from './calendar-tables.ts';
+import { addDays } from '../time/local-date.ts';
+import type { CalendarEvent } from './calendar-event.ts';
+import { filterEventsInRange, type DateRange } from './date-range.ts';
 
-export interface DateRange {
-  startDate: LocalDate;
-  /** Exclusive. */
-  endDate: LocalDate;
-  timeZone: string;
-}
+export type { DateRange };
 
 export type EventSummary = Pick<
-  CalendarTables['events'],
-  'id' | 'eventKey' | 'title' | 'start' | 'end' | 'allDay' | 'location'
-> & { calendarName: string; color: string };
+  CalendarEvent,
+  'id' | 'calendarId' | 'eventKey' | 'title' | 'start' | 'end' | 'allDay' | 'location' | 'meetingUrl'
+> & { calendarName: string; color: string; writable: boolean; isPending: boolean };
+
+/** The values of the generated column events.maxDurationDays, which is null for longer events. */
+const DURATION_BUCKETS_DAYS = [1, 14, 180];
+
+export const isPendingColumn = sql<boolean>`events.id in (select eventId from eventChanges)`.as('isPending');
 
 /** Returns the events of visible calendars that overlap `range`, ordered by start. */
-export function listEvents({ database }: CoreContext, range: DateRange): Promise<EventSummary[]> {
-  const startsAt = getStartOfDay(range.startDate, range.timeZone);
-  const endsAt = getStartOfDay(range.endDate, range.timeZone);
-  return database
+export async function listEvents({ database }: CoreContext, range: DateRange): Promise<EventSummary[]> {
+  // One day of margin covers every UTC offset.
+  const lowerBound = addDays(range.startDate, -1);
+  const upperBound = addDays(range.endDate, 1);
+  const candidates = await database
     .selectFrom('events')
     .innerJoin('calendars', 'calendars.id', 'events.calendarId')
-    .select([
-      'events.id',
-      'eventKey',
-      'title',
-      'start',
-      'end',
-      'allDay',
-      'location',
-      'name as calendarName',
-      'color',
-    ])
-    .where('visible', '=', true)
+    .select(['events.id', 'calendarId', 'eventKey', 'title', 'start', 'end', 'allDay', 'location'])
+    .select(['meetingUrl', 'name as calendarName', 'color', 'writable', isPendingColumn])
+    // A maximum duration bounds `start` on both sides, so each bucket is one short index scan.
     .where((eb) =>
       eb.or([
-        eb.and([eb('allDay', '=', true), eb('end', '>', range.startDate), eb('start', '<', range.endDate)]),
-        eb.and([eb('allDay', '=', false), eb('end', '>', startsAt), eb('start', '<', endsAt)]),
+        ...DURATION_BUCKETS_DAYS.map((dayCount) =>
+          eb('maxDurationDays', '=', dayCount).and(
+            eb.between('start', addDays(lowerBound, -dayCount), upperBound),
+          ),
+        ),
+        eb('maxDurationDays', 'is', null).and('start', '<=', upperBound),
       ]),
     )
+    .where('end', '>=', lowerBound)
+    .where('visible', '=', true)
     .orderBy('start')
     .orderBy('title')
     .execute();
+  return filterEventsInRange(candidates, range);
 }

@@ -1,0 +1,121 @@
+import type { CoreContext } from '../core-context.ts';
+import { runTransaction } from '../database/run-transaction.ts';
+import { UserError } from '../user-error.ts';
+import { getEventId, type CalendarEvent } from './calendar-event.ts';
+import { setConfirmedEvent } from './confirmed-events.ts';
+import type { EventChange } from './event-change.ts';
+import { getChangedFields, parseEventDraft, toEventDraft, type EventDraft } from './event-draft.ts';
+import { getEvent } from './get-event.ts';
+import { rebuildEvent } from './rebuild-event.ts';
+
+async function queueChange(
+  transaction: CoreContext,
+  eventId: string,
+  payload: { change: EventChange; draft: EventDraft },
+  prerequisiteId: string | null = null,
+): Promise<void> {
+  const { database } = transaction;
+  const calendar = await database
+    .selectFrom('calendars')
+    .select('writable')
+    .where('id', '=', payload.change.calendarId)
+    .executeTakeFirst();
+  if (!calendar?.writable) {
+    throw new UserError(calendar ? 'This calendar is read-only.' : 'This calendar is no longer connected.');
+  }
+  const event = await getEvent(transaction, eventId);
+  if (event !== null && !event.isPending) {
+    const { calendarName, color, writable, isPending, ...confirmedEvent } = event;
+    await setConfirmedEvent(transaction, eventId, confirmedEvent);
+  }
+  await database
+    .insertInto('eventChanges')
+    .values({ id: payload.change.id, eventId, prerequisiteId, payload })
+    .execute();
+  await rebuildEvent(transaction, eventId);
+}
+
+async function requireEvent(context: CoreContext, id: string): Promise<CalendarEvent> {
+  const event = await getEvent(context, id);
+  if (event === null) {
+    throw new UserError('This event no longer exists.');
+  }
+  return event;
+}
+
+async function queueCreation(
+  transaction: CoreContext,
+  draft: EventDraft,
+  changeId: string,
+): Promise<CalendarEvent> {
+  const { calendarId } = draft;
+  const eventKey = changeId.replaceAll('-', '');
+  const eventId = getEventId(calendarId, eventKey);
+  const change: EventChange = {
+    id: changeId,
+    kind: 'create',
+    calendarId,
+    eventKey,
+    fields: parseEventDraft(draft),
+  };
+  await queueChange(transaction, eventId, { change, draft });
+  return requireEvent(transaction, eventId);
+}
+
+function queueDeletion(
+  transaction: CoreContext,
+  event: CalendarEvent,
+  prerequisiteId: string | null,
+): Promise<void> {
+  const { calendarId, eventKey } = event;
+  const change: EventChange = { id: transaction.createId(), kind: 'delete', calendarId, eventKey };
+  return queueChange(transaction, event.id, { change, draft: toEventDraft(event) }, prerequisiteId);
+}
+
+/** A move recreates the event, which would drop its attendees and detach it from its series. */
+export function canChangeCalendar(event: CalendarEvent): boolean {
+  return event.seriesKey === null && !event.hasAttendees;
+}
+
+/** Shows the event at once and queues it for the provider. Throws UserError when `draft` is invalid. */
+export function createEvent(context: CoreContext, draft: EventDraft): Promise<CalendarEvent> {
+  return runTransaction(context, (transaction) => queueCreation(transaction, draft, context.createId()));
+}
+
+/**
+ * Applies `edits` to one occurrence and queues the fields that differ from the cached event. Returns the
+ * edited event, which has a new id when `edits` moves it to another calendar.
+ */
+export function updateEvent(
+  context: CoreContext,
+  id: string,
+  edits: Partial<EventDraft>,
+): Promise<CalendarEvent> {
+  return runTransaction(context, async (transaction) => {
+    const event = await requireEvent(transaction, id);
+    const { calendarId, eventKey } = event;
+    const draft = toEventDraft({ ...event, ...edits });
+    const changeId = context.createId();
+    if (draft.calendarId !== calendarId) {
+      if (!canChangeCalendar(event)) {
+        throw new UserError('An event that repeats or has guests can’t move to another calendar.');
+      }
+      const movedEvent = await queueCreation(transaction, draft, changeId);
+      await queueDeletion(transaction, event, changeId);
+      return movedEvent;
+    }
+    const fields = getChangedFields(event, draft);
+    if (Object.keys(fields).length > 0) {
+      const change: EventChange = { id: changeId, kind: 'update', calendarId, eventKey, fields };
+      await queueChange(transaction, id, { change, draft });
+    }
+    return requireEvent(transaction, id);
+  });
+}
+
+/** Hides one occurrence at once and queues its deletion. */
+export function deleteEvent(context: CoreContext, id: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await queueDeletion(transaction, await requireEvent(transaction, id), null);
+  });
+}
