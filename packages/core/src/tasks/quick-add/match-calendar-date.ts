@@ -1,0 +1,109 @@
+import { formatDate } from '../../time/format-date-time.ts';
+import { isLocalDate, type LocalDate } from '../../time/local-date.ts';
+import { addMonths, joinDate, splitDate, type DateParts } from '../recurrence/date-parts.ts';
+import { matchClockTime } from './match-clock-time.ts';
+import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { matchOrdinal } from './match-number.ts';
+import { MONTHS_BY_NAME } from './vocabulary.ts';
+
+type MonthAndDay = Omit<DateParts, 'year'>;
+
+const MAX_YEARS_BETWEEN_LEAP_DAYS = 8;
+
+/** Returns the date in `year`, or without one the first on or after `today`. Null when it does not exist. */
+function resolveDate({ month, day }: MonthAndDay, year: number | null, today: LocalDate): LocalDate | null {
+  if (year !== null) {
+    const date = joinDate({ year, month, day });
+    return isLocalDate(date) ? date : null;
+  }
+  for (let yearOffset = 0; yearOffset <= MAX_YEARS_BETWEEN_LEAP_DAYS; yearOffset++) {
+    const date = joinDate({ year: splitDate(today).year + yearOffset, month, day });
+    if (date >= today && isLocalDate(date)) {
+      return date;
+    }
+  }
+  return null;
+}
+
+/** Matches a day of the month: "9", "9th" or "ninth". */
+export function matchDayNumber(context: MatchContext, index: number): Match<number> | null {
+  const text = getText(context, index);
+  const day = /^\d\d?$/.test(text)
+    ? { value: Number(text), endIndex: index + 1 }
+    : matchOrdinal(context, index);
+  if (day === null || day.value < 1 || day.value > 31) {
+    return null;
+  }
+  return matchClockTime(context, index)?.value.notation === 'time' ? null : day;
+}
+
+/** Matches "march 22", "march the 22nd", "22 march" or "the 22nd of march". */
+export function matchMonthAndDay(context: MatchContext, index: number): Match<MonthAndDay> | null {
+  const leadingMonth = MONTHS_BY_NAME.get(getText(context, index));
+  const day = matchDayNumber(context, skipWord(context, leadingMonth ? index + 1 : index, 'the'));
+  if (day === null) {
+    return null;
+  }
+  const monthIndex = skipWord(context, day.endIndex, 'of');
+  const trailingMonth = MONTHS_BY_NAME.get(getText(context, monthIndex));
+  if (leadingMonth) {
+    // In "call Jan 5 March", the first month is a name.
+    return trailingMonth ? null : { value: { month: leadingMonth, day: day.value }, endIndex: day.endIndex };
+  }
+  return trailingMonth ? { value: { month: trailingMonth, day: day.value }, endIndex: monthIndex + 1 } : null;
+}
+
+/** Matches a date with a month name and an optional year. */
+export function matchNamedDate(context: MatchContext, index: number): Match<LocalDate> | null {
+  const monthAndDay = matchMonthAndDay(context, index);
+  if (monthAndDay === null) {
+    return null;
+  }
+  const yearIndex = skipWord(context, monthAndDay.endIndex, ',');
+  const yearText = getText(context, yearIndex);
+  const hasYear = /^20\d\d$/.test(yearText);
+  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context.today);
+  return date ? { value: date, endIndex: hasYear ? yearIndex + 1 : monthAndDay.endIndex } : null;
+}
+
+function isMonthFirst(locale: string): boolean {
+  return /11.*22/.test(formatDate('2000-11-22', locale, 'numeric'));
+}
+
+function parseNumericDate(text: string, { locale, today }: MatchContext): LocalDate | null {
+  const yearFirst = /^(20\d\d)([-/.])(\d\d?)\2(\d\d?)$/.exec(text);
+  if (yearFirst) {
+    return resolveDate(
+      { month: Number(yearFirst[3]), day: Number(yearFirst[4]) },
+      Number(yearFirst[1]),
+      today,
+    );
+  }
+  // Periods and hyphens need a full year, since "2.10" is a version and "3-5" a range.
+  const groups =
+    /^(\d\d?)\/(\d\d?)(?:\/(?:20)?(\d\d))?$/.exec(text) ?? /^(\d\d?)[.-](\d\d?)[.-]20(\d\d)$/.exec(text);
+  if (groups === null) {
+    return null;
+  }
+  const [first, second] = [Number(groups[1]), Number(groups[2])];
+  const monthAndDay = isMonthFirst(locale) ? { month: first, day: second } : { month: second, day: first };
+  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, today);
+}
+
+/** Matches "2027-02-01", or "1/25", "25/1/27" and "25.1.2027" in the order of the locale. */
+export function matchNumericDate(context: MatchContext, index: number): Match<LocalDate> | null {
+  const date = parseNumericDate(getText(context, index), context);
+  return date ? { value: date, endIndex: index + 1 } : null;
+}
+
+/** Matches "the 20th" as the first such day on or after today. */
+export function matchOrdinalDate(context: MatchContext, index: number): Match<LocalDate> | null {
+  const day = matchOrdinal(context, skipWord(context, index, 'the'));
+  if (day === null) {
+    return null;
+  }
+  const date = [0, 1, 2]
+    .map((monthCount) => addMonths(context.today, monthCount, day.value))
+    .find((candidate) => candidate >= context.today && splitDate(candidate).day === day.value);
+  return date ? { value: date, endIndex: day.endIndex } : null;
+}

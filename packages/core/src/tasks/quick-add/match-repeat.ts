@@ -1,0 +1,208 @@
+import { isLocalDate } from '../../time/local-date.ts';
+import { joinDate } from '../recurrence/date-parts.ts';
+import {
+  buildRepeatRule,
+  selectWeekdays,
+  type Frequency,
+  type RepeatRule,
+} from '../recurrence/repeat-rule.ts';
+import { matchDayNumber, matchMonthAndDay } from './match-calendar-date.ts';
+import { getText, skipWord, type Match, type MatchContext, type Matcher } from './match-context.ts';
+import { matchMonthDays } from './match-month-days.ts';
+import { matchCardinal, matchOrdinal } from './match-number.ts';
+import { matchPeriodUnit, type Period } from './match-period.ts';
+import { matchWeekdays } from './match-weekday.ts';
+import { continuesTitle, isPhraseBoundary, isWordGroupBoundary } from './phrase-boundaries.ts';
+import { createWordSet, DAY_PARTS, EVERY_WORDS, MONTHS_BY_NAME } from './vocabulary.ts';
+
+type DaysMatch = Match<Partial<RepeatRule>>;
+
+const LEAP_YEAR = 2000;
+const PLURAL_DAY_PARTS = createWordSet('mornings afternoons evenings nights');
+const PERIODS_BY_ADVERB = new Map<string, Period>([
+  ['daily', { frequency: 'DAILY', interval: 1 }],
+  ['everyday', { frequency: 'DAILY', interval: 1 }],
+  ['nightly', { frequency: 'DAILY', interval: 1 }],
+  ['weekly', { frequency: 'WEEKLY', interval: 1 }],
+  ['biweekly', { frequency: 'WEEKLY', interval: 2 }],
+  ['bi-weekly', { frequency: 'WEEKLY', interval: 2 }],
+  ['fortnightly', { frequency: 'WEEKLY', interval: 2 }],
+  ['monthly', { frequency: 'MONTHLY', interval: 1 }],
+  ['quarterly', { frequency: 'MONTHLY', interval: 3 }],
+  ['yearly', { frequency: 'YEARLY', interval: 1 }],
+  ['annually', { frequency: 'YEARLY', interval: 1 }],
+]);
+
+/** Matches "every" as 1, "every other" as 2 and "every 3" as 3. */
+function matchEvery(context: MatchContext, startIndex: number): Match<number> | null {
+  const index = skipWord(context, startIndex, 'once');
+  if (!EVERY_WORDS.has(getText(context, index))) {
+    return null;
+  }
+  if (getText(context, index + 1) === 'other') {
+    return { value: 2, endIndex: index + 2 };
+  }
+  return matchCardinal(context, index + 1) ?? { value: 1, endIndex: index + 1 };
+}
+
+/** Matches "weekly", "once a week", "every 2 weeks", "every third day" or "every morning". */
+function matchFrequency(context: MatchContext, index: number): Match<Period> | null {
+  const text = getText(context, index);
+  const adverbPeriod = PERIODS_BY_ADVERB.get(text);
+  if (adverbPeriod) {
+    const isAdjective = continuesTitle(context, index) || !isWordGroupBoundary(context, index + 1);
+    return isAdjective ? null : { value: adverbPeriod, endIndex: index + 1 };
+  }
+  if (text === 'once' && ['a', 'per'].includes(getText(context, index + 1))) {
+    return matchPeriodUnit(context, index + 2);
+  }
+  const every = matchEvery(context, index);
+  if (every === null) {
+    return null;
+  }
+  const { value: interval, endIndex } = matchOrdinal(context, every.endIndex) ?? every;
+  return DAY_PARTS.has(getText(context, endIndex))
+    ? { value: { frequency: 'DAILY', interval }, endIndex: endIndex + 1 }
+    : matchPeriodUnit(context, endIndex, interval);
+}
+
+function matchDaysOfWeek(context: MatchContext, index: number): DaysMatch | null {
+  const weekdays = matchWeekdays(context, index);
+  if (weekdays === null) {
+    return null;
+  }
+  const nextText = getText(context, weekdays.endIndex);
+  const hasDayPart = DAY_PARTS.has(nextText) || PLURAL_DAY_PARTS.has(nextText);
+  return {
+    value: { weekdays: selectWeekdays(weekdays.value) },
+    endIndex: weekdays.endIndex + (hasDayPart ? 1 : 0),
+  };
+}
+
+/** Matches what matchMonthDays does, "the end" or "day 15". */
+function matchDaysOfMonth(context: MatchContext, index: number): DaysMatch | null {
+  const nounIndex = skipWord(context, index, 'the');
+  if (getText(context, nounIndex) === 'end' && getText(context, nounIndex + 1) === 'of') {
+    return { value: { monthDays: [-1] }, endIndex: nounIndex + 1 };
+  }
+  const day = getText(context, index) === 'day' ? matchDayNumber(context, index + 1) : null;
+  return day ? { value: { monthDays: [day.value] }, endIndex: day.endIndex } : matchMonthDays(context, index);
+}
+
+/** Matches "june 12", "the fourth thursday of november" or "the last day of every february". */
+function matchDaysOfYear(context: MatchContext, index: number): DaysMatch | null {
+  const date = matchMonthAndDay(context, index);
+  if (date) {
+    const { month, day } = date.value;
+    return isLocalDate(joinDate({ year: LEAP_YEAR, month, day }))
+      ? { value: { months: [month], monthDays: [day] }, endIndex: date.endIndex }
+      : null;
+  }
+  const days = matchMonthDays(context, index);
+  if (days === null || !['of', 'in'].includes(getText(context, days.endIndex))) {
+    return null;
+  }
+  const monthIndex = skipWord(context, days.endIndex + 1, 'every');
+  const month = MONTHS_BY_NAME.get(getText(context, monthIndex));
+  return month ? { value: { ...days.value, months: [month] }, endIndex: monthIndex + 1 } : null;
+}
+
+const DAYS_MATCHERS = new Map<Frequency, Matcher<Partial<RepeatRule>>>([
+  ['YEARLY', matchDaysOfYear],
+  ['MONTHLY', matchDaysOfMonth],
+  ['WEEKLY', matchDaysOfWeek],
+]);
+
+function buildMatch(
+  { frequency, interval }: Period,
+  fields: Partial<RepeatRule>,
+  endIndex: number,
+): Match<RepeatRule> {
+  return { value: buildRepeatRule(frequency, { ...fields, interval }), endIndex };
+}
+
+/** Returns true when the ordinal that ends `days` modifies a noun: "the 3rd floor". */
+function modifiesNoun(context: MatchContext, { value, endIndex }: DaysMatch): boolean {
+  return !value.weekdays && !value.months && !isPhraseBoundary(context, endIndex);
+}
+
+/** Matches a frequency with optional days: "every 2 weeks on monday", "monthly on the 15th". */
+function matchFrequencyFirst(context: MatchContext, index: number): Match<RepeatRule> | null {
+  const period = matchFrequency(context, index);
+  if (period === null) {
+    return null;
+  }
+  const days = DAYS_MATCHERS.get(period.value.frequency)?.(context, skipWord(context, period.endIndex, 'on'));
+  return days && !modifiesNoun(context, days)
+    ? buildMatch(period.value, days.value, days.endIndex)
+    : buildMatch(period.value, {}, period.endIndex);
+}
+
+/** Matches days and then their frequency: "on the last friday of every month", "june 12 every year". */
+function matchDaysFirst(context: MatchContext, index: number): Match<RepeatRule> | null {
+  const daysIndex = ['on', 'at', 'by', 'every', 'each'].includes(getText(context, index)) ? index + 1 : index;
+  for (const [frequency, matchDays] of DAYS_MATCHERS) {
+    const days = matchDays(context, daysIndex);
+    const period = days && matchFrequency(context, skipWord(context, days.endIndex, 'of'));
+    if (days && period?.value.frequency === frequency) {
+      return buildMatch(period.value, days.value, period.endIndex);
+    }
+    if (days && frequency === 'YEARLY' && getText(context, days.endIndex - 2) === 'every') {
+      return buildMatch({ frequency, interval: 1 }, days.value, days.endIndex);
+    }
+  }
+  return null;
+}
+
+/** Matches "every" and days that imply the frequency: "every june 12", "every 15th", "every other tuesday". */
+function matchEveryDays(context: MatchContext, index: number): Match<RepeatRule> | null {
+  const every = matchEvery(context, index);
+  if (every === null) {
+    return null;
+  }
+  const yearDays = matchDaysOfYear(context, index + 1);
+  if (yearDays) {
+    return buildMatch({ frequency: 'YEARLY', interval: 1 }, yearDays.value, yearDays.endIndex);
+  }
+  const weekdays = matchDaysOfWeek(context, every.endIndex);
+  if (weekdays) {
+    return buildMatch({ frequency: 'WEEKLY', interval: every.value }, weekdays.value, weekdays.endIndex);
+  }
+  const monthDays = matchDaysOfMonth(context, index + 1);
+  if (monthDays === null) {
+    return null;
+  }
+  const period: Period = { frequency: 'MONTHLY', interval: 1 };
+  const unitIndex = skipWord(context, monthDays.endIndex + 1, 'the');
+  if (getText(context, monthDays.endIndex) === 'of' && getText(context, unitIndex) === 'month') {
+    return buildMatch(period, monthDays.value, unitIndex + 1);
+  }
+  // "every 3rd day" is an interval.
+  return matchFrequency(context, index) || modifiesNoun(context, monthDays)
+    ? null
+    : buildMatch(period, monthDays.value, monthDays.endIndex);
+}
+
+/** Matches "on mondays", "tuesdays and thursdays", "sunday evenings" or "weekdays". */
+function matchPluralWeekdays(context: MatchContext, index: number): Match<RepeatRule> | null {
+  const days = matchDaysOfWeek(context, skipWord(context, index, 'on'));
+  if (days === null || continuesTitle(context, index) || !isPhraseBoundary(context, days.endIndex)) {
+    return null;
+  }
+  const lastText = getText(context, days.endIndex - 1);
+  const isPlural = lastText.endsWith('days') || lastText === 'weekends' || PLURAL_DAY_PARTS.has(lastText);
+  const isCounted = matchCardinal(context, index - 1) !== null && getText(context, index - 2) !== 'at';
+  return isPlural && (getText(context, index) === 'on' || !isCounted)
+    ? buildMatch({ frequency: 'WEEKLY', interval: 1 }, days.value, days.endIndex)
+    : null;
+}
+
+/** Matches a repeat without its start and end. */
+export function matchRepeat(context: MatchContext, index: number): Match<RepeatRule> | null {
+  return (
+    matchDaysFirst(context, index) ??
+    matchEveryDays(context, index) ??
+    matchFrequencyFirst(context, index) ??
+    matchPluralWeekdays(context, index)
+  );
+}
