@@ -1,14 +1,21 @@
 import type { LocalDate } from '../../time/local-date.ts';
 import type { LocalDateTime } from '../../time/time-zone.ts';
 import type { RepeatRule } from '../recurrence/repeat-rule.ts';
-import type { ClockTime } from './match-clock-time.ts';
-import { getText, type Match, type MatchContext } from './match-context.ts';
-import { matchDate } from './match-date.ts';
+import { indexByHead } from './index-by-head.ts';
+import { CLOCK_TIME_HEADS, type ClockTime } from './match-clock-time.ts';
+import { getHead, getText, type Match, type MatchContext } from './match-context.ts';
+import { DATE_HEADS, matchDate } from './match-date.ts';
 import { matchDueDate } from './match-due-date.ts';
 import { matchList } from './match-list.ts';
 import { matchPriority } from './match-priority.ts';
-import { matchRepeatEnd, matchRepeatStart, type RepeatEnd } from './match-repeat-bounds.ts';
-import { matchRepeat } from './match-repeat.ts';
+import {
+  END_HEADS,
+  matchRepeatEnd,
+  matchStartDate,
+  START_HEADS,
+  type RepeatEnd,
+} from './match-repeat-bounds.ts';
+import { hasRepeatMarker, matchRepeat, REPEAT_HEADS } from './match-repeat.ts';
 import { matchRelativeTime, matchTime } from './match-time.ts';
 import { followsTopicPreposition } from './phrase-boundaries.ts';
 
@@ -26,6 +33,13 @@ export interface Phrases {
   time?: Phrase<ClockTime | LocalDateTime>;
 }
 
+interface PhraseRule {
+  heads: string;
+  kind: keyof Phrases;
+  /** `phrases` are those before `index`. */
+  match: (context: MatchContext, index: number, phrases: Phrases) => Match<unknown> | null;
+}
+
 /** Returns true when at most a comma or dash stands between `phrase` and `index`. */
 function followsPhrase(context: MatchContext, index: number, phrase: Phrase<unknown> | undefined): boolean {
   return (
@@ -35,47 +49,93 @@ function followsPhrase(context: MatchContext, index: number, phrase: Phrase<unkn
   );
 }
 
-/** Stores in `phrases` the phrase that begins at `index`, and returns it. */
-function recordPhrase(context: MatchContext, index: number, phrases: Phrases): Phrase<unknown> | null {
-  function recordMatch<Kind extends keyof Phrases>(
-    kind: Kind,
-    match: Match<Required<Phrases>[Kind]['value']> | null,
-  ) {
-    const phrase = match && { ...match, startIndex: index };
-    if (phrase) {
-      Object.assign(phrases, { [kind]: phrase });
-    }
-    return phrase;
-  }
-  const { date, time, repeat } = phrases;
-  const followsDate = followsPhrase(context, index, date) || followsPhrase(context, index, repeat);
-  // In "tomorrow buy tickets for friday", the second date is the topic.
-  const isTopic =
-    date !== undefined &&
-    ['for', 'before'].some((text) => [getText(context, index), getText(context, index - 1)].includes(text));
+function followsRepeat(
+  context: MatchContext,
+  index: number,
+  { repeat, repeatEnd, date, time }: Phrases,
+): boolean {
   return (
-    recordMatch('list', matchList(context, index)) ??
-    recordMatch('priority', matchPriority(context, index)) ??
-    recordMatch('repeat', matchRepeat(context, index)) ??
-    (repeat && recordMatch('date', matchRepeatStart(context, index))) ??
-    (repeat && recordMatch('repeatEnd', matchRepeatEnd(context, index))) ??
-    recordMatch('date', isTopic ? null : matchDueDate(context, index, followsPhrase(context, index, time))) ??
-    recordMatch('time', matchRelativeTime(context, index) ?? matchTime(context, index, followsDate))
+    repeat !== undefined &&
+    [repeat, repeatEnd, date, time].some((phrase) => followsPhrase(context, index, phrase))
   );
 }
 
-/** Returns the index after the title word at `index`, or after the topic in "move lunch to friday at 1pm". */
-function skipTitleText(context: MatchContext, index: number): number {
+function matchDatePhrase(
+  context: MatchContext,
+  index: number,
+  { date, time }: Phrases,
+): Match<LocalDate> | null {
+  // In "tomorrow buy tickets for friday", the second date is the topic.
+  const isTopic =
+    date && [index - 1, index].some((wordIndex) => ['for', 'before'].includes(getText(context, wordIndex)));
+  return isTopic ? null : matchDueDate(context, index, followsPhrase(context, index, time));
+}
+
+function matchTimePhrase(
+  context: MatchContext,
+  index: number,
+  { date, repeat }: Phrases,
+): Match<ClockTime> | null {
+  return matchTime(
+    context,
+    index,
+    followsPhrase(context, index, date) || followsPhrase(context, index, repeat),
+  );
+}
+
+function matchStartPhrase(context: MatchContext, index: number, phrases: Phrases): Match<LocalDate> | null {
+  return matchStartDate(context, index, followsRepeat(context, index, phrases));
+}
+
+function matchEndPhrase(context: MatchContext, index: number, phrases: Phrases): Match<RepeatEnd> | null {
+  return phrases.repeat
+    ? matchRepeatEnd(
+        context,
+        index,
+        followsRepeat(context, index, phrases),
+        phrases.date?.value ?? context.getToday(),
+      )
+    : null;
+}
+
+const REPEAT_RULES: PhraseRule[] = [
+  { heads: REPEAT_HEADS, kind: 'repeat', match: matchRepeat },
+  { heads: END_HEADS, kind: 'repeatEnd', match: matchEndPhrase },
+];
+const BASIC_RULES: PhraseRule[] = [
+  { heads: 'TAG', kind: 'list', match: matchList },
+  { heads: 'TAG', kind: 'priority', match: matchPriority },
+  { heads: START_HEADS, kind: 'date', match: matchStartPhrase },
+  { heads: DATE_HEADS, kind: 'date', match: matchDatePhrase },
+  { heads: 'in', kind: 'time', match: matchRelativeTime },
+  { heads: CLOCK_TIME_HEADS, kind: 'time', match: matchTimePhrase },
+];
+const BASIC_RULES_BY_HEAD = indexByHead(BASIC_RULES);
+const ALL_RULES_BY_HEAD = indexByHead([...REPEAT_RULES, ...BASIC_RULES]);
+
+/** Stores in `phrases` the first match of `rules` at `index`, and returns the index to continue from. */
+function readPhrase(context: MatchContext, index: number, rules: PhraseRule[], phrases: Phrases): number {
+  for (const rule of rules) {
+    const match = rule.match(context, index, phrases);
+    if (match) {
+      const phrasesByKind: Partial<Record<keyof Phrases, Phrase<unknown>>> = phrases;
+      phrasesByKind[rule.kind] = { value: match.value, startIndex: index, endIndex: match.endIndex };
+      return match.endIndex;
+    }
+  }
+  // In "move lunch to friday at 1pm", the date and its time are the topic and stay in the title.
   const topic = followsTopicPreposition(context, index) ? matchDate(context, index) : null;
   return topic ? (matchTime(context, topic.endIndex, true) ?? topic).endIndex : index + 1;
 }
 
 /** Scans the words once. Of several phrases of one kind the last counts, and the others stay in the title. */
 export function findPhrases(context: MatchContext): Phrases {
+  const rulesByHead = hasRepeatMarker(context.words) ? ALL_RULES_BY_HEAD : BASIC_RULES_BY_HEAD;
   const phrases: Phrases = {};
   let index = 0;
   while (index < context.words.length) {
-    index = recordPhrase(context, index, phrases)?.endIndex ?? skipTitleText(context, index);
+    const rules = rulesByHead.get(getHead(context, index));
+    index = rules ? readPhrase(context, index, rules, phrases) : index + 1;
   }
   return phrases;
 }

@@ -1,40 +1,46 @@
 import { formatDate } from '../../time/format-date-time.ts';
-import { isLocalDate, type LocalDate } from '../../time/local-date.ts';
-import { addMonths, joinDate, splitDate, type DateParts } from '../recurrence/date-parts.ts';
+import type { LocalDate } from '../../time/local-date.ts';
+import { addMonths, countMonthDays, joinDate, splitDate, type DateParts } from '../recurrence/date-parts.ts';
 import { matchClockTime } from './match-clock-time.ts';
 import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchOrdinal } from './match-number.ts';
+import { isTokenBoundary } from './phrase-boundaries.ts';
 import { MONTHS_BY_NAME } from './vocabulary.ts';
 
 type MonthAndDay = Omit<DateParts, 'year'>;
 
-const MAX_YEARS_BETWEEN_LEAP_DAYS = 8;
+const LEAP_YEAR = 2000;
+
+/** Returns true when `month` has `day` in `year`, or without `year` in any year. */
+export function isDayOfMonth(day: number, month: number, year = LEAP_YEAR): boolean {
+  return month >= 1 && month <= 12 && day >= 1 && day <= countMonthDays(year, month);
+}
 
 /** Returns the date in `year`, or without one the first on or after `today`. Null when it does not exist. */
 function resolveDate({ month, day }: MonthAndDay, year: number | null, today: LocalDate): LocalDate | null {
-  if (year !== null) {
-    const date = joinDate({ year, month, day });
-    return isLocalDate(date) ? date : null;
+  if (!isDayOfMonth(day, month, year ?? LEAP_YEAR)) {
+    return null;
   }
-  for (let yearOffset = 0; yearOffset <= MAX_YEARS_BETWEEN_LEAP_DAYS; yearOffset++) {
-    const date = joinDate({ year: splitDate(today).year + yearOffset, month, day });
-    if (date >= today && isLocalDate(date)) {
+  if (year !== null) {
+    return joinDate({ year, month, day });
+  }
+  for (let candidateYear = splitDate(today).year; ; candidateYear++) {
+    const date = joinDate({ year: candidateYear, month, day });
+    if (date >= today && isDayOfMonth(day, month, candidateYear)) {
       return date;
     }
   }
-  return null;
 }
 
 /** Matches a day of the month: "9", "9th" or "ninth". */
 export function matchDayNumber(context: MatchContext, index: number): Match<number> | null {
   const text = getText(context, index);
-  const day = /^\d\d?$/.test(text)
-    ? { value: Number(text), endIndex: index + 1 }
-    : matchOrdinal(context, index);
+  const isCardinal = /^\d\d?$/.test(text);
+  const day = isCardinal ? { value: Number(text), endIndex: index + 1 } : matchOrdinal(context, index);
   if (day === null || day.value < 1 || day.value > 31) {
     return null;
   }
-  return matchClockTime(context, index)?.value.notation === 'time' ? null : day;
+  return isCardinal && matchClockTime(context, index)?.value.notation === 'time' ? null : day;
 }
 
 /** Matches "march 22", "march the 22nd", "22 march" or "the 22nd of march". */
@@ -50,7 +56,16 @@ export function matchMonthAndDay(context: MatchContext, index: number): Match<Mo
     // In "call Jan 5 March", the first month is a name.
     return trailingMonth ? null : { value: { month: leadingMonth, day: day.value }, endIndex: day.endIndex };
   }
-  return trailingMonth ? { value: { month: trailingMonth, day: day.value }, endIndex: monthIndex + 1 } : null;
+  // In "room 12 feb 2 at 9am", the first number is not the day.
+  const isMonthFollowedByDay =
+    trailingMonth &&
+    /^\d+$/.test(getText(context, index)) &&
+    getText(context, index - 1) !== 'on' &&
+    matchDayNumber(context, monthIndex + 1) &&
+    isTokenBoundary(context, monthIndex + 2);
+  return trailingMonth && !isMonthFollowedByDay
+    ? { value: { month: trailingMonth, day: day.value }, endIndex: monthIndex + 1 }
+    : null;
 }
 
 /** Matches a date with a month name and an optional year. */
@@ -62,7 +77,7 @@ export function matchNamedDate(context: MatchContext, index: number): Match<Loca
   const yearIndex = skipWord(context, monthAndDay.endIndex, ',');
   const yearText = getText(context, yearIndex);
   const hasYear = /^20\d\d$/.test(yearText);
-  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context.today);
+  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context.getToday());
   return date ? { value: date, endIndex: hasYear ? yearIndex + 1 : monthAndDay.endIndex } : null;
 }
 
@@ -70,13 +85,13 @@ function isMonthFirst(locale: string): boolean {
   return /11.*22/.test(formatDate('2000-11-22', locale, 'numeric'));
 }
 
-function parseNumericDate(text: string, { locale, today }: MatchContext): LocalDate | null {
+function parseNumericDate(text: string, { locale, getToday }: MatchContext): LocalDate | null {
   const yearFirst = /^(20\d\d)([-/.])(\d\d?)\2(\d\d?)$/.exec(text);
   if (yearFirst) {
     return resolveDate(
       { month: Number(yearFirst[3]), day: Number(yearFirst[4]) },
       Number(yearFirst[1]),
-      today,
+      getToday(),
     );
   }
   // Periods and hyphens need a full year, since "2.10" is a version and "3-5" a range.
@@ -87,7 +102,7 @@ function parseNumericDate(text: string, { locale, today }: MatchContext): LocalD
   }
   const [first, second] = [Number(groups[1]), Number(groups[2])];
   const monthAndDay = isMonthFirst(locale) ? { month: first, day: second } : { month: second, day: first };
-  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, today);
+  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, getToday());
 }
 
 /** Matches "2027-02-01", or "1/25", "25/1/27" and "25.1.2027" in the order of the locale. */
@@ -103,7 +118,7 @@ export function matchOrdinalDate(context: MatchContext, index: number): Match<Lo
     return null;
   }
   const date = [0, 1, 2]
-    .map((monthCount) => addMonths(context.today, monthCount, day.value))
-    .find((candidate) => candidate >= context.today && splitDate(candidate).day === day.value);
+    .map((monthCount) => addMonths(context.getToday(), monthCount, day.value))
+    .find((candidate) => candidate >= context.getToday() && splitDate(candidate).day === day.value);
   return date ? { value: date, endIndex: day.endIndex } : null;
 }

@@ -18,6 +18,14 @@ const PM_WORDS = createWordSet('pm p.m');
 const OCLOCK_WORDS = createWordSet("o'clock o’clock oclock");
 const DIGITS_PATTERN = /^@?(\d{1,2})(?:([:.h]?)([0-5]\d))?([ap]\.?m)?$/;
 
+export const CLOCK_TIME_HEADS = [
+  'CARDINAL',
+  'NUMERIC',
+  'TAG',
+  ...HOURS_BY_NAME.keys(),
+  ...MINUTES_BY_FRACTION.keys(),
+].join(' ');
+
 export function applyMeridiem(hour: number, isAfterNoon: boolean): number {
   return (hour % 12) + (isAfterNoon ? 12 : 0);
 }

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../time/local-date.ts';
+import type { LocalTime } from '../../time/local-time.ts';
 import type { Word } from './split-words.ts';
 import { createWordSet } from './vocabulary.ts';
 
@@ -6,7 +7,8 @@ export interface MatchContext {
   input: string;
   words: Word[];
   now: Date;
-  today: LocalDate;
+  getToday: () => LocalDate;
+  getCurrentTime: () => LocalTime;
   timeZone: string;
   locale: string;
   listNames: readonly string[];
@@ -30,6 +32,10 @@ export function getText({ words }: MatchContext, index: number): string {
   return words[index]?.text ?? '';
 }
 
+export function getHead({ words }: MatchContext, index: number): string {
+  return words[index]?.head ?? '';
+}
+
 /** Returns the word at `index` as it was typed, or '' outside the input. */
 export function getOriginalText({ input, words }: MatchContext, index: number): string {
   const word = words[index];
@@ -38,7 +44,7 @@ export function getOriginalText({ input, words }: MatchContext, index: number): 
 
 /** Returns the index after the optional word `text`. */
 export function skipWord(context: MatchContext, index: number, text: string): number {
-  return getText(context, index) === text ? index + 1 : index;
+  return context.words[index]?.text === text ? index + 1 : index;
 }
 
 /** Matches one or more items, separated by spaces, commas or "and". */

@@ -1,7 +1,8 @@
 import { getWeekdayIndex, type LocalDate } from '../../time/local-date.ts';
 import { WEEKDAYS } from '../recurrence/repeat-rule.ts';
+import { indexByHead } from './index-by-head.ts';
 import { matchNamedDate, matchNumericDate, matchOrdinalDate } from './match-calendar-date.ts';
-import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getHead, getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import {
   matchDateOffset,
   matchDayInMonth,
@@ -27,29 +28,32 @@ function matchDateWithWeekday(context: MatchContext, index: number): Match<Local
 }
 
 // A notation precedes any other that matches a prefix of it.
-const DATE_MATCHERS = [
-  { notation: 'relativeDay', match: matchRelativeDay },
-  { notation: 'phrase', match: matchDateWithWeekday },
-  { notation: 'weekday', match: matchWeekdayDate },
-  { notation: 'monthName', match: matchNamedDate },
-  { notation: 'numeric', match: matchNumericDate },
-  { notation: 'phrase', match: matchDateOffset },
-  { notation: 'phrase', match: matchPeriodStart },
-  { notation: 'phrase', match: matchPeriodEnd },
-  { notation: 'phrase', match: matchDayInMonth },
-  { notation: 'ordinal', match: matchOrdinalDate },
+const DATE_RULES = [
+  { heads: 'RELATIVE_DAY this day', notation: 'relativeDay', match: matchRelativeDay },
+  { heads: 'WEEKDAY', notation: 'phrase', match: matchDateWithWeekday },
+  { heads: 'WEEKDAY this next', notation: 'weekday', match: matchWeekdayDate },
+  { heads: 'MONTH CARDINAL ORDINAL TENS', notation: 'monthName', match: matchNamedDate },
+  { heads: 'NUMERIC', notation: 'numeric', match: matchNumericDate },
+  { heads: 'in within a CARDINAL TENS', notation: 'phrase', match: matchDateOffset },
+  { heads: 'this next', notation: 'phrase', match: matchPeriodStart },
+  { heads: 'end', notation: 'phrase', match: matchPeriodEnd },
+  { heads: 'ORDINAL TENS', notation: 'phrase', match: matchDayInMonth },
+  { heads: 'ORDINAL TENS', notation: 'ordinal', match: matchOrdinalDate },
 ] as const;
+const RULES_BY_HEAD = indexByHead(DATE_RULES);
+
+export const DATE_HEADS = [...RULES_BY_HEAD.keys()].join(' ');
 
 export interface DateMatch extends Match<LocalDate> {
-  notation: (typeof DATE_MATCHERS)[number]['notation'];
+  notation: (typeof DATE_RULES)[number]['notation'];
 }
 
 /** Matches a date in any notation, whatever surrounds it. */
 export function matchDate(context: MatchContext, index: number): DateMatch | null {
-  for (const { notation, match } of DATE_MATCHERS) {
+  for (const { notation, match } of RULES_BY_HEAD.get(getHead(context, index)) ?? []) {
     const date = match(context, index);
     if (date) {
-      return { ...date, notation };
+      return { value: date.value, endIndex: date.endIndex, notation };
     }
   }
   return null;

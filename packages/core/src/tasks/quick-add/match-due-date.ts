@@ -2,10 +2,17 @@ import type { LocalDate } from '../../time/local-date.ts';
 import { getOriginalText, getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchDate, type DateMatch } from './match-date.ts';
 import { matchTime } from './match-time.ts';
-import { continuesTitle, isPhraseBoundary, isTokenBoundary } from './phrase-boundaries.ts';
-import { createWordSet, DAY_PARTS, WEEKDAYS_BY_NAME } from './vocabulary.ts';
+import {
+  continuesTitle,
+  isCapitalized,
+  followsTopicPreposition,
+  isPhraseBoundary,
+  isQuantity,
+  isTokenBoundary,
+} from './phrase-boundaries.ts';
+import { createWordSet, DAY_PARTS, TODAY_WORDS, TOMORROW_WORDS, WEEKDAYS_BY_NAME } from './vocabulary.ts';
 
-const DATE_PREPOSITIONS = createWordSet('on by before for');
+const VERBS_WITH_BY = createWordSet('come drop pop stop swing');
 const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun');
 const AMBIGUOUS_MONTHS = createWordSet('jan mar march april may june august');
 const FRACTIONS = createWordSet('1/2 1/3 2/3 1/4 3/4 1/8 3/8 5/8 7/8 24/7');
@@ -26,6 +33,10 @@ const IDIOMS = new Set([
   'rising sun',
   'ruby tuesday',
   'shrove tuesday',
+  'sunday best',
+  'sunday paper',
+  'sunday roast',
+  'sunday school',
   'super tuesday',
   'taco tuesday',
   'usa today',
@@ -40,13 +51,20 @@ function isDueDate(
 ): boolean {
   const text = getText(context, index);
   const endsPhrase = isPhraseBoundary(context, endIndex);
+  // "Tomorrow Never Dies", "Friday Night Lights".
+  const startsName = !endsPhrase && isCapitalized(context, index) && isCapitalized(context, endIndex);
+  // "The Day After Tomorrow", "Around the World in 80 Days".
+  const endsName = endIndex - index > 2 && isCapitalized(context, endIndex - 1);
   switch (notation) {
     case 'relativeDay':
-      return true;
+      return !endsName && (index === 0 || !startsName);
     case 'phrase':
-      return endsPhrase || index === 0;
+      return !(text === 'in' && endsName && isCapitalized(context, index - 1)) && (endsPhrase || index === 0);
     case 'monthName': {
-      const isAmbiguous = AMBIGUOUS_MONTHS.has(text) || AMBIGUOUS_MONTHS.has(getText(context, endIndex - 1));
+      const isAmbiguous =
+        getText(context, endIndex - 2) === 'of' ||
+        AMBIGUOUS_MONTHS.has(text) ||
+        AMBIGUOUS_MONTHS.has(getText(context, endIndex - 1));
       return !isAmbiguous || isIntroduced || endsPhrase || index === 0;
     }
     case 'weekday':
@@ -54,20 +72,53 @@ function isDueDate(
         const isAcronym = getOriginalText(context, index) === text.toUpperCase();
         return isIntroduced ? endsPhrase : !isAcronym && isTokenBoundary(context, endIndex);
       }
-      return endsPhrase || isIntroduced || !WEEKDAYS_BY_NAME.has(text);
+      return endsPhrase || isIntroduced || (index === 0 && !startsName) || !WEEKDAYS_BY_NAME.has(text);
     case 'numeric':
       if (FRACTIONS.has(text)) {
-        return (isIntroduced && endsPhrase) || matchTime(context, endIndex, false) !== null;
+        const isFactor = getText(context, index - 1) === 'by' && isQuantity(context, index - 1);
+        return (isIntroduced && endsPhrase && !isFactor) || matchTime(context, endIndex, false) !== null;
       }
       return endsPhrase || (/\d{4}/.test(text) && (isIntroduced || index === 0));
     case 'ordinal': {
       const hasDigits = /^\d/.test(getText(context, endIndex - 1));
+      // "Friday the 13th" is a name when the next 13th is not a Friday.
+      if (WEEKDAYS_BY_NAME.has(getText(context, index - 1))) {
+        return false;
+      }
       const hasArticle = text === 'the';
       return isIntroduced
         ? endsPhrase && (hasDigits || hasArticle)
         : hasDigits && hasArticle && isTokenBoundary(context, endIndex);
     }
   }
+}
+
+/** Returns true when the word at `index` is a preposition of the date that follows, unlike in "stop by tomorrow". */
+function isDatePreposition(context: MatchContext, index: number): boolean {
+  const nextText = getText(context, index + 1);
+  switch (getText(context, index)) {
+    case 'on':
+      return !TODAY_WORDS.has(nextText) && !TOMORROW_WORDS.has(nextText);
+    case 'by':
+      return !VERBS_WITH_BY.has(getText(context, index - 1));
+    case 'at':
+      return getText(context, skipWord(context, index + 1, 'the')) === 'end';
+    case 'before':
+    case 'for':
+      return true;
+    default:
+      return false;
+  }
+}
+
+/** Returns true when a neighbor binds the date at `index`, which has no preposition, into the title. */
+function isBoundToTitle(context: MatchContext, index: number, { notation }: DateMatch): boolean {
+  const text = getText(context, index);
+  return (
+    IDIOMS.has(`${getText(context, index - 1)} ${text}`) ||
+    IDIOMS.has(`${text} ${getText(context, index + 1)}`) ||
+    (notation === 'relativeDay' ? followsTopicPreposition(context, index) : continuesTitle(context, index))
+  );
 }
 
 /** Matches a date with its preposition and part of day, unless its neighbors show that it is title text. */
@@ -78,19 +129,13 @@ export function matchDueDate(
 ): Match<LocalDate> | null {
   const prepositionIndex = skipWord(context, index, 'due');
   const preposition = getText(context, prepositionIndex);
-  const isAtEnd =
-    preposition === 'at' && getText(context, skipWord(context, prepositionIndex + 1, 'the')) === 'end';
-  const dateIndex = DATE_PREPOSITIONS.has(preposition) || isAtEnd ? prepositionIndex + 1 : prepositionIndex;
+  const dateIndex = isDatePreposition(context, prepositionIndex) ? prepositionIndex + 1 : prepositionIndex;
   const date = matchDate(context, dateIndex);
   if (date === null) {
     return null;
   }
   const isBare = dateIndex === index;
-  if (
-    isBare &&
-    (continuesTitle(context, index) ||
-      IDIOMS.has(`${getText(context, index - 1)} ${getText(context, index)}`))
-  ) {
+  if (isBare && isBoundToTitle(context, index, date)) {
     return null;
   }
   const hasDayPart = DAY_PARTS.has(getText(context, date.endIndex));

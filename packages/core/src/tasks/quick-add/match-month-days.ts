@@ -33,7 +33,8 @@ export function matchMonthDays(context: MatchContext, index: number): Match<Part
   const { value: positions, endIndex } = sequence;
   const highestPosition = Math.max(...positions.map(Math.abs));
 
-  const weekday = findWeekday(getText(context, endIndex));
+  const noun = getText(context, endIndex);
+  const weekday = noun === 'weekend' ? 'SA' : findWeekday(noun);
   if (weekday) {
     const weekdays = positions.map((ordinal) => ({ weekday, ordinal }));
     return highestPosition <= MAX_WEEKDAY_ORDINAL ? { value: { weekdays }, endIndex: endIndex + 1 } : null;

@@ -32,21 +32,21 @@ function addWorkdays(startDate: LocalDate, dayCount: number): LocalDate {
 export function matchRelativeDay(context: MatchContext, index: number): Match<LocalDate> | null {
   const text = getText(context, index);
   if (TODAY_WORDS.has(text) || TOMORROW_WORDS.has(text)) {
-    return { value: addDays(context.today, TODAY_WORDS.has(text) ? 0 : 1), endIndex: index + 1 };
+    return { value: addDays(context.getToday(), TODAY_WORDS.has(text) ? 0 : 1), endIndex: index + 1 };
   }
   if (text === 'this' && DAY_PARTS.has(getText(context, index + 1))) {
-    return { value: context.today, endIndex: index + 2 };
+    return { value: context.getToday(), endIndex: index + 2 };
   }
   const dayIndex = skipWord(context, index, 'the');
   const isDayAfter = getText(context, dayIndex) === 'day' && getText(context, dayIndex + 1) === 'after';
   return isDayAfter && TOMORROW_WORDS.has(getText(context, dayIndex + 2))
-    ? { value: addDays(context.today, 2), endIndex: dayIndex + 3 }
+    ? { value: addDays(context.getToday(), 2), endIndex: dayIndex + 3 }
     : null;
 }
 
 /** Matches "in 3 days", "in 5 business days", "two weeks from now" or "a week from friday". */
 export function matchDateOffset(context: MatchContext, index: number): Match<LocalDate> | null {
-  const { today } = context;
+  const today = context.getToday();
   const hasPreposition = getText(context, index) === 'in' || getText(context, index) === 'within';
   const period = matchPeriod(context, hasPreposition ? index + 1 : index);
   if (period && getText(context, period.endIndex) === 'from') {
@@ -89,13 +89,16 @@ function getPeriodStart(phrase: string, today: LocalDate): LocalDate | null {
 
 /** Matches "this weekend", "next week" or "next month" as the first day of that period. */
 export function matchPeriodStart(context: MatchContext, index: number): Match<LocalDate> | null {
-  const date = getPeriodStart(`${getText(context, index)} ${getText(context, index + 1)}`, context.today);
+  const date = getPeriodStart(
+    `${getText(context, index)} ${getText(context, index + 1)}`,
+    context.getToday(),
+  );
   return date ? { value: date, endIndex: index + 2 } : null;
 }
 
 /** Matches "the month", "next month" or "march" as its first day that is not in the past. */
-function matchMonth(context: MatchContext, index: number): Match<LocalDate> | null {
-  const { today } = context;
+export function matchMonth(context: MatchContext, index: number): Match<LocalDate> | null {
+  const today = context.getToday();
   const text = getText(context, index);
   const month = MONTHS_BY_NAME.get(text);
   if (month) {
@@ -110,7 +113,7 @@ function matchMonth(context: MatchContext, index: number): Match<LocalDate> | nu
 
 /** Matches the end of the day, week, month or year. A week ends on Friday. */
 export function matchPeriodEnd(context: MatchContext, startIndex: number): Match<LocalDate> | null {
-  const { today } = context;
+  const today = context.getToday();
   const index = skipWord(context, startIndex, 'the');
   if (getText(context, index) !== 'end' || getText(context, index + 1) !== 'of') {
     return null;
@@ -139,6 +142,10 @@ export function matchDayInMonth(context: MatchContext, index: number): Match<Loc
   }
   const month = matchMonth(context, days.endIndex + 1);
   const monthNumber = MONTHS_BY_NAME.get(getText(context, days.endIndex + 1));
+  // "the 5th of march" is for matchNamedDate, which refuses a day that the month lacks.
+  if (monthNumber && days.value.monthDays?.some((day) => day > 0)) {
+    return null;
+  }
   const rule = monthNumber
     ? buildRepeatRule('YEARLY', { ...days.value, months: [monthNumber] })
     : buildRepeatRule('MONTHLY', days.value);

@@ -1,70 +1,24 @@
-import { isLocalDate } from '../../time/local-date.ts';
-import { joinDate } from '../recurrence/date-parts.ts';
 import {
   buildRepeatRule,
   selectWeekdays,
   type Frequency,
   type RepeatRule,
 } from '../recurrence/repeat-rule.ts';
-import { matchDayNumber, matchMonthAndDay } from './match-calendar-date.ts';
-import { getText, skipWord, type Match, type MatchContext, type Matcher } from './match-context.ts';
+import { indexByHead } from './index-by-head.ts';
+import { isDayOfMonth, matchDayNumber, matchMonthAndDay } from './match-calendar-date.ts';
+import { getHead, getText, skipWord, type Match, type MatchContext, type Matcher } from './match-context.ts';
+import { FREQUENCY_HEADS, matchEvery, matchFrequency } from './match-frequency.ts';
 import { matchMonthDays } from './match-month-days.ts';
-import { matchCardinal, matchOrdinal } from './match-number.ts';
-import { matchPeriodUnit, type Period } from './match-period.ts';
+import { matchCardinal } from './match-number.ts';
+import type { Period } from './match-period.ts';
 import { matchWeekdays } from './match-weekday.ts';
-import { continuesTitle, isPhraseBoundary, isWordGroupBoundary } from './phrase-boundaries.ts';
-import { createWordSet, DAY_PARTS, EVERY_WORDS, MONTHS_BY_NAME } from './vocabulary.ts';
+import { continuesTitle, isPhraseBoundary } from './phrase-boundaries.ts';
+import type { Word } from './split-words.ts';
+import { createWordSet, DAY_PARTS, MONTHS_BY_NAME } from './vocabulary.ts';
 
 type DaysMatch = Match<Partial<RepeatRule>>;
 
-const LEAP_YEAR = 2000;
 const PLURAL_DAY_PARTS = createWordSet('mornings afternoons evenings nights');
-const PERIODS_BY_ADVERB = new Map<string, Period>([
-  ['daily', { frequency: 'DAILY', interval: 1 }],
-  ['everyday', { frequency: 'DAILY', interval: 1 }],
-  ['nightly', { frequency: 'DAILY', interval: 1 }],
-  ['weekly', { frequency: 'WEEKLY', interval: 1 }],
-  ['biweekly', { frequency: 'WEEKLY', interval: 2 }],
-  ['bi-weekly', { frequency: 'WEEKLY', interval: 2 }],
-  ['fortnightly', { frequency: 'WEEKLY', interval: 2 }],
-  ['monthly', { frequency: 'MONTHLY', interval: 1 }],
-  ['quarterly', { frequency: 'MONTHLY', interval: 3 }],
-  ['yearly', { frequency: 'YEARLY', interval: 1 }],
-  ['annually', { frequency: 'YEARLY', interval: 1 }],
-]);
-
-/** Matches "every" as 1, "every other" as 2 and "every 3" as 3. */
-function matchEvery(context: MatchContext, startIndex: number): Match<number> | null {
-  const index = skipWord(context, startIndex, 'once');
-  if (!EVERY_WORDS.has(getText(context, index))) {
-    return null;
-  }
-  if (getText(context, index + 1) === 'other') {
-    return { value: 2, endIndex: index + 2 };
-  }
-  return matchCardinal(context, index + 1) ?? { value: 1, endIndex: index + 1 };
-}
-
-/** Matches "weekly", "once a week", "every 2 weeks", "every third day" or "every morning". */
-function matchFrequency(context: MatchContext, index: number): Match<Period> | null {
-  const text = getText(context, index);
-  const adverbPeriod = PERIODS_BY_ADVERB.get(text);
-  if (adverbPeriod) {
-    const isAdjective = continuesTitle(context, index) || !isWordGroupBoundary(context, index + 1);
-    return isAdjective ? null : { value: adverbPeriod, endIndex: index + 1 };
-  }
-  if (text === 'once' && ['a', 'per'].includes(getText(context, index + 1))) {
-    return matchPeriodUnit(context, index + 2);
-  }
-  const every = matchEvery(context, index);
-  if (every === null) {
-    return null;
-  }
-  const { value: interval, endIndex } = matchOrdinal(context, every.endIndex) ?? every;
-  return DAY_PARTS.has(getText(context, endIndex))
-    ? { value: { frequency: 'DAILY', interval }, endIndex: endIndex + 1 }
-    : matchPeriodUnit(context, endIndex, interval);
-}
 
 function matchDaysOfWeek(context: MatchContext, index: number): DaysMatch | null {
   const weekdays = matchWeekdays(context, index);
@@ -94,7 +48,7 @@ function matchDaysOfYear(context: MatchContext, index: number): DaysMatch | null
   const date = matchMonthAndDay(context, index);
   if (date) {
     const { month, day } = date.value;
-    return isLocalDate(joinDate({ year: LEAP_YEAR, month, day }))
+    return isDayOfMonth(day, month)
       ? { value: { months: [month], monthDays: [day] }, endIndex: date.endIndex }
       : null;
   }
@@ -104,7 +58,9 @@ function matchDaysOfYear(context: MatchContext, index: number): DaysMatch | null
   }
   const monthIndex = skipWord(context, days.endIndex + 1, 'every');
   const month = MONTHS_BY_NAME.get(getText(context, monthIndex));
-  return month ? { value: { ...days.value, months: [month] }, endIndex: monthIndex + 1 } : null;
+  return month && (days.value.monthDays ?? []).every((day) => isDayOfMonth(Math.abs(day), month))
+    ? { value: { ...days.value, months: [month] }, endIndex: monthIndex + 1 }
+    : null;
 }
 
 const DAYS_MATCHERS = new Map<Frequency, Matcher<Partial<RepeatRule>>>([
@@ -140,7 +96,7 @@ function matchFrequencyFirst(context: MatchContext, index: number): Match<Repeat
 
 /** Matches days and then their frequency: "on the last friday of every month", "june 12 every year". */
 function matchDaysFirst(context: MatchContext, index: number): Match<RepeatRule> | null {
-  const daysIndex = ['on', 'at', 'by', 'every', 'each'].includes(getText(context, index)) ? index + 1 : index;
+  const daysIndex = ['on', 'at', 'by'].includes(getText(context, index)) ? index + 1 : index;
   for (const [frequency, matchDays] of DAYS_MATCHERS) {
     const days = matchDays(context, daysIndex);
     const period = days && matchFrequency(context, skipWord(context, days.endIndex, 'of'));
@@ -164,6 +120,10 @@ function matchEveryDays(context: MatchContext, index: number): Match<RepeatRule>
   if (yearDays) {
     return buildMatch({ frequency: 'YEARLY', interval: 1 }, yearDays.value, yearDays.endIndex);
   }
+  const month = MONTHS_BY_NAME.get(getText(context, index + 1));
+  if (month && isPhraseBoundary(context, index + 2)) {
+    return buildMatch({ frequency: 'YEARLY', interval: 1 }, { months: [month], monthDays: [1] }, index + 2);
+  }
   const weekdays = matchDaysOfWeek(context, every.endIndex);
   if (weekdays) {
     return buildMatch({ frequency: 'WEEKLY', interval: every.value }, weekdays.value, weekdays.endIndex);
@@ -173,7 +133,8 @@ function matchEveryDays(context: MatchContext, index: number): Match<RepeatRule>
     return null;
   }
   const period: Period = { frequency: 'MONTHLY', interval: 1 };
-  const unitIndex = skipWord(context, monthDays.endIndex + 1, 'the');
+  const hasDeterminer = ['the', 'every', 'each'].includes(getText(context, monthDays.endIndex + 1));
+  const unitIndex = monthDays.endIndex + (hasDeterminer ? 2 : 1);
   if (getText(context, monthDays.endIndex) === 'of' && getText(context, unitIndex) === 'month') {
     return buildMatch(period, monthDays.value, unitIndex + 1);
   }
@@ -197,12 +158,29 @@ function matchPluralWeekdays(context: MatchContext, index: number): Match<Repeat
     : null;
 }
 
+// A rule precedes any other that matches a prefix of it.
+const RULES_BY_HEAD = indexByHead([
+  { heads: 'WEEKDAY WEEKDAYS MONTH CARDINAL ORDINAL TENS end day', match: matchDaysFirst },
+  { heads: 'every each', match: matchEveryDays },
+  { heads: FREQUENCY_HEADS, match: matchFrequencyFirst },
+  { heads: 'WEEKDAY WEEKDAYS', match: matchPluralWeekdays },
+]);
+const REPEAT_MARKERS = new Set([...FREQUENCY_HEADS.split(' '), ...PLURAL_DAY_PARTS, 'WEEKDAYS']);
+
+export const REPEAT_HEADS = [...RULES_BY_HEAD.keys()].join(' ');
+
+/** Returns true when `words` have one that every repeat needs, such as "every", "weekly" or "mondays". */
+export function hasRepeatMarker(words: Word[]): boolean {
+  return words.some(({ head }) => REPEAT_MARKERS.has(head));
+}
+
 /** Matches a repeat without its start and end. */
 export function matchRepeat(context: MatchContext, index: number): Match<RepeatRule> | null {
-  return (
-    matchDaysFirst(context, index) ??
-    matchEveryDays(context, index) ??
-    matchFrequencyFirst(context, index) ??
-    matchPluralWeekdays(context, index)
-  );
+  for (const { match } of RULES_BY_HEAD.get(getHead(context, index)) ?? []) {
+    const repeat = match(context, index);
+    if (repeat) {
+      return repeat;
+    }
+  }
+  return null;
 }

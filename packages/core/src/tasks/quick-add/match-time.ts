@@ -1,15 +1,18 @@
 import { MINUTE_MS } from '../../time/durations.ts';
 import { toLocalDateTime, type LocalDateTime } from '../../time/time-zone.ts';
 import { matchClockTime, type ClockTime } from './match-clock-time.ts';
-import { getOriginalText, getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchQuantity } from './match-number.ts';
-import { continuesTitle, isPhraseBoundary } from './phrase-boundaries.ts';
+import {
+  continuesTitle,
+  isCapitalized,
+  isPhraseBoundary,
+  isQuantity,
+  isTokenBoundary,
+} from './phrase-boundaries.ts';
 import { createWordSet } from './vocabulary.ts';
 
 const TIME_PREPOSITIONS = createWordSet('at @ by around before for');
-const WORDS_BEFORE_QUANTITY = createWordSet(
-  'look looking aim priced valued capped sell increase decrease reduce multiply divide',
-);
 const RANGE_WORDS = createWordSet('to - – or');
 const DURATION_PREPOSITIONS = createWordSet('in under sub');
 const CITATION_VERBS = createWordSet('read study memorize memorise');
@@ -22,8 +25,7 @@ function isBareColonTime(
   index: number,
   { value, endIndex }: Match<ClockTime>,
 ): boolean {
-  const isCitation =
-    CITATION_VERBS.has(getText(context, index - 2)) && /^[A-Z]/.test(getOriginalText(context, index - 1));
+  const isCitation = CITATION_VERBS.has(getText(context, index - 2)) && isCapitalized(context, index - 1);
   return (
     (!value.needsMeridiem || value.minute % 5 === 0) &&
     !isCitation &&
@@ -49,7 +51,9 @@ export function matchTime(
     return null;
   }
   // A task has no end time, so a range stays in the title whole.
-  if (RANGE_WORDS.has(getText(context, time.endIndex)) && matchClockTime(context, time.endIndex + 1)) {
+  const rangeEnd =
+    RANGE_WORDS.has(getText(context, time.endIndex)) && matchClockTime(context, time.endIndex + 1);
+  if (rangeEnd && isPhraseBoundary(context, rangeEnd.endIndex)) {
     return null;
   }
   if (RANGE_WORDS.has(getText(context, index - 1)) && matchClockTime(context, index - 2) && !followsDate) {
@@ -57,16 +61,20 @@ export function matchTime(
   }
   const hasAt = preposition === 'at' || preposition.startsWith('@');
   switch (time.value.notation) {
-    case 'time':
-      return time;
+    case 'time': {
+      // "midnight snack", "High Noon".
+      const isNoun =
+        !/\d/.test(preposition) &&
+        (isCapitalized(context, index) || !isTokenBoundary(context, time.endIndex));
+      return hasPreposition || followsDate || !isNoun ? time : null;
+    }
     case 'colon':
       return hasAt || followsDate || isBareColonTime(context, index, time) ? time : null;
     case 'number': {
       const isIntroduced = hasAt || preposition === 'by' || (followsDate && preposition !== 'for');
-      const isQuantity =
-        WORDS_BEFORE_QUANTITY.has(getText(context, index - 1)) ||
-        WORDS_BEFORE_QUANTITY.has(getText(context, index - 2));
-      return isIntroduced && !isQuantity && isPhraseBoundary(context, time.endIndex) ? time : null;
+      return isIntroduced && !isQuantity(context, index) && isPhraseBoundary(context, time.endIndex)
+        ? time
+        : null;
     }
   }
 }

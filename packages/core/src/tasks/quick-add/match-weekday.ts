@@ -1,10 +1,9 @@
 import { addDays, getWeekdayIndex, type LocalDate } from '../../time/local-date.ts';
 import { WEEKDAYS, WEEKEND_DAYS, WORKDAYS, type Weekday } from '../recurrence/repeat-rule.ts';
 import { getText, matchSequence, skipWord, type Match, type MatchContext } from './match-context.ts';
-import { createWordSet, WEEKDAYS_BY_NAME } from './vocabulary.ts';
+import { createWordSet, WEEKDAYS_BY_NAME, WORKDAY_WORDS } from './vocabulary.ts';
 
 const RANGE_WORDS = createWordSet('to through thru - –');
-const WORKDAY_WORDS = createWordSet('weekday weekdays workday workdays weeknight weeknights');
 const WORKDAY_ADJECTIVES = createWordSet('business work working');
 
 export function getWeekdayOnOrAfter(date: LocalDate, weekday: Weekday): LocalDate {
@@ -41,10 +40,13 @@ export function matchWeekdayDate(context: MatchContext, index: number): Match<Lo
   const modifier = trailingWeek?.value ?? firstText;
   const endIndex = trailingWeek?.endIndex ?? nameEndIndex;
   if (modifier === 'next') {
-    return { value: getWeekdayOfNextWeek(context.today, weekday), endIndex };
+    return { value: getWeekdayOfNextWeek(context.getToday(), weekday), endIndex };
   }
   const includesToday = modifier === 'this' && !isComing;
-  return { value: getWeekdayOnOrAfter(addDays(context.today, includesToday ? 0 : 1), weekday), endIndex };
+  return {
+    value: getWeekdayOnOrAfter(addDays(context.getToday(), includesToday ? 0 : 1), weekday),
+    endIndex,
+  };
 }
 
 /** Looks up a weekday name in the singular or plural. */

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../time/local-date.ts';
 import type { LocalTime } from '../../time/local-time.ts';
-import { toLocalDateTime } from '../../time/time-zone.ts';
+import { toLocalDateTime, type LocalDateTime } from '../../time/time-zone.ts';
 import { buildTokens, removeTokens, type QuickAddToken } from './build-tokens.ts';
 import { findPhrases } from './find-phrases.ts';
 import { maskIgnoredTokens, type IgnoredToken } from './mask-ignored-tokens.ts';
@@ -36,16 +36,23 @@ export interface QuickAddResult {
 /** Extracts task fields from a line such as "pay rent friday at 9am @home !3". */
 export function parseQuickAdd(input: string, options: QuickAddOptions): QuickAddResult {
   const { now, timeZone, locale, listNames = [], ignoredTokens = [] } = options;
-  const { date: today, time: currentTime } = toLocalDateTime(now, timeZone);
   const words = splitWords(input);
   maskIgnoredTokens(words, ignoredTokens);
-  const context = { input, words, now, today, timeZone, locale, listNames };
+  // The zone conversion is the slowest step, and an input without a date or time does not need it.
+  let localNow: LocalDateTime | undefined;
+  const getLocalNow = () => (localNow ??= toLocalDateTime(now, timeZone));
+  const context = {
+    input,
+    words,
+    now,
+    getToday: () => getLocalNow().date,
+    getCurrentTime: () => getLocalNow().time,
+    timeZone,
+    locale,
+    listNames,
+  };
 
-  const { dueDate, dueTime, repeatRule, phrases } = resolveSchedule(
-    context,
-    findPhrases(context),
-    currentTime,
-  );
+  const { dueDate, dueTime, repeatRule, phrases } = resolveSchedule(context, findPhrases(context));
   const tokens = buildTokens(context, phrases);
   return {
     title: removeTokens(input, tokens),

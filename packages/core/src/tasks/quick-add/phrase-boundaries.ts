@@ -1,5 +1,5 @@
 import { matchClockTime } from './match-clock-time.ts';
-import { getText, type MatchContext } from './match-context.ts';
+import { getOriginalText, getText, type MatchContext } from './match-context.ts';
 import {
   createWordSet,
   MONTHS_BY_NAME,
@@ -20,7 +20,7 @@ const TOKEN_KEYWORDS = new Set([
 
 const CONNECTIVES = createWordSet(`
   about after and around asap at because before beginning between but by during ending for from if in
-  instead latest near on over please re regarding sharp so then through thru til till to unless via w/
+  instead latest near on over please re regarding sharp so that then through thru til till to unless via w/
   when while with without - – — @ &`);
 
 const TASK_VERBS = createWordSet(`
@@ -29,14 +29,16 @@ const TASK_VERBS = createWordSet(`
   post prepare print put read remember remind renew reply return review ring schedule see send sign start
   submit take tell text update vacuum visit walk wash watch water write`);
 
-const NOUN_MODIFIERS = createWordSet(
-  'a an the my our your their some any no that last previous every each other',
-);
+const NOUN_MODIFIERS = createWordSet('a an the my our your their some any no last previous every each other');
 const TOPIC_PREPOSITIONS = createWordSet(
   'about after between except from of re since than through til till to until',
 );
+const SUBJECT_PRONOUNS = createWordSet('i we he she they who');
+const QUANTITY_VERBS = createWordSet(
+  'aim cap capped cut decrease divide increase look looking lower multiply price priced raise reduce sell valued',
+);
 const NUMBER_LABELS = createWordSet(`
-  apartment apt build chapter episode flat grade level page pages part question rate rated
+  apartment apt at build chapter episode flat grade level page pages part question rate rated
   rating ratio room scale score scored section size step suite unit v verse version`);
 
 /** Returns true when the input ends at `index`, or punctuation or another token begins there. */
@@ -73,9 +75,25 @@ export function followsTopicPreposition(context: MatchContext, index: number): b
 /** Returns true when the word before `index` binds the next one into the title: "the sun", "page 3/12". */
 export function continuesTitle(context: MatchContext, index: number): boolean {
   const previousText = getText(context, index - 1);
+  const isLetterName = index > 1 && getOriginalText(context, index - 1) === 'A';
   return (
-    NOUN_MODIFIERS.has(previousText) ||
+    (NOUN_MODIFIERS.has(previousText) && !isLetterName) ||
+    SUBJECT_PRONOUNS.has(previousText) ||
     followsTopicPreposition(context, index) ||
-    (NUMBER_LABELS.has(previousText) && /^\d+[/.:-][\d/.-]+$/.test(getText(context, index)))
+    (NUMBER_LABELS.has(previousText) && /^\d\d?[/.:-][\d/.-]+$/.test(getText(context, index)))
   );
+}
+
+/** Returns true when the "at" or "by" at `index` introduces an amount: "sell at 3", "cut it by 1/2", "2 by 4". */
+export function isQuantity(context: MatchContext, index: number): boolean {
+  if (getText(context, index) !== 'by') {
+    return QUANTITY_VERBS.has(getText(context, index - 1));
+  }
+  const isDimension =
+    /^\d+$/.test(getText(context, index - 1)) && !MONTHS_BY_NAME.has(getText(context, index - 2));
+  return isDimension || [1, 2, 3].some((distance) => QUANTITY_VERBS.has(getText(context, index - distance)));
+}
+
+export function isCapitalized(context: MatchContext, index: number): boolean {
+  return /^[A-Z][a-z]/.test(getOriginalText(context, index));
 }

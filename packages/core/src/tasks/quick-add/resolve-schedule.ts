@@ -52,7 +52,7 @@ function resolveRepeatEnd(rule: RepeatRule, end: RepeatEnd, startDate: LocalDate
     : { untilDate: addDays(addPeriod(startDate, end.duration), -1) };
 }
 
-function resolveSingleSchedule(context: MatchContext, phrases: Phrases, currentTime: LocalTime): Schedule {
+function resolveSingleSchedule(context: MatchContext, phrases: Phrases): Schedule {
   const { date, time } = phrases;
   if (time === undefined || ('date' in time.value && date && date.value !== time.value.date)) {
     return {
@@ -69,9 +69,9 @@ function resolveSingleSchedule(context: MatchContext, phrases: Phrases, currentT
   // "tonight at midnight" falls on the next calendar day.
   const isNextDay = date
     ? dueTime < END_OF_NIGHT && NIGHT_WORDS.has(context.words[date.endIndex - 1]?.text ?? '')
-    : dueTime <= currentTime;
+    : dueTime <= context.getCurrentTime();
   return {
-    dueDate: addDays(date?.value ?? context.today, isNextDay ? 1 : 0),
+    dueDate: addDays(date?.value ?? context.getToday(), isNextDay ? 1 : 0),
     dueTime,
     repeatRule: null,
     phrases,
@@ -79,10 +79,13 @@ function resolveSingleSchedule(context: MatchContext, phrases: Phrases, currentT
 }
 
 /** Combines the date, time and repeat phrases into task fields. */
-export function resolveSchedule(context: MatchContext, phrases: Phrases, currentTime: LocalTime): Schedule {
+export function resolveSchedule(context: MatchContext, phrases: Phrases): Schedule {
+  if (phrases.repeat === undefined) {
+    return resolveSingleSchedule(context, phrases);
+  }
   const { repeat, repeatEnd, ...otherPhrases } = phrases;
-  const schedule = resolveSingleSchedule(context, otherPhrases, currentTime);
-  const dueDate = repeat && getSeriesStart(repeat.value, phrases.date?.value ?? context.today);
+  const schedule = resolveSingleSchedule(context, otherPhrases);
+  const dueDate = getSeriesStart(repeat.value, phrases.date?.value ?? context.getToday());
   if (!dueDate) {
     return schedule;
   }

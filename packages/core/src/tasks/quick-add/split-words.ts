@@ -1,9 +1,12 @@
+import { classifyWord } from './classify-word.ts';
 import { createWordSet, MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './vocabulary.ts';
 
 /** A word or a run of punctuation. `start` and the exclusive `end` are UTF-16 offsets in the input. */
 export interface Word {
   /** Lowercase, without the period of an abbreviation. */
   text: string;
+  /** The classifyWord symbol of the first word from here that is not a lead-in: ORDINAL for "on the 5th". */
+  head: string;
   start: number;
   end: number;
   isPunctuation: boolean;
@@ -16,6 +19,7 @@ const URL = /(?:https?:\/\/|www\.)\S+/;
 const PLAIN_WORD = /[^\s,;()]+(?:,\d{3}\b[^\s,;()]*)*/;
 const WORD_PATTERN = new RegExp(`${QUOTATION.source}|${URL.source}|${PLAIN_WORD.source}|\\S`, 'g');
 
+const LEAD_IN_WORDS = createWordSet('due on by at @ around before for the');
 const PUNCTUATION = createWordSet(', ; ( ) . : ! ? …');
 
 function isAbbreviation(text: string): boolean {
@@ -23,28 +27,38 @@ function isAbbreviation(text: string): boolean {
   return (isName && text.length <= 4) || text.endsWith('.m');
 }
 
+function assignHeads(words: Word[]): void {
+  let head = '';
+  for (let index = words.length - 1; index >= 0; index--) {
+    const word = words[index];
+    if (word) {
+      head = LEAD_IN_WORDS.has(word.text) ? head : classifyWord(word.text);
+      word.head = head;
+    }
+  }
+}
+
 export function splitWords(input: string): Word[] {
   const words: Word[] = [];
-  for (const { 0: chunk, index: start } of input.matchAll(WORD_PATTERN)) {
+  let end = 0;
+  for (const chunk of input.match(WORD_PATTERN) ?? []) {
+    const start = input.indexOf(chunk, end);
+    end = start + chunk.length;
     let length = chunk.length;
-    while (PUNCTUATION.has(chunk.charAt(length - 1))) {
+    while (PUNCTUATION.has(chunk[length - 1] ?? '')) {
       length--;
     }
     const text = chunk.slice(0, length).toLowerCase();
-    if (chunk[length] === '.' && isAbbreviation(text)) {
+    if (length < chunk.length && chunk[length] === '.' && isAbbreviation(text)) {
       length++;
     }
     if (length > 0) {
-      words.push({ text, start, end: start + length, isPunctuation: false });
+      words.push({ text, head: '', start, end: start + length, isPunctuation: false });
     }
     if (length < chunk.length) {
-      words.push({
-        text: chunk.slice(length),
-        start: start + length,
-        end: start + chunk.length,
-        isPunctuation: true,
-      });
+      words.push({ text: chunk.slice(length), head: '', start: start + length, end, isPunctuation: true });
     }
   }
+  assignHeads(words);
   return words;
 }

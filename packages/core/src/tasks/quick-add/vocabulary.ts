@@ -71,3 +71,4 @@ export const TODAY_WORDS = createWordSet('today tonight tonite');
 export const TOMORROW_WORDS = createWordSet('tomorrow tmr tmrw tmw tomorow tommorow tommorrow');
 export const DAY_PARTS = createWordSet('morning afternoon evening night');
 export const EVERY_WORDS = createWordSet('every each');
+export const WORKDAY_WORDS = createWordSet('weekday weekdays workday workdays weeknight weeknights');

@@ -1,0 +1,15 @@
+/**
+ * Indexes grammar rules by the symbols in their space-separated `heads` (see Word.head), in their given
+ * order. A word then runs only the matchers that can begin with it, and most title words run none.
+ */
+export function indexByHead<Rule extends { heads: string }>(
+  rules: readonly Rule[],
+): ReadonlyMap<string, Rule[]> {
+  const rulesByHead = new Map<string, Rule[]>();
+  for (const rule of rules) {
+    for (const head of rule.heads.split(' ')) {
+      rulesByHead.set(head, [...(rulesByHead.get(head) ?? []), rule]);
+    }
+  }
+  return rulesByHead;
+}
