@@ -1,0 +1,16 @@
+import type { AuthProvider } from '@planner/core/api/auth-endpoints';
+import type { Generated } from 'kysely';
+
+export interface AccountDirectoryTables {
+  accounts: { id: Generated<string>; clusterId: string; createdAt: Date };
+  identities: {
+    provider: AuthProvider;
+    subject: string;
+    accountId: string;
+    /** A verified address for mail. It never identifies an account. */
+    email: string | null;
+    /** The OAuth client that the refresh token was issued to. */
+    clientId: string;
+    encryptedRefreshToken: string | null;
+  };
+}

@@ -1,0 +1,37 @@
+import type { FastifyInstance } from 'fastify';
+import { registerAuth } from './auth/register-auth.ts';
+import { requireSessions } from './auth/require-sessions.ts';
+import { createHttpApp } from './http/create-http-app.ts';
+import { registerErrorHandlers } from './http/register-error-handlers.ts';
+import { registerHealthCheck } from './http/register-health-check.ts';
+import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
+import type { ServerDependencies } from './server-dependencies.ts';
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
+/** Each feature registers its routes and jobs. */
+async function registerFeatures(app: FastifyInstance, context: ServerContext): Promise<void> {
+  registerHealthCheck(app, context);
+  await registerAuth(app, context);
+}
+
+/** Migrates the control database and starts the job workers. The caller calls `app.listen` and `app.close`. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const app = await createHttpApp(dependencies);
+  const context = await openServerContext(dependencies, app.log);
+  app.addHook('onClose', () => closeServerContext(context));
+  try {
+    registerErrorHandlers(app, context);
+    requireSessions(app, context);
+    await registerFeatures(app, context);
+    await context.signals.start();
+    await context.jobs.start();
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return { app, context };
+}

@@ -1,0 +1,8 @@
+import type { Kysely } from 'kysely';
+import type { AccountDirectoryTables } from '../accounts/account-directory-tables.ts';
+import type { AuthTables } from '../auth/auth-tables.ts';
+
+/** The tables shared by all accounts. They hold no note, task or event content. */
+export interface ControlTables extends AccountDirectoryTables, AuthTables {}
+
+export type ControlDatabase = Kysely<ControlTables>;

@@ -1,0 +1,41 @@
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@planner/core/time/durations';
+import { fastify, type FastifyInstance } from 'fastify';
+import { createLoggerOptions } from '../logging/create-logger-options.ts';
+import type { ServerDependencies } from '../server-dependencies.ts';
+import { HttpError, sendHttpError } from './http-error.ts';
+
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** Returns Fastify with the plugins that every route shares. */
+export async function createHttpApp(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: createLoggerOptions(dependencies.log),
+    trustProxy: dependencies.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Fastify's own response quotes the URL.
+    frameworkErrors(_error, _request, reply) {
+      sendHttpError(reply, new HttpError(400, 'invalidRequest', 'The URL is malformed'));
+    },
+  });
+  await app.register(cookie);
+  await app.register(cors, {
+    origin: dependencies.webOrigins,
+    credentials: true,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  // A route opts in with `config.rateLimit`. The hook runs after the session check.
+  await app.register(rateLimit, {
+    global: false,
+    hook: 'preParsing',
+    keyGenerator: (request) => request.session?.accountId ?? request.ip,
+    errorResponseBuilder: (_request, { max }) =>
+      new HttpError(429, 'rateLimited', `The limit of ${max} requests is exceeded`),
+  });
+  return app;
+}

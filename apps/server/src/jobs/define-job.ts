@@ -1,0 +1,16 @@
+import type { Schema } from '@planner/core/api/endpoint';
+import type { Queue } from 'pg-boss';
+
+export interface JobDefinition<Data extends object = object> {
+  name: string;
+  /** Stored in the control database, so it holds ids and never user content. Name an account `accountId`. */
+  data: Schema<unknown, Data>;
+  /** A cron expression in UTC. One process runs the job at those times, with empty data. */
+  cron?: string;
+  /** Overrides the default retry, expiry and deduplication policy. */
+  queueOptions?: Omit<Queue, 'name' | 'partition'>;
+}
+
+export function defineJob<Data extends object>(definition: JobDefinition<Data>): JobDefinition<Data> {
+  return definition;
+}

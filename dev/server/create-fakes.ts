@@ -1,0 +1,9 @@
+import { createDevAuthDependencies } from './auth/create-dev-auth-dependencies.ts';
+import type { DevEnvironment } from './dev-environment.ts';
+
+/** Returns a stand-in for each external service. Tests reach them through `server.dependencies`. */
+export async function createFakes(environment: DevEnvironment) {
+  return {
+    ...(await createDevAuthDependencies(environment)),
+  };
+}

@@ -1,0 +1,51 @@
+import { exchangeSignInCodeEndpoint, startSignInEndpoint } from '@planner/core/api/auth-endpoints';
+import { createApiClient } from '@planner/core/api/create-api-client';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+
+function postForm(url, fields, fetch) {
+  return fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: new URLSearchParams(fields).toString(),
+    redirect: 'manual',
+  });
+}
+
+/** Acts as the browser on the local provider's page. Returns the URL to which the server redirects it. */
+export async function submitProviderPage(authorizationUrl, fields, fetch = globalThis.fetch) {
+  const response = await postForm(authorizationUrl, fields, fetch);
+  if (response.headers.has('location')) {
+    return (await fetch(response.headers.get('location'), { redirect: 'manual' })).headers.get('location');
+  }
+  const html = await response.text();
+  const [, callbackUrl] = html.match(/action="(.+?)"/);
+  const inputs = Array.from(html.matchAll(/name="(\w+)" value="(.+?)"/g), ([, name, value]) => [name, value]);
+  return (await postForm(callbackUrl, inputs, fetch)).headers.get('location');
+}
+
+/** Starts a code flow as the app does. */
+export async function startSignIn(
+  baseUrl,
+  { provider = 'google', returnUrl = 'dailyplanner://sign-in', fetch = globalThis.fetch } = {},
+) {
+  const codeVerifier = randomBytes(32).toString('base64url');
+  const codeChallenge = createHash('sha256').update(codeVerifier).digest('base64url');
+  const api = createApiClient({ baseUrl, fetch, token: null });
+  const { authorizationUrl } = await api.call(startSignInEndpoint, { provider, codeChallenge, returnUrl });
+  return { authorizationUrl, codeVerifier };
+}
+
+/** Runs a code flow up to the redirect into the app. Returns the input of the exchange endpoint. */
+export async function requestSignInCode(baseUrl, { accountName = randomUUID(), ...options } = {}) {
+  const { authorizationUrl, codeVerifier } = await startSignIn(baseUrl, options);
+  const redirectUrl = await submitProviderPage(authorizationUrl, { accountName }, options.fetch);
+  return { code: new URL(redirectUrl).searchParams.get('code'), codeVerifier };
+}
+
+/** Signs in to a dev server as a phone does. Without `accountName`, the account is new. */
+export async function signIn(baseUrl, { fetch = globalThis.fetch, ...options } = {}) {
+  const input = await requestSignInCode(baseUrl, { ...options, fetch });
+  const publicApi = createApiClient({ baseUrl, fetch, token: null });
+  const { accountId, token } = await publicApi.call(exchangeSignInCodeEndpoint, input);
+  return { accountId, token, api: createApiClient({ baseUrl, fetch, token }) };
+}
