@@ -2,13 +2,18 @@ import { exchangeSignInCodeEndpoint, startSignInEndpoint } from '@planner/core/a
 import { createApiClient } from '@planner/core/api/create-api-client';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-function postForm(url, fields, fetch) {
+export function postForm(url, fields, fetch = globalThis.fetch) {
   return fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/x-www-form-urlencoded' },
     body: new URLSearchParams(fields).toString(),
     redirect: 'manual',
   });
+}
+
+export function readFormFields(html) {
+  const matches = html.matchAll(/name="(\w+)" value="(.+?)"/g);
+  return new URLSearchParams(Array.from(matches, ([, name, value]) => [name, value]));
 }
 
 /** Acts as the browser on the local provider's page. Returns the URL to which the server redirects it. */
@@ -19,8 +24,7 @@ export async function submitProviderPage(authorizationUrl, fields, fetch = globa
   }
   const html = await response.text();
   const [, callbackUrl] = html.match(/action="(.+?)"/);
-  const inputs = Array.from(html.matchAll(/name="(\w+)" value="(.+?)"/g), ([, name, value]) => [name, value]);
-  return (await postForm(callbackUrl, inputs, fetch)).headers.get('location');
+  return (await postForm(callbackUrl, readFormFields(html), fetch)).headers.get('location');
 }
 
 /** Starts a code flow as the app does. */

@@ -10,6 +10,21 @@ import { HttpError, sendHttpError } from './http-error.ts';
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
+/** Without this, a request that finishes during shutdown delays it by the whole keep-alive timeout. */
+function disableKeepAliveOnClose(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+    done();
+  });
+}
+
 /** Returns Fastify with the plugins that every route shares. */
 export async function createHttpApp(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const app = fastify({
@@ -21,6 +36,7 @@ export async function createHttpApp(dependencies: ServerDependencies): Promise<F
       sendHttpError(reply, new HttpError(400, 'invalidRequest', 'The URL is malformed'));
     },
   });
+  disableKeepAliveOnClose(app);
   await app.register(cookie);
   await app.register(cors, {
     origin: dependencies.webOrigins,
