@@ -1,5 +1,5 @@
 import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
-import type { Phrases } from './find-phrases.ts';
+import type { Phrase, Phrases } from './find-phrases.ts';
 import { getText, type MatchContext } from './match-context.ts';
 import { createWordSet } from './vocabulary.ts';
 
@@ -20,26 +20,26 @@ interface WordRange {
   endIndex: number;
 }
 
-const PHRASE_KINDS = ['list', 'priority', 'repeat', 'repeatEnd', 'date', 'time'] as const;
 const SEPARATORS = createWordSet(', ; : . - – —');
 
+function createRange(kind: QuickAddTokenKind, first: Phrase<unknown>, last = first): WordRange {
+  return { kind, startIndex: first.startIndex, endIndex: last.endIndex };
+}
+
 /** Returns the ranges in input order. A repeat and an end that directly follows it are one range. */
-function listRanges(phrases: Phrases): WordRange[] {
-  const ranges: WordRange[] = [];
-  for (const kind of PHRASE_KINDS) {
-    const phrase = phrases[kind];
-    const previousRange = ranges.at(-1);
-    if (phrase && kind === 'repeatEnd' && previousRange?.endIndex === phrase.startIndex) {
-      previousRange.endIndex = phrase.endIndex;
-    } else if (phrase) {
-      ranges.push({
-        kind: kind === 'repeatEnd' ? 'repeat' : kind,
-        startIndex: phrase.startIndex,
-        endIndex: phrase.endIndex,
-      });
-    }
-  }
-  return ranges.sort((left, right) => left.startIndex - right.startIndex);
+function listRanges({ list, priority, repeat, repeatEnd, date, time }: Phrases): WordRange[] {
+  const isEndAttached = repeat && repeatEnd?.startIndex === repeat.endIndex;
+  const ranges = [
+    list && createRange('list', list),
+    priority && createRange('priority', priority),
+    date && createRange('date', date),
+    time && createRange('time', time),
+    repeat && createRange('repeat', repeat, isEndAttached ? repeatEnd : repeat),
+    repeatEnd && !isEndAttached ? createRange('repeat', repeatEnd) : undefined,
+  ];
+  return ranges
+    .filter((range) => range !== undefined)
+    .sort((left, right) => left.startIndex - right.startIndex);
 }
 
 /** Extends a run of adjacent ranges, from `first` to `last`, over punctuation that only sets it apart. */
@@ -79,7 +79,9 @@ function extendOverPunctuation(context: MatchContext, ranges: WordRange[]): void
 /** Returns the character ranges of `phrases`, in order and without overlap. */
 export function buildTokens(context: MatchContext, phrases: Phrases): QuickAddToken[] {
   const ranges = listRanges(phrases);
-  extendOverPunctuation(context, ranges);
+  if (context.words.some((word) => word.isPunctuation)) {
+    extendOverPunctuation(context, ranges);
+  }
   return ranges.map(({ kind, startIndex, endIndex }) => {
     const start = context.words[startIndex]?.start ?? 0;
     const end = context.words[endIndex - 1]?.end ?? start;

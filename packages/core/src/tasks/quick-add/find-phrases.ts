@@ -93,7 +93,7 @@ function matchEndPhrase(context: MatchContext, index: number, phrases: Phrases):
         context,
         index,
         followsRepeat(context, index, phrases),
-        phrases.date?.value ?? context.getToday(),
+        phrases.date?.value ?? context.today,
       )
     : null;
 }

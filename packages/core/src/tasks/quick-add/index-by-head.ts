@@ -1,3 +1,5 @@
+import { getHead, type Match, type MatchContext, type Matcher } from './match-context.ts';
+
 /**
  * Indexes grammar rules by the symbols in their space-separated `heads` (see Word.head), in their given
  * order. A word then runs only the matchers that can begin with it, and most title words run none.
@@ -12,4 +14,23 @@ export function indexByHead<Rule extends { heads: string }>(
     }
   }
   return rulesByHead;
+}
+
+/** Returns the first match of the rules for the word at `index`. */
+export function matchByHead<Value>(
+  context: MatchContext,
+  index: number,
+  rulesByHead: ReadonlyMap<string, { match: Matcher<Value> }[]>,
+): Match<Value> | null {
+  const rules = rulesByHead.get(getHead(context, index));
+  if (rules === undefined) {
+    return null;
+  }
+  for (const rule of rules) {
+    const match = rule.match(context, index);
+    if (match) {
+      return match;
+    }
+  }
+  return null;
 }

@@ -77,7 +77,7 @@ export function matchNamedDate(context: MatchContext, index: number): Match<Loca
   const yearIndex = skipWord(context, monthAndDay.endIndex, ',');
   const yearText = getText(context, yearIndex);
   const hasYear = /^20\d\d$/.test(yearText);
-  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context.getToday());
+  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context.today);
   return date ? { value: date, endIndex: hasYear ? yearIndex + 1 : monthAndDay.endIndex } : null;
 }
 
@@ -85,13 +85,13 @@ function isMonthFirst(locale: string): boolean {
   return /11.*22/.test(formatDate('2000-11-22', locale, 'numeric'));
 }
 
-function parseNumericDate(text: string, { locale, getToday }: MatchContext): LocalDate | null {
+function parseNumericDate(text: string, { locale, today }: MatchContext): LocalDate | null {
   const yearFirst = /^(20\d\d)([-/.])(\d\d?)\2(\d\d?)$/.exec(text);
   if (yearFirst) {
     return resolveDate(
       { month: Number(yearFirst[3]), day: Number(yearFirst[4]) },
       Number(yearFirst[1]),
-      getToday(),
+      today,
     );
   }
   // Periods and hyphens need a full year, since "2.10" is a version and "3-5" a range.
@@ -102,7 +102,7 @@ function parseNumericDate(text: string, { locale, getToday }: MatchContext): Loc
   }
   const [first, second] = [Number(groups[1]), Number(groups[2])];
   const monthAndDay = isMonthFirst(locale) ? { month: first, day: second } : { month: second, day: first };
-  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, getToday());
+  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, today);
 }
 
 /** Matches "2027-02-01", or "1/25", "25/1/27" and "25.1.2027" in the order of the locale. */
@@ -118,7 +118,7 @@ export function matchOrdinalDate(context: MatchContext, index: number): Match<Lo
     return null;
   }
   const date = [0, 1, 2]
-    .map((monthCount) => addMonths(context.getToday(), monthCount, day.value))
-    .find((candidate) => candidate >= context.getToday() && splitDate(candidate).day === day.value);
+    .map((monthCount) => addMonths(context.today, monthCount, day.value))
+    .find((candidate) => candidate >= context.today && splitDate(candidate).day === day.value);
   return date ? { value: date, endIndex: day.endIndex } : null;
 }

@@ -1,3 +1,4 @@
+import { indexByHead, matchByHead } from './index-by-head.ts';
 import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchCardinal } from './match-number.ts';
 import { CARDINALS_BY_NAME, createWordSet } from './vocabulary.ts';
@@ -17,14 +18,6 @@ const AM_WORDS = createWordSet('am a.m');
 const PM_WORDS = createWordSet('pm p.m');
 const OCLOCK_WORDS = createWordSet("o'clock o’clock oclock");
 const DIGITS_PATTERN = /^@?(\d{1,2})(?:([:.h]?)([0-5]\d))?([ap]\.?m)?$/;
-
-export const CLOCK_TIME_HEADS = [
-  'CARDINAL',
-  'NUMERIC',
-  'TAG',
-  ...HOURS_BY_NAME.keys(),
-  ...MINUTES_BY_FRACTION.keys(),
-].join(' ');
 
 export function applyMeridiem(hour: number, isAfterNoon: boolean): number {
   return (hour % 12) + (isAfterNoon ? 12 : 0);
@@ -134,9 +127,15 @@ function matchHourFraction(context: MatchContext, index: number): Match<ClockTim
   return { value: { ...time.value, ...fields, notation: 'time' }, endIndex: time.endIndex };
 }
 
+const RULES_BY_HEAD = indexByHead([
+  { heads: 'CARDINAL noon midday midnight', match: matchNamedTime },
+  { heads: 'CARDINAL NUMERIC TAG', match: matchHourWithSuffix },
+  { heads: 'half quarter', match: matchHourFraction },
+]);
+
+export const CLOCK_TIME_HEADS = [...RULES_BY_HEAD.keys()].join(' ');
+
 /** Matches the notation of a time of day, whatever surrounds it. */
 export function matchClockTime(context: MatchContext, index: number): Match<ClockTime> | null {
-  return (
-    matchNamedTime(context, index) ?? matchHourWithSuffix(context, index) ?? matchHourFraction(context, index)
-  );
+  return matchByHead(context, index, RULES_BY_HEAD);
 }

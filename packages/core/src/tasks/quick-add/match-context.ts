@@ -7,8 +7,8 @@ export interface MatchContext {
   input: string;
   words: Word[];
   now: Date;
-  getToday: () => LocalDate;
-  getCurrentTime: () => LocalTime;
+  today: LocalDate;
+  currentTime: LocalTime;
   timeZone: string;
   locale: string;
   listNames: readonly string[];

@@ -16,31 +16,16 @@ const VERBS_WITH_BY = createWordSet('come drop pop stop swing');
 const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun');
 const AMBIGUOUS_MONTHS = createWordSet('jan mar march april may june august');
 const FRACTIONS = createWordSet('1/2 1/3 2/3 1/4 3/4 1/8 3/8 5/8 7/8 24/7');
-const IDIOMS = new Set([
-  'ash wednesday',
-  'black friday',
-  'casual friday',
-  'cyber monday',
-  'easter monday',
-  'easter sunday',
-  'fat tuesday',
-  'freaky friday',
-  'full sun',
-  'giving tuesday',
-  'good friday',
-  'morning sun',
-  'palm sunday',
-  'rising sun',
-  'ruby tuesday',
-  'shrove tuesday',
-  'sunday best',
-  'sunday paper',
-  'sunday roast',
-  'sunday school',
-  'super tuesday',
-  'taco tuesday',
-  'usa today',
+const IDIOM_PREFIXES = new Map([
+  ['monday', createWordSet('cyber easter manic')],
+  ['tuesday', createWordSet('fat giving shrove super taco')],
+  ['wednesday', createWordSet('ash')],
+  ['friday', createWordSet('black casual freaky good')],
+  ['sunday', createWordSet('easter palm')],
+  ['sun', createWordSet('direct full morning rising')],
+  ['today', createWordSet('usa')],
 ]);
+const SUNDAY_IDIOM_SUFFIXES = createWordSet('best paper roast school');
 
 /** `isIntroduced` is true when a preposition or a time of day precedes the date at `index`. */
 function isDueDate(
@@ -59,7 +44,10 @@ function isDueDate(
     case 'relativeDay':
       return !endsName && (index === 0 || !startsName);
     case 'phrase':
-      return !(text === 'in' && endsName && isCapitalized(context, index - 1)) && (endsPhrase || index === 0);
+      return (
+        !(getOriginalText(context, index) === 'in' && endsName && isCapitalized(context, index - 1)) &&
+        (endsPhrase || index === 0)
+      );
     case 'monthName': {
       const isAmbiguous =
         getText(context, endIndex - 2) === 'of' ||
@@ -72,13 +60,18 @@ function isDueDate(
         const isAcronym = getOriginalText(context, index) === text.toUpperCase();
         return isIntroduced ? endsPhrase : !isAcronym && isTokenBoundary(context, endIndex);
       }
-      return endsPhrase || isIntroduced || (index === 0 && !startsName) || !WEEKDAYS_BY_NAME.has(text);
+      return (
+        endsPhrase ||
+        isIntroduced ||
+        (index === 0 && !startsName && text !== 'wed') ||
+        !WEEKDAYS_BY_NAME.has(text)
+      );
     case 'numeric':
       if (FRACTIONS.has(text)) {
         const isFactor = getText(context, index - 1) === 'by' && isQuantity(context, index - 1);
         return (isIntroduced && endsPhrase && !isFactor) || matchTime(context, endIndex, false) !== null;
       }
-      return endsPhrase || (/\d{4}/.test(text) && (isIntroduced || index === 0));
+      return endsPhrase || isIntroduced || index === 0;
     case 'ordinal': {
       const hasDigits = /^\d/.test(getText(context, endIndex - 1));
       // "Friday the 13th" is a name when the next 13th is not a Friday.
@@ -115,8 +108,8 @@ function isDatePreposition(context: MatchContext, index: number): boolean {
 function isBoundToTitle(context: MatchContext, index: number, { notation }: DateMatch): boolean {
   const text = getText(context, index);
   return (
-    IDIOMS.has(`${getText(context, index - 1)} ${text}`) ||
-    IDIOMS.has(`${text} ${getText(context, index + 1)}`) ||
+    IDIOM_PREFIXES.get(text)?.has(getText(context, index - 1)) ||
+    (text === 'sunday' && SUNDAY_IDIOM_SUFFIXES.has(getText(context, index + 1))) ||
     (notation === 'relativeDay' ? followsTopicPreposition(context, index) : continuesTitle(context, index))
   );
 }

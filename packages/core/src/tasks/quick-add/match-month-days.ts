@@ -1,5 +1,5 @@
 import { selectWeekdays, type RepeatRule } from '../recurrence/repeat-rule.ts';
-import { getText, matchSequence, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getHead, getText, matchSequence, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchOrdinal } from './match-number.ts';
 import { findWeekday, matchWorkday } from './match-weekday.ts';
 
@@ -26,7 +26,9 @@ function matchPosition(context: MatchContext, startIndex: number): Match<number>
 
 /** Matches days within a month: "the 1st and 15th", "last day", "second tuesday" or "last weekday". */
 export function matchMonthDays(context: MatchContext, index: number): Match<Partial<RepeatRule>> | null {
-  const sequence = matchSequence(context, index, matchPosition);
+  const head = getHead(context, index);
+  const sequence =
+    head === 'ORDINAL' || head === 'TENS' ? matchSequence(context, index, matchPosition) : null;
   if (sequence === null) {
     return null;
   }

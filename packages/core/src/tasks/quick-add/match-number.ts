@@ -1,4 +1,4 @@
-import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getHead, getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { CARDINALS_BY_NAME, ORDINALS_BY_NAME, TENS_BY_NAME } from './vocabulary.ts';
 
 /** Matches a word of `valuesByName`, alone or after tens: "five", "forty five", "twenty-first". */
@@ -24,15 +24,28 @@ function matchNumberWords(
 
 /** Matches a positive integer below 1,000 in digits, or below 100 in words. */
 export function matchCardinal(context: MatchContext, index: number): Match<number> | null {
+  const head = getHead(context, index);
+  if (head !== 'CARDINAL' && head !== 'TENS') {
+    return null;
+  }
   const text = getText(context, index);
-  const value = /^\d{1,3}$/.test(text) ? Number(text) : TENS_BY_NAME.get(text);
+  const digitsValue = Number(text);
+  if (digitsValue > 0) {
+    return digitsValue < 1000 ? { value: digitsValue, endIndex: index + 1 } : null;
+  }
+  const tens = TENS_BY_NAME.get(text);
   return (
-    matchNumberWords(context, index, CARDINALS_BY_NAME) ?? (value ? { value, endIndex: index + 1 } : null)
+    matchNumberWords(context, index, CARDINALS_BY_NAME) ??
+    (tens ? { value: tens, endIndex: index + 1 } : null)
   );
 }
 
 /** Matches "3rd" or "third". */
 export function matchOrdinal(context: MatchContext, index: number): Match<number> | null {
+  const head = getHead(context, index);
+  if (head !== 'ORDINAL' && head !== 'TENS') {
+    return null;
+  }
   const text = getText(context, index);
   return /^[1-9]\d?(?:st|nd|rd|th)$/.test(text)
     ? { value: parseInt(text, 10), endIndex: index + 1 }

@@ -22,7 +22,9 @@ const PERIODS_BY_UNIT = new Map(
 /** Matches a unit such as "weeks" and returns `unitCount` of it. */
 export function matchPeriodUnit(context: MatchContext, index: number, unitCount = 1): Match<Period> | null {
   const unit = PERIODS_BY_UNIT.get(getText(context, index));
-  return unit ? { value: { ...unit, interval: unit.interval * unitCount }, endIndex: index + 1 } : null;
+  return unit
+    ? { value: { frequency: unit.frequency, interval: unit.interval * unitCount }, endIndex: index + 1 }
+    : null;
 }
 
 /** Matches "3 days", "two weeks" or "a month". */

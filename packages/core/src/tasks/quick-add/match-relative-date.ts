@@ -32,28 +32,27 @@ function addWorkdays(startDate: LocalDate, dayCount: number): LocalDate {
 export function matchRelativeDay(context: MatchContext, index: number): Match<LocalDate> | null {
   const text = getText(context, index);
   if (TODAY_WORDS.has(text) || TOMORROW_WORDS.has(text)) {
-    return { value: addDays(context.getToday(), TODAY_WORDS.has(text) ? 0 : 1), endIndex: index + 1 };
+    return { value: addDays(context.today, TODAY_WORDS.has(text) ? 0 : 1), endIndex: index + 1 };
   }
   if (text === 'this' && DAY_PARTS.has(getText(context, index + 1))) {
-    return { value: context.getToday(), endIndex: index + 2 };
+    return { value: context.today, endIndex: index + 2 };
   }
   const dayIndex = skipWord(context, index, 'the');
   const isDayAfter = getText(context, dayIndex) === 'day' && getText(context, dayIndex + 1) === 'after';
   return isDayAfter && TOMORROW_WORDS.has(getText(context, dayIndex + 2))
-    ? { value: addDays(context.getToday(), 2), endIndex: dayIndex + 3 }
+    ? { value: addDays(context.today, 2), endIndex: dayIndex + 3 }
     : null;
 }
 
 /** Matches "in 3 days", "in 5 business days", "two weeks from now" or "a week from friday". */
 export function matchDateOffset(context: MatchContext, index: number): Match<LocalDate> | null {
-  const today = context.getToday();
   const hasPreposition = getText(context, index) === 'in' || getText(context, index) === 'within';
   const period = matchPeriod(context, hasPreposition ? index + 1 : index);
   if (period && getText(context, period.endIndex) === 'from') {
     const originIndex = period.endIndex + 1;
     const origin =
       getText(context, originIndex) === 'now'
-        ? { value: today, endIndex: originIndex + 1 }
+        ? { value: context.today, endIndex: originIndex + 1 }
         : (matchRelativeDay(context, originIndex) ?? matchWeekdayDate(context, originIndex));
     if (origin) {
       return { value: addPeriod(origin.value, period.value), endIndex: origin.endIndex };
@@ -63,11 +62,11 @@ export function matchDateOffset(context: MatchContext, index: number): Match<Loc
     return null;
   }
   if (period) {
-    return { value: addPeriod(today, period.value), endIndex: period.endIndex };
+    return { value: addPeriod(context.today, period.value), endIndex: period.endIndex };
   }
   const quantity = matchQuantity(context, index + 1);
   const unit = quantity && matchWorkday(context, quantity.endIndex);
-  return unit && { value: addWorkdays(today, quantity.value), endIndex: unit.endIndex };
+  return unit && { value: addWorkdays(context.today, quantity.value), endIndex: unit.endIndex };
 }
 
 function getPeriodStart(phrase: string, today: LocalDate): LocalDate | null {
@@ -89,16 +88,13 @@ function getPeriodStart(phrase: string, today: LocalDate): LocalDate | null {
 
 /** Matches "this weekend", "next week" or "next month" as the first day of that period. */
 export function matchPeriodStart(context: MatchContext, index: number): Match<LocalDate> | null {
-  const date = getPeriodStart(
-    `${getText(context, index)} ${getText(context, index + 1)}`,
-    context.getToday(),
-  );
+  const date = getPeriodStart(`${getText(context, index)} ${getText(context, index + 1)}`, context.today);
   return date ? { value: date, endIndex: index + 2 } : null;
 }
 
 /** Matches "the month", "next month" or "march" as its first day that is not in the past. */
 export function matchMonth(context: MatchContext, index: number): Match<LocalDate> | null {
-  const today = context.getToday();
+  const { today } = context;
   const text = getText(context, index);
   const month = MONTHS_BY_NAME.get(text);
   if (month) {
@@ -113,7 +109,7 @@ export function matchMonth(context: MatchContext, index: number): Match<LocalDat
 
 /** Matches the end of the day, week, month or year. A week ends on Friday. */
 export function matchPeriodEnd(context: MatchContext, startIndex: number): Match<LocalDate> | null {
-  const today = context.getToday();
+  const { today } = context;
   const index = skipWord(context, startIndex, 'the');
   if (getText(context, index) !== 'end' || getText(context, index + 1) !== 'of') {
     return null;

@@ -4,13 +4,13 @@ import {
   type Frequency,
   type RepeatRule,
 } from '../recurrence/repeat-rule.ts';
-import { indexByHead } from './index-by-head.ts';
+import { indexByHead, matchByHead } from './index-by-head.ts';
 import { isDayOfMonth, matchDayNumber, matchMonthAndDay } from './match-calendar-date.ts';
-import { getHead, getText, skipWord, type Match, type MatchContext, type Matcher } from './match-context.ts';
+import { getText, skipWord, type Match, type MatchContext, type Matcher } from './match-context.ts';
 import { FREQUENCY_HEADS, matchEvery, matchFrequency } from './match-frequency.ts';
 import { matchMonthDays } from './match-month-days.ts';
 import { matchCardinal } from './match-number.ts';
-import type { Period } from './match-period.ts';
+import { matchPeriodUnit, type Period } from './match-period.ts';
 import { matchWeekdays } from './match-weekday.ts';
 import { continuesTitle, isPhraseBoundary } from './phrase-boundaries.ts';
 import type { Word } from './split-words.ts';
@@ -74,7 +74,9 @@ function buildMatch(
   fields: Partial<RepeatRule>,
   endIndex: number,
 ): Match<RepeatRule> {
-  return { value: buildRepeatRule(frequency, { ...fields, interval }), endIndex };
+  const rule = buildRepeatRule(frequency, fields);
+  rule.interval = interval;
+  return { value: rule, endIndex };
 }
 
 /** Returns true when the ordinal that ends `days` modifies a noun: "the 3rd floor". */
@@ -113,7 +115,7 @@ function matchDaysFirst(context: MatchContext, index: number): Match<RepeatRule>
 /** Matches "every" and days that imply the frequency: "every june 12", "every 15th", "every other tuesday". */
 function matchEveryDays(context: MatchContext, index: number): Match<RepeatRule> | null {
   const every = matchEvery(context, index);
-  if (every === null) {
+  if (every === null || matchPeriodUnit(context, every.endIndex)) {
     return null;
   }
   const yearDays = matchDaysOfYear(context, index + 1);
@@ -176,11 +178,5 @@ export function hasRepeatMarker(words: Word[]): boolean {
 
 /** Matches a repeat without its start and end. */
 export function matchRepeat(context: MatchContext, index: number): Match<RepeatRule> | null {
-  for (const { match } of RULES_BY_HEAD.get(getHead(context, index)) ?? []) {
-    const repeat = match(context, index);
-    if (repeat) {
-      return repeat;
-    }
-  }
-  return null;
+  return matchByHead(context, index, RULES_BY_HEAD);
 }

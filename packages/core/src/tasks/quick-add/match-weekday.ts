@@ -40,11 +40,11 @@ export function matchWeekdayDate(context: MatchContext, index: number): Match<Lo
   const modifier = trailingWeek?.value ?? firstText;
   const endIndex = trailingWeek?.endIndex ?? nameEndIndex;
   if (modifier === 'next') {
-    return { value: getWeekdayOfNextWeek(context.getToday(), weekday), endIndex };
+    return { value: getWeekdayOfNextWeek(context.today, weekday), endIndex };
   }
   const includesToday = modifier === 'this' && !isComing;
   return {
-    value: getWeekdayOnOrAfter(addDays(context.getToday(), includesToday ? 0 : 1), weekday),
+    value: getWeekdayOnOrAfter(addDays(context.today, includesToday ? 0 : 1), weekday),
     endIndex,
   };
 }

@@ -1,8 +1,8 @@
 import type { LocalDate } from '../../time/local-date.ts';
 import type { LocalTime } from '../../time/local-time.ts';
-import { toLocalDateTime, type LocalDateTime } from '../../time/time-zone.ts';
 import { buildTokens, removeTokens, type QuickAddToken } from './build-tokens.ts';
 import { findPhrases } from './find-phrases.ts';
+import { getLocalNow } from './get-local-now.ts';
 import { maskIgnoredTokens, type IgnoredToken } from './mask-ignored-tokens.ts';
 import { resolveSchedule } from './resolve-schedule.ts';
 import { splitWords } from './split-words.ts';
@@ -38,19 +38,8 @@ export function parseQuickAdd(input: string, options: QuickAddOptions): QuickAdd
   const { now, timeZone, locale, listNames = [], ignoredTokens = [] } = options;
   const words = splitWords(input);
   maskIgnoredTokens(words, ignoredTokens);
-  // The zone conversion is the slowest step, and an input without a date or time does not need it.
-  let localNow: LocalDateTime | undefined;
-  const getLocalNow = () => (localNow ??= toLocalDateTime(now, timeZone));
-  const context = {
-    input,
-    words,
-    now,
-    getToday: () => getLocalNow().date,
-    getCurrentTime: () => getLocalNow().time,
-    timeZone,
-    locale,
-    listNames,
-  };
+  const { date: today, time: currentTime } = getLocalNow(now, timeZone);
+  const context = { input, words, now, today, currentTime, timeZone, locale, listNames };
 
   const { dueDate, dueTime, repeatRule, phrases } = resolveSchedule(context, findPhrases(context));
   const tokens = buildTokens(context, phrases);

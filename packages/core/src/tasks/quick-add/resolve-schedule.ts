@@ -59,7 +59,7 @@ function resolveSingleSchedule(context: MatchContext, phrases: Phrases): Schedul
       dueDate: date?.value ?? null,
       dueTime: null,
       repeatRule: null,
-      phrases: { ...phrases, time: undefined },
+      phrases: time ? { ...phrases, time: undefined } : phrases,
     };
   }
   if ('date' in time.value) {
@@ -69,32 +69,30 @@ function resolveSingleSchedule(context: MatchContext, phrases: Phrases): Schedul
   // "tonight at midnight" falls on the next calendar day.
   const isNextDay = date
     ? dueTime < END_OF_NIGHT && NIGHT_WORDS.has(context.words[date.endIndex - 1]?.text ?? '')
-    : dueTime <= context.getCurrentTime();
-  return {
-    dueDate: addDays(date?.value ?? context.getToday(), isNextDay ? 1 : 0),
-    dueTime,
-    repeatRule: null,
-    phrases,
-  };
+    : dueTime <= context.currentTime;
+  const baseDate = date?.value ?? context.today;
+  return { dueDate: isNextDay ? addDays(baseDate, 1) : baseDate, dueTime, repeatRule: null, phrases };
 }
 
 /** Combines the date, time and repeat phrases into task fields. */
 export function resolveSchedule(context: MatchContext, phrases: Phrases): Schedule {
-  if (phrases.repeat === undefined) {
-    return resolveSingleSchedule(context, phrases);
-  }
-  const { repeat, repeatEnd, ...otherPhrases } = phrases;
-  const schedule = resolveSingleSchedule(context, otherPhrases);
-  const dueDate = getSeriesStart(repeat.value, phrases.date?.value ?? context.getToday());
-  if (!dueDate) {
+  const { repeat, repeatEnd } = phrases;
+  const schedule = resolveSingleSchedule(context, phrases);
+  if (repeat === undefined) {
     return schedule;
   }
-  const end = repeatEnd ? resolveRepeatEnd(repeat.value, repeatEnd.value, dueDate) : {};
-  const isEndValid = !end.untilDate || end.untilDate >= dueDate;
+  const dueDate = getSeriesStart(repeat.value, phrases.date?.value ?? context.today);
+  if (dueDate === null) {
+    return { ...schedule, phrases: { ...schedule.phrases, repeat: undefined, repeatEnd: undefined } };
+  }
+  const rule = repeatEnd
+    ? { ...repeat.value, ...resolveRepeatEnd(repeat.value, repeatEnd.value, dueDate) }
+    : repeat.value;
+  const isEndValid = rule.untilDate === null || rule.untilDate >= dueDate;
   return {
     dueDate,
     dueTime: schedule.dueTime,
-    repeatRule: formatRepeatRule(isEndValid ? { ...repeat.value, ...end } : repeat.value),
-    phrases: { ...schedule.phrases, repeat, repeatEnd: isEndValid ? repeatEnd : undefined },
+    repeatRule: formatRepeatRule(isEndValid ? rule : repeat.value),
+    phrases: isEndValid ? schedule.phrases : { ...schedule.phrases, repeatEnd: undefined },
   };
 }

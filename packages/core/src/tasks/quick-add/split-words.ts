@@ -20,6 +20,7 @@ const PLAIN_WORD = /[^\s,;()]+(?:,\d{3}\b[^\s,;()]*)*/;
 const WORD_PATTERN = new RegExp(`${QUOTATION.source}|${URL.source}|${PLAIN_WORD.source}|\\S`, 'g');
 
 const LEAD_IN_WORDS = createWordSet('due on by at @ around before for the');
+const DASHES = createWordSet('- – —');
 const PUNCTUATION = createWordSet(', ; ( ) . : ! ? …');
 
 function isAbbreviation(text: string): boolean {
@@ -53,7 +54,7 @@ export function splitWords(input: string): Word[] {
       length++;
     }
     if (length > 0) {
-      words.push({ text, head: '', start, end: start + length, isPunctuation: false });
+      words.push({ text, head: '', start, end: start + length, isPunctuation: DASHES.has(text) });
     }
     if (length < chunk.length) {
       words.push({ text: chunk.slice(length), head: '', start: start + length, end, isPunctuation: true });

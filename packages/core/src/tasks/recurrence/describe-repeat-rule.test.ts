@@ -13,7 +13,7 @@ test.each([
   ['FREQ=MONTHLY;BYDAY=2TU', 'Second Tuesday of every month'],
   ['FREQ=MONTHLY;INTERVAL=3;BYDAY=-2FR', 'Every 3 months on the second-to-last Friday'],
   ['FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1', 'Last weekday of every month'],
-  ['FREQ=MONTHLY;BYDAY=FR;BYMONTHDAY=13', 'Every month on the Friday the 13th'],
+  ['FREQ=MONTHLY;BYDAY=FR;BYMONTHDAY=13', 'Every month on Friday the 13th'],
   ['FREQ=YEARLY;BYMONTH=6;BYMONTHDAY=12', 'Every year on June 12'],
   ['FREQ=YEARLY;BYMONTH=11;BYDAY=4TH', 'Every year on the fourth Thursday of November'],
   ['FREQ=YEARLY;BYWEEKNO=20', 'Custom repeat'],

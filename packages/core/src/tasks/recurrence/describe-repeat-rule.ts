@@ -98,9 +98,11 @@ function describePattern(rule: RepeatRule): string {
     const pluralDays = days === 'weekday' ? 'weekdays' : days;
     return interval === 1 ? `every ${days}${monthSuffix}` : `${period} on ${pluralDays}${monthSuffix}`;
   }
+  if (weekdays.length > 0 && monthDays.length > 0) {
+    return `${period} on ${days}${monthSuffix}`;
+  }
   if (frequency === 'YEARLY' && months !== '') {
-    const isSingleDate =
-      !isPositional && weekdays.length === 0 && monthDays.length + rule.months.length === 2;
+    const isSingleDate = !isPositional && monthDays.length + rule.months.length === 2;
     return isSingleDate
       ? `${period} on ${months} ${monthDays.join()}`
       : `${period} on the ${days} of ${months}`;

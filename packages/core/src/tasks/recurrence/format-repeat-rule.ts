@@ -1,22 +1,23 @@
 import type { RepeatRule } from './repeat-rule.ts';
 
+function formatListPart(name: string, values: (string | number)[]): string {
+  return values.length > 0 ? `;${name}=${values.join()}` : '';
+}
+
 /** Returns the RRULE value of `rule`, without the parts that have their default value. */
 export function formatRepeatRule(rule: RepeatRule): string {
-  const parts = {
-    FREQ: rule.frequency,
-    INTERVAL: rule.interval === 1 ? '' : rule.interval,
-    BYMONTH: rule.months.join(),
-    BYWEEKNO: rule.weekNumbers.join(),
-    BYYEARDAY: rule.yearDays.join(),
-    BYMONTHDAY: rule.monthDays.join(),
-    BYDAY: rule.weekdays.map(({ weekday, ordinal }) => `${ordinal ?? ''}${weekday}`).join(),
-    BYSETPOS: rule.setPositions.join(),
-    WKST: rule.weekStart === 'MO' ? '' : rule.weekStart,
-    COUNT: rule.count ?? '',
-    UNTIL: rule.untilDate?.replaceAll('-', '') ?? '',
-  };
-  return Object.entries(parts)
-    .filter(([, value]) => value !== '')
-    .map((part) => part.join('='))
-    .join(';');
+  const weekdayCodes = rule.weekdays.map(({ weekday, ordinal }) => `${ordinal ?? ''}${weekday}`);
+  return (
+    `FREQ=${rule.frequency}` +
+    (rule.interval === 1 ? '' : `;INTERVAL=${rule.interval}`) +
+    formatListPart('BYMONTH', rule.months) +
+    formatListPart('BYWEEKNO', rule.weekNumbers) +
+    formatListPart('BYYEARDAY', rule.yearDays) +
+    formatListPart('BYMONTHDAY', rule.monthDays) +
+    formatListPart('BYDAY', weekdayCodes) +
+    formatListPart('BYSETPOS', rule.setPositions) +
+    (rule.weekStart === 'MO' ? '' : `;WKST=${rule.weekStart}`) +
+    (rule.count === null ? '' : `;COUNT=${rule.count}`) +
+    (rule.untilDate === null ? '' : `;UNTIL=${rule.untilDate.replaceAll('-', '')}`)
+  );
 }
