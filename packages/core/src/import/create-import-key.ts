@@ -1,0 +1,28 @@
+import { createDeterministicId } from '../sync/create-deterministic-id.ts';
+import type { ImportSource } from './parsed-import.ts';
+
+/** Returns the importKey of an item that has no id in its source, from the values that identify it. */
+export function createImportKey(source: ImportSource, values: (string | number)[]): string {
+  // Saving a file again can change its Unicode normalization and whitespace, but not what it is.
+  const content = values
+    .join('\u001F')
+    .normalize('NFC')
+    .replace(/\s{2,}|[^\S ]/g, ' ');
+  return `${source}:${createDeterministicId('importContent', content)}`;
+}
+
+/** Returns a createImportKey that tells items with equal values apart by their occurrence index. */
+export function createImportKeySequence(source: ImportSource): (values: string[]) => string {
+  const occurrenceCounts = new Map<string, number>();
+  return (values) => {
+    const countKey = JSON.stringify(values);
+    const occurrenceIndex = occurrenceCounts.get(countKey) ?? 0;
+    occurrenceCounts.set(countKey, occurrenceIndex + 1);
+    return createImportKey(source, [...values, occurrenceIndex]);
+  };
+}
+
+/** Every device derives the same id from an importKey, so offline imports of one file converge. */
+export function getImportedItemId(importKey: string): string {
+  return createDeterministicId('import', importKey);
+}
