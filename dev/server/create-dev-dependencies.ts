@@ -18,6 +18,7 @@ interface DevOptions extends DevDataLocation {
   publicHost: string;
   port: number;
   webOrigins: string[];
+  webDirectory?: string;
   clock: Clock;
 }
 
@@ -26,7 +27,7 @@ export interface DevDependencies extends ServerDependencies {
 }
 
 export async function createDevDependencies(options: DevOptions): Promise<DevDependencies> {
-  const { databaseUrl, databaseName, publicHost, port, webOrigins, clock } = options;
+  const { databaseUrl, databaseName, publicHost, port, webOrigins, webDirectory, clock } = options;
   const databaseConfig = readConfig(databaseConfigSchema, {
     DATABASE_URL: databaseUrl,
     DATABASE_NAME: databaseName,
@@ -44,7 +45,8 @@ export async function createDevDependencies(options: DevOptions): Promise<DevDep
   });
   return {
     publicUrl,
-    webOrigins,
+    webOrigins: webDirectory === undefined ? webOrigins : [publicUrl, ...webOrigins],
+    webDirectory,
     clock,
     log: { level: 'warn', stream: process.stderr },
     reportError: (error, source) => console.error(`Unexpected error in ${source}:`, error),

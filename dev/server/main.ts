@@ -1,5 +1,6 @@
 import { systemClock, type Clock } from '@planner/core/time/clock';
 import { closeOnSignal } from '@planner/server/close-on-signal';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createDevDependencies } from './create-dev-dependencies.ts';
 import { createDevServer } from './create-dev-server.ts';
@@ -19,6 +20,7 @@ const { values } = parseArgs({
     'public-host': { type: 'string', default: '127.0.0.1' },
     'web-origin': { type: 'string', multiple: true, default: ['http://localhost:8081'] },
     'database-name': { type: 'string', default: DEV_DATABASE_NAME },
+    'web-directory': { type: 'string' },
     now: { type: 'string' },
   },
 });
@@ -30,6 +32,7 @@ const dependencies = await createDevDependencies({
   publicHost: values['public-host'],
   port,
   webOrigins: values['web-origin'],
+  webDirectory: values['web-directory'] && path.resolve(values['web-directory']),
   clock: values.now === undefined ? systemClock : createOffsetClock(values.now),
 });
 const { app } = await createDevServer(dependencies);

@@ -13,6 +13,7 @@ export async function startServerProcess({
   port = 0,
   databaseName = createTestDatabaseName(),
   webOrigins = [],
+  webDirectory = undefined,
   now = undefined,
   environment = {},
 } = {}) {
@@ -22,6 +23,7 @@ export async function startServerProcess({
     databaseFlag,
     `--port=${port}`,
     ...webOrigins.map((origin) => `--web-origin=${origin}`),
+    ...(webDirectory === undefined ? [] : [`--web-directory=${webDirectory}`]),
     ...(now === undefined ? [] : [`--now=${now}`]),
   ];
   const child = fork('dev/server/main.ts', flags, { env, execArgv: [] });

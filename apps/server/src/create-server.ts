@@ -4,6 +4,7 @@ import { requireSessions } from './auth/require-sessions.ts';
 import { createHttpApp } from './http/create-http-app.ts';
 import { registerErrorHandlers } from './http/register-error-handlers.ts';
 import { registerHealthCheck } from './http/register-health-check.ts';
+import { registerWebClient } from './http/register-web-client.ts';
 import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
 
@@ -14,6 +15,7 @@ export interface Server {
 
 /** Each feature registers its routes and jobs. */
 async function registerFeatures(app: FastifyInstance, context: ServerContext): Promise<void> {
+  await registerWebClient(app, context);
   registerHealthCheck(app, context);
   await registerAuth(app, context);
 }

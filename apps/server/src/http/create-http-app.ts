@@ -1,10 +1,12 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@planner/core/time/durations';
 import { fastify, type FastifyInstance } from 'fastify';
 import { createLoggerOptions } from '../logging/create-logger-options.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
+import { createHelmetOptions } from './create-helmet-options.ts';
 import { HttpError, sendHttpError } from './http-error.ts';
 
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -31,12 +33,15 @@ export async function createHttpApp(dependencies: ServerDependencies): Promise<F
     logger: createLoggerOptions(dependencies.log),
     trustProxy: dependencies.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The databases close last, so a request that arrives during shutdown can still be served.
+    return503OnClosing: false,
     // Fastify's own response quotes the URL.
     frameworkErrors(_error, _request, reply) {
       sendHttpError(reply, new HttpError(400, 'invalidRequest', 'The URL is malformed'));
     },
   });
   disableKeepAliveOnClose(app);
+  await app.register(helmet, createHelmetOptions(dependencies.publicUrl));
   await app.register(cookie);
   await app.register(cors, {
     origin: dependencies.webOrigins,

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import path from 'node:path';
 import { originSchema, positiveIntegerSchema } from '../config/config-schemas.ts';
 
 export const httpConfigSchema = type({
@@ -17,6 +18,8 @@ export interface HttpDependencies {
   webOrigins: string[];
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
+  /** The absolute path of the web export to serve. */
+  webDirectory?: string;
 }
 
 export function createHttpDependencies(config: typeof httpConfigSchema.infer): HttpDependencies {
@@ -24,5 +27,6 @@ export function createHttpDependencies(config: typeof httpConfigSchema.infer): H
     publicUrl: config.PUBLIC_URL,
     webOrigins: [config.WEB_ORIGIN ?? config.PUBLIC_URL],
     trustedProxies: config.TRUSTED_PROXIES,
+    webDirectory: path.join(import.meta.dirname, '../../../mobile/dist'),
   };
 }

@@ -1,0 +1,23 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+
+export function createHelmetOptions(publicUrl: string): FastifyHelmetOptions {
+  const isHttps = publicUrl.startsWith('https:');
+  return {
+    contentSecurityPolicy: {
+      directives: {
+        // SQLite runs as WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web and CodeMirror insert style elements.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws')],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+    strictTransportSecurity: isHttps,
+    // An authorization popup returns its result through window.opener, which this header would remove.
+    crossOriginOpenerPolicy: false,
+    // Under the default, no-referrer, a browser can send `Origin: null`, which fails the cookie's Origin check.
+    referrerPolicy: { policy: 'strict-origin' },
+  };
+}
