@@ -1,4 +1,6 @@
+import { commitImport } from '@planner/core/import/commit-import';
 import { parseImport } from '@planner/core/import/parse-import';
+import { previewImport } from '@planner/core/import/preview-import';
 import { strToU8, zipSync } from 'fflate';
 
 function encodeContent(content) {
@@ -23,4 +25,10 @@ export function createImportFiles(contentsByPath) {
 export function parseTestFiles(source, contentsByPath, options = {}) {
   const files = createImportFiles(contentsByPath);
   return parseImport({ source, files, now: new Date('2027-03-08T14:00:00Z'), timeZone: 'UTC', ...options });
+}
+
+/** Parses, previews and commits files, and returns the summary. */
+export async function importTestFiles(context, source, contentsByPath, commitOptions = {}) {
+  const preview = await previewImport(context, await parseTestFiles(source, contentsByPath));
+  return commitImport(context, { source, ...preview, ...commitOptions });
 }

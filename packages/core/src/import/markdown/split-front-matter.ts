@@ -1,5 +1,7 @@
 import { isMap, isScalar, isSeq, parseDocument } from 'yaml';
 
+// The YAML parser is synchronous, and slow enough for a longer block to freeze the UI.
+const MAX_FRONT_MATTER_LENGTH = 64 * 1024;
 const FRONT_MATTER_PATTERN = /^\s*---[ \t]*\r?\n((?:[^]*?\n)??)(?:---|\.\.\.)[ \t]*(?:\r?\n|$)/;
 
 /** A scalar, a list of scalars, or null for any other structure. */
@@ -24,8 +26,8 @@ function convertValue(node: unknown): PropertyValue {
 export function splitFrontMatter(text: string): MarkdownParts {
   const [frontMatter, yaml = ''] = FRONT_MATTER_PATTERN.exec(text) ?? [];
   const properties = new Map<string, PropertyValue>();
-  if (frontMatter === undefined) {
-    return { properties, yaml, body: text };
+  if (frontMatter === undefined || yaml.length > MAX_FRONT_MATTER_LENGTH) {
+    return { properties, yaml: '', body: text };
   }
   // The failsafe schema keeps every scalar as written, so the title 1.10 does not become 1.1.
   const { contents, errors } = parseDocument(yaml, { schema: 'failsafe', prettyErrors: false });

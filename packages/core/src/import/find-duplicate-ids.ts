@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import type { CoreContext } from '../core-context.ts';
+
+/**
+ * Returns those of `ids` that the account already has as a note or task, Trash included. An imported
+ * item's id comes from its importKey, or from this app's export, so an equal id is the same item.
+ */
+export async function findDuplicateIds({ database }: CoreContext, ids: string[]): Promise<Set<string>> {
+  const isListed = sql<boolean>`id in (select value from json_each(${JSON.stringify(ids)}))`;
+  const rows = await database
+    .selectFrom('notes')
+    .select('id')
+    .where(isListed)
+    .unionAll(database.selectFrom('tasks').select('id').where(isListed))
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
