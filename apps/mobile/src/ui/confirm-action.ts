@@ -1,0 +1,17 @@
+import { Alert } from 'react-native';
+import type { Confirmation } from './confirmation';
+
+/** Asks before a destructive action. Returns true when the user confirms. */
+export function confirmAction({ title, message, confirmLabel }: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}

@@ -1,0 +1,5 @@
+import type { Confirmation } from './confirmation';
+
+export function confirmAction({ title, message }: Confirmation): Promise<boolean> {
+  return Promise.resolve(window.confirm(`${title}\n\n${message}`));
+}

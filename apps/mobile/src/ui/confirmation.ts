@@ -1,0 +1,5 @@
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
