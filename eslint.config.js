@@ -44,7 +44,7 @@ const hermesRules = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'apps/mobile/public/sqlite', 'test-results', 'playwright-report']),
+  globalIgnores(['**/dist', '**/.expo', '*/mobile/public', 'test-results', 'playwright-report']),
   {
     files: ['{apps,dev}/mobile/**/*.{js,ts,tsx}'],
     extends: [expoConfig],
@@ -66,6 +66,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
   },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+  {
+    // Expo loads these files as CommonJS.
+    files: ['{apps,dev}/mobile/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   restrictImports(['packages/core/**/*.ts'], [DEV_IMPORTS, APP_IMPORTS, NODE_IMPORTS, UI_IMPORTS]),
   restrictImports(['apps/mobile/{index.tsx,src/**/*.{ts,tsx}}'], [DEV_IMPORTS, APP_IMPORTS, NODE_IMPORTS]),
   restrictImports(['apps/server/**/*.ts'], [DEV_IMPORTS, APP_IMPORTS]),

@@ -1,6 +1,7 @@
 import { Kysely } from 'kysely';
+import { createEmitter } from '../collections/create-emitter.ts';
 import { createSqliteDialect, type ChangeListener } from './create-sqlite-dialect.ts';
-import type { LocalTables } from './local-tables.ts';
+import type { LocalTables, TableName } from './local-tables.ts';
 import { migrateLocalDatabase } from './migrate-local-database.ts';
 import type { SqliteConnection } from './sqlite-connection.ts';
 
@@ -12,20 +13,13 @@ export interface LocalDatabase {
 
 /** Migrates the database behind `sqlite`. `database.destroy()` closes it. */
 export async function openLocalDatabase(sqlite: SqliteConnection): Promise<LocalDatabase> {
-  const listeners = new Set<ChangeListener>();
-  const dialect = createSqliteDialect(sqlite, (tables) => listeners.forEach((listener) => listener(tables)));
-  const database = new Kysely<LocalTables>({ dialect });
+  const changes = createEmitter<TableName[]>();
+  const database = new Kysely<LocalTables>({ dialect: createSqliteDialect(sqlite, changes.publish) });
   try {
     await migrateLocalDatabase(database);
   } catch (error) {
     await database.destroy();
     throw error;
   }
-  return {
-    database,
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { database, subscribeToChanges: changes.subscribe };
 }

@@ -1,0 +1,5 @@
+import { registerApp } from './src/register-app';
+import { createServices } from './src/platform/create-services';
+import { getApiUrl } from './src/platform/get-api-url';
+
+registerApp(createServices(getApiUrl()));

@@ -1,0 +1,99 @@
+import { signOutEndpoint, type Session } from '@planner/core/api/auth-endpoints';
+import { createEmitter } from '@planner/core/collections/create-emitter';
+import type { Services } from '../platform/services';
+import { describeFailure, reportUnexpectedError } from '../store/describe-failure';
+import { getDatabaseFileName } from './open-account';
+import { startAccount, type RunningAccount } from './start-account';
+import { deleteSession, loadSession, saveSession } from './stored-session';
+
+export type SessionState =
+  | { status: 'loading' | 'signedOut' | 'expired' }
+  | { status: 'failed'; message: string }
+  | ({ status: 'signedIn' } & RunningAccount);
+
+export type SessionManager = ReturnType<typeof createSessionManager>;
+
+/** Owns the stored session and the account that it opens. */
+export function createSessionManager(services: Services) {
+  const senderId = services.createId();
+  const stateChanges = createEmitter<void>();
+  let state: SessionState = { status: 'loading' };
+
+  async function setState(nextState: SessionState): Promise<void> {
+    const previousState = state;
+    state = nextState;
+    stateChanges.publish();
+    if (previousState.status === 'signedIn') {
+      await previousState.stopAccount();
+    }
+  }
+
+  async function endSession(status: 'signedOut' | 'expired'): Promise<void> {
+    await deleteSession(services);
+    services.changeChannel.publish({ type: 'session', senderId });
+    await setState({ status });
+  }
+
+  /** Keeps the database, so its queued changes upload after the next sign-in. */
+  function expireSession(session: Session): void {
+    // A 401 can arrive late, for a session that has already been replaced.
+    if (state.status === 'signedIn' && state.account.session === session) {
+      endSession('expired').catch(services.reportError);
+    }
+  }
+
+  async function openSession(session: Session): Promise<void> {
+    const runningAccount = await startAccount(services, session, () => expireSession(session));
+    await setState({ status: 'signedIn', ...runningAccount });
+  }
+
+  async function restoreSession(): Promise<void> {
+    try {
+      await setState({ status: 'loading' });
+      const session = await loadSession(services);
+      await (session === null ? setState({ status: 'signedOut' }) : openSession(session));
+    } catch (error) {
+      await setState({ status: 'failed', message: describeFailure(services, error).message });
+    }
+  }
+
+  async function signIn(session: Session): Promise<void> {
+    await saveSession(services, session);
+    services.changeChannel.publish({ type: 'session', senderId });
+    await openSession(session);
+  }
+
+  /** Removes the account's data from this device. It works offline; the server's session then expires unused. */
+  async function signOut(): Promise<void> {
+    if (state.status !== 'signedIn') {
+      return;
+    }
+    const { api, session } = state.account;
+    await endSession('signedOut');
+    api.call(signOutEndpoint, {}).catch((error: unknown) => reportUnexpectedError(services, error));
+    await services.databaseStorage.deleteDatabase(getDatabaseFileName(session.accountId));
+  }
+
+  /** Restores the stored session, and again when another browser tab changes it. Returns the stop function. */
+  function startSession(): () => void {
+    void restoreSession();
+    const unsubscribe = services.changeChannel.subscribe((message) => {
+      if (message.type === 'session' && message.senderId !== senderId) {
+        void restoreSession();
+      }
+    });
+    return () => {
+      unsubscribe();
+      setState({ status: 'loading' }).catch(services.reportError);
+    };
+  }
+
+  return {
+    getState: () => state,
+    subscribe: stateChanges.subscribe,
+    startSession,
+    restoreSession,
+    signIn,
+    signOut,
+  };
+}

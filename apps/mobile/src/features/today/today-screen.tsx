@@ -1,0 +1,63 @@
+import type { LocalDate } from '@planner/core/time/local-date';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { Chip } from '../../ui/chip';
+import { ChipGroup } from '../../ui/chip-group';
+import { Screen } from '../../ui/screen';
+import { scrollProps } from '../../ui/scroll-props';
+import { QuickAddBar } from '../tasks/quick-add-bar';
+import { useToday } from '../time/time-hooks';
+import type { DayItem } from './build-day-items';
+import { DayHeader } from './day-header';
+import { DayListItem } from './day-list-item';
+import { LogComposer } from './log-composer';
+import { useDayItems } from './use-day-items';
+import { useScrollToNewEntry } from './use-scroll-to-new-entry';
+
+export function TodayScreen() {
+  const today = useToday();
+  // Null follows the current date across midnight.
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const [isAddingTask, setIsAddingTask] = useState(false);
+  const date = selectedDate ?? today;
+  const isToday = date === today;
+  const items = useDayItems(date);
+  const listRef = useRef<FlashListRef<DayItem>>(null);
+  const scrollToNewEntry = useScrollToNewEntry(listRef, items);
+
+  // A log entry is always stamped with the current time, so other days accept only tasks.
+  const footer =
+    isToday && !isAddingTask ? (
+      <LogComposer onAddTask={() => setIsAddingTask(true)} onEntryAdded={scrollToNewEntry} />
+    ) : (
+      <QuickAddBar
+        draftName="todayTask"
+        defaultDueDate={date}
+        onClose={isToday ? () => setIsAddingTask(false) : undefined}
+      />
+    );
+
+  return (
+    <Screen footer={footer}>
+      <DayHeader
+        date={date}
+        onChangeDate={(nextDate) => setSelectedDate(nextDate === today ? null : nextDate)}
+      />
+      {!isToday && (
+        <ChipGroup isScrollable>
+          <Chip label="Back to today" variant="tinted" onPress={() => setSelectedDate(null)} />
+        </ChipGroup>
+      )}
+      <FlashList
+        {...scrollProps}
+        key={date}
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <DayListItem item={item} date={date} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
+}

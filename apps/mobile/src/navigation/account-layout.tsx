@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { Provider } from 'react-redux';
+import { useSession } from '../account/session-provider';
+import { AccountContext } from '../account/use-account';
+import { useFailureToasts } from '../store/use-failure-toasts';
+
+function AccountNavigator() {
+  useFailureToasts();
+  return (
+    <Stack screenOptions={{ title: '', headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+    </Stack>
+  );
+}
+
+/** Wraps every screen that needs a signed-in account. */
+export function AccountLayout() {
+  const { state } = useSession();
+  if (state.status !== 'signedIn') {
+    return null;
+  }
+  return (
+    <AccountContext key={state.account.session.accountId} value={state.account}>
+      <Provider store={state.store}>
+        <AccountNavigator />
+      </Provider>
+    </AccountContext>
+  );
+}

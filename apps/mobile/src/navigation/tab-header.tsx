@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../ui/icon-button';
+import { Text } from '../ui/text';
+import { MIN_TARGET_SIZE, spacing } from '../ui/theme';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle: string;
+  /** The tab's own controls, beside the title. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <Text variant="caption" color="secondaryText" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+        <IconButton icon={Settings2} label="Settings" onPress={() => router.push('/settings')} />
+      </View>
+      <View style={[styles.row, styles.titleRow]}>
+        <Text variant="largeTitle" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.row}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.large, paddingRight: spacing.tiny },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET_SIZE },
+  subtitle: { flex: 1, alignSelf: 'flex-end' },
+  titleRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,32 @@
+import { systemClock } from '@planner/core/time/clock';
+import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { requestAppleCredential } from './apple-sign-in/request-apple-credential';
+import { createAuthBrowser } from './auth-browser/create-auth-browser';
+import { createChangeChannel } from './change-channel/create-change-channel';
+import { createDatabaseStorage } from './database-storage/create-database-storage';
+import { createDevice } from './device/create-device';
+import { createHaptics } from './haptics/create-haptics';
+import { createSecureStore } from './secure-store/create-secure-store';
+import type { Services } from './services';
+
+/** Creates the production adapters. It does not depend on React, so background tasks can use the result. */
+export function createServices(apiUrl: string): Services {
+  const reportError = (error: unknown) => console.error(error);
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    clock: systemClock,
+    createId: randomUUID,
+    hashText: (text) =>
+      digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 }),
+    reportError,
+    authBrowser: createAuthBrowser(),
+    changeChannel: createChangeChannel(),
+    databaseStorage: createDatabaseStorage(),
+    device: createDevice(),
+    haptics: createHaptics(reportError),
+    requestAppleCredential: Platform.OS === 'ios' ? requestAppleCredential : null,
+    secureStore: createSecureStore(),
+  };
+}

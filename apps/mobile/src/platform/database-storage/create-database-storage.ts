@@ -1,0 +1,23 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { DatabaseStorage } from './database-storage';
+
+const BUSY_TIMEOUT_MS = 5000;
+
+export function createDatabaseStorage(): DatabaseStorage {
+  return {
+    async openDatabase(fileName) {
+      const database = await openDatabaseAsync(fileName, {
+        // A background task must not share the screens' connection, or it would join their transactions.
+        useNewConnection: true,
+        // FTS5 finalizes its own statements on close; finalizing them first frees them twice.
+        finalizeUnusedStatementsBeforeClosing: false,
+      });
+      await database.execAsync(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}; pragma journal_mode = wal`);
+      return {
+        execute: async (sql, parameters) => ({ rows: await database.getAllAsync(sql, parameters) }),
+        close: () => database.closeAsync(),
+      };
+    },
+    deleteDatabase: deleteDatabaseAsync,
+  };
+}

@@ -1,0 +1,7 @@
+import type { SqliteConnection } from '@planner/core/database/sqlite-connection';
+
+export interface DatabaseStorage {
+  /** Opens a new connection, creating the file when it does not exist. */
+  openDatabase: (fileName: string) => Promise<SqliteConnection>;
+  deleteDatabase: (fileName: string) => Promise<void>;
+}

@@ -1,0 +1,28 @@
+import type { ApiClientOptions } from '@planner/core/api/create-api-client';
+import type { Clock } from '@planner/core/time/clock';
+import type { AuthBrowser } from './auth-browser/auth-browser';
+import type { ChangeChannel } from './change-channel/change-channel';
+import type { DatabaseStorage } from './database-storage/database-storage';
+import type { Device } from './device/device';
+import type { Haptics } from './haptics/haptics';
+import type { RequestAppleCredential } from './apple-sign-in/request-apple-credential';
+import type { SecureStore } from './secure-store/secure-store';
+
+/** Everything outside the app's own code. An entry point creates it and passes it to Root. */
+export interface Services {
+  apiUrl: string;
+  fetch: ApiClientOptions['fetch'];
+  clock: Clock;
+  createId: () => string;
+  /** Returns the SHA-256 digest of `text` in base64. */
+  hashText: (text: string) => Promise<string>;
+  reportError: (error: unknown) => void;
+  authBrowser: AuthBrowser;
+  changeChannel: ChangeChannel;
+  databaseStorage: DatabaseStorage;
+  device: Device;
+  haptics: Haptics;
+  /** Null where Sign in with Apple is not native. */
+  requestAppleCredential: RequestAppleCredential | null;
+  secureStore: SecureStore;
+}

@@ -1,0 +1,1 @@
+module.exports = require('@planner/mobile/create-metro-config')(__dirname);
