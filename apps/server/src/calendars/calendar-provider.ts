@@ -2,6 +2,8 @@ import type { CalendarEvent } from '@planner/core/calendar/calendar-event';
 import type { Calendar } from '@planner/core/calendar/calendar';
 import type { DateRange } from '@planner/core/calendar/date-range';
 import type { EventFields } from '@planner/core/calendar/event-change';
+import type { Clock } from '@planner/core/time/clock';
+import type { ReportError } from '../logging/report-error.ts';
 
 export type ProviderCalendar = Omit<Calendar, 'id' | 'connectionId' | 'visible'>;
 
@@ -49,9 +51,15 @@ export interface CalDavCredentials {
   password: string;
 }
 
+export interface CalDavServices {
+  clock: Clock;
+  /** Receives the error of a calendar object that cannot be parsed and is skipped. */
+  reportError: ReportError;
+}
+
 /** The adapter factories that an entry point injects. `authorizedFetch` adds the OAuth access token. */
 export interface CalendarProviders {
   google: (authorizedFetch: typeof fetch) => CalendarProvider;
   outlook: (authorizedFetch: typeof fetch) => CalendarProvider;
-  icloud: (credentials: CalDavCredentials) => CalendarProvider;
+  icloud: (credentials: CalDavCredentials, services: CalDavServices) => CalendarProvider;
 }

@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { calendarEventSchema } from '../calendar/calendar-event.ts';
 import { calendarSchema, connectionSchema } from '../calendar/calendar.ts';
 import { eventChangeSchema } from '../calendar/event-change.ts';
+import { timeZoneSchema } from '../time/time-schemas.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { oauthResponseSchema } from './oauth-endpoints.ts';
 
@@ -12,14 +13,14 @@ export const CALENDAR_REJECTION_CODE = 'calendarRejection';
 export const connectOAuthCalendarEndpoint = defineEndpoint({
   method: 'POST',
   path: '/api/calendars/connections/oauth',
-  input: oauthResponseSchema,
+  input: oauthResponseSchema.merge({ timeZone: timeZoneSchema }),
   output: type({ connectionId: 'string' }),
 });
 
 export const connectICloudEndpoint = defineEndpoint({
   method: 'POST',
   path: '/api/calendars/connections/icloud',
-  input: type({ username: '0 < string <= 320', password: '0 < string <= 200' }),
+  input: type({ username: '0 < string <= 320', password: '0 < string <= 200', timeZone: timeZoneSchema }),
   output: type({ connectionId: 'string' }),
 });
 
@@ -53,11 +54,14 @@ export const loadMonthEndpoint = defineEndpoint({
   output: type({ isComplete: 'boolean' }),
 });
 
-/** Returns all connections and calendars, and one page of the events that changed after `cursor`. */
+/**
+ * Returns all connections and calendars, and one page of the events that changed after `cursor`.
+ * The server uses `timeZone` for the events it writes and for those that have no zone of their own.
+ */
 export const pullCalendarsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/api/calendars/changes',
-  input: type({ cursor: /^\d{1,15}$/ }),
+  input: type({ cursor: /^\d{1,15}$/, timeZone: timeZoneSchema }),
   output: type({
     connections: connectionSchema.array(),
     calendars: calendarSchema.array(),

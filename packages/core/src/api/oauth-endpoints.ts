@@ -1,9 +1,7 @@
 import { type } from 'arktype';
 import { defineEndpoint } from './endpoint.ts';
 
-export const oauthServiceSchema = type(
-  "'googleCalendar' | 'outlookCalendar' | 'googleDrive' | 'oneDrive' | 'todoist'",
-);
+export const oauthServiceSchema = type("'googleCalendar' | 'outlookCalendar' | 'googleDrive' | 'todoist'");
 export type OAuthService = typeof oauthServiceSchema.infer;
 
 /** The query parameters with which the browser returns after consent. */

@@ -1,6 +1,5 @@
 import { ApiError } from '../api/api-errors.ts';
 import {
-  CALENDAR_REJECTION_CODE,
   connectICloudEndpoint,
   connectOAuthCalendarEndpoint,
   removeConnectionEndpoint,
@@ -8,14 +7,25 @@ import {
 import type { ApiClient } from '../api/create-api-client.ts';
 import type { OAuthResponse } from '../api/oauth-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
+import { getSettings } from '../settings/get-settings.ts';
 import { UserError } from '../user-error.ts';
 import { PROVIDER_TIMEOUT_MS, pullCalendars } from './pull-calendars.ts';
 
 const REQUEST_OPTIONS = { timeoutMs: PROVIDER_TIMEOUT_MS };
 
+/** The message of a 422 response is written for the user. */
 function rethrowRejection(error: unknown): never {
-  const isRejection = error instanceof ApiError && error.code === CALENDAR_REJECTION_CODE;
+  const isRejection = error instanceof ApiError && error.status === 422;
   throw isRejection ? new UserError(error.message) : error;
+}
+
+/** Makes the changes that waited for a reconnection due now. */
+async function resetBackoff({ database }: CoreContext): Promise<void> {
+  await database
+    .updateTable('eventChanges')
+    .set({ attemptCount: 0, retryAt: null })
+    .where('attemptCount', '>', 0)
+    .execute();
 }
 
 /** Completes the flow that `startOAuthEndpoint` began, and caches the account's calendars and events. */
@@ -24,7 +34,11 @@ export async function connectOAuthCalendar(
   api: ApiClient,
   response: OAuthResponse,
 ): Promise<void> {
-  await api.call(connectOAuthCalendarEndpoint, response, REQUEST_OPTIONS).catch(rethrowRejection);
+  const { timeZone } = await getSettings(context);
+  await api
+    .call(connectOAuthCalendarEndpoint, { ...response, timeZone }, REQUEST_OPTIONS)
+    .catch(rethrowRejection);
+  await resetBackoff(context);
   await pullCalendars(context, api);
 }
 
@@ -34,7 +48,11 @@ export async function connectICloud(
   api: ApiClient,
   credentials: { username: string; password: string },
 ): Promise<void> {
-  await api.call(connectICloudEndpoint, credentials, REQUEST_OPTIONS).catch(rethrowRejection);
+  const { timeZone } = await getSettings(context);
+  await api
+    .call(connectICloudEndpoint, { ...credentials, timeZone }, REQUEST_OPTIONS)
+    .catch(rethrowRejection);
+  await resetBackoff(context);
   await pullCalendars(context, api);
 }
 

@@ -7,6 +7,7 @@ import type { ApiClient } from '../api/create-api-client.ts';
 import type { CoreContext } from '../core-context.ts';
 import { getDeviceState, setDeviceState } from '../database/device-state.ts';
 import { runTransaction } from '../database/run-transaction.ts';
+import { getSettings } from '../settings/get-settings.ts';
 import { MINUTE_MS } from '../time/durations.ts';
 import type { LocalDate } from '../time/local-date.ts';
 import { storeConnections } from './store-connections.ts';
@@ -29,10 +30,11 @@ export async function setCalendarCursor(context: CoreContext, cursor: string): P
 
 /** Copies what changed in the server's cache since the last pull. Concurrent calls are safe. */
 export async function pullCalendars(context: CoreContext, api: ApiClient): Promise<void> {
+  const { timeZone } = await getSettings(context);
   let hasMore = true;
   while (hasMore) {
     const cursor = await getCalendarCursor(context);
-    const page = await api.call(pullCalendarsEndpoint, { cursor });
+    const page = await api.call(pullCalendarsEndpoint, { cursor, timeZone });
     hasMore = await runTransaction(context, async (transaction) => {
       const isPageStale = cursor !== (await getCalendarCursor(transaction));
       if (isPageStale) {

@@ -1,7 +1,7 @@
 import type { DateRange } from '@planner/core/calendar/date-range';
-import type { Clock } from '@planner/core/time/clock';
 import type {
   CalDavCredentials,
+  CalDavServices,
   CalendarProvider,
   EventSyncResult,
   ProviderEvent,
@@ -20,16 +20,10 @@ import { createCalDavClient, type CalendarObject } from './create-caldav-client.
 // With more changed objects than this, one range query is cheaper than fetching each.
 const MAX_MULTIGET_COUNT = 200;
 
-export interface CalDavOptions {
-  serverUrl: string;
-  clock: Clock;
-  /** Receives the error of a calendar object that cannot be parsed and is skipped. */
-  reportError: (error: unknown) => void;
-}
-
 export function createCalDavProvider(
+  serverUrl: string,
   credentials: CalDavCredentials,
-  { serverUrl, clock, reportError }: CalDavOptions,
+  { clock, reportError }: CalDavServices,
 ): CalendarProvider {
   const client = createCalDavClient(serverUrl, credentials);
   let account: ReturnType<typeof client.discoverAccount> | undefined;
@@ -45,7 +39,7 @@ export function createCalDavProvider(
           etag,
         }));
       } catch (error) {
-        reportError(error);
+        reportError(error, 'CalDAV object');
         return [];
       }
     });

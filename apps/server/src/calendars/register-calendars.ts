@@ -1,0 +1,90 @@
+import {
+  connectICloudEndpoint,
+  connectOAuthCalendarEndpoint,
+  loadMonthEndpoint,
+  pullCalendarsEndpoint,
+  pushEventChangeEndpoint,
+  refreshCalendarsEndpoint,
+  removeConnectionEndpoint,
+  setCalendarVisibilityEndpoint,
+} from '@planner/core/api/calendar-endpoints';
+import { MINUTE_MS } from '@planner/core/time/durations';
+import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
+import { registerEndpoint } from '../http/register-endpoint.ts';
+import type { ServerContext } from '../server-context.ts';
+import { applyEventChange } from './apply-event-change.ts';
+import {
+  enqueueCalendarRefreshes,
+  enqueueCalendarRefreshesJob,
+  refreshCalendarsJob,
+} from './calendar-schedules.ts';
+import { listCalendarChanges } from './list-calendar-changes.ts';
+import {
+  connectICloud,
+  connectOAuthCalendar,
+  removeConnection,
+  setCalendarVisibility,
+} from './manage-connections.ts';
+import { loadMonth, refreshCalendars } from './refresh-calendars.ts';
+
+/** Routes that call a provider are limited for each account, since all accounts share the vendor quota. */
+function limitRequestsPerMinute(max: number): RouteShorthandOptions {
+  return { config: { rateLimit: { max, timeWindow: MINUTE_MS } } };
+}
+
+export function registerCalendars(app: FastifyInstance, context: ServerContext): void {
+  registerEndpoint(
+    app,
+    connectOAuthCalendarEndpoint,
+    ({ session, input }) => connectOAuthCalendar(context, session, input),
+    limitRequestsPerMinute(10),
+  );
+
+  registerEndpoint(
+    app,
+    connectICloudEndpoint,
+    ({ session, input }) => connectICloud(context, session.accountId, input),
+    limitRequestsPerMinute(10),
+  );
+
+  registerEndpoint(app, removeConnectionEndpoint, async ({ session, input }) => {
+    await removeConnection(context, session.accountId, input.connectionId);
+    return {};
+  });
+
+  registerEndpoint(app, setCalendarVisibilityEndpoint, async ({ session, input }) => {
+    await setCalendarVisibility(context, session.accountId, input);
+    return {};
+  });
+
+  registerEndpoint(
+    app,
+    refreshCalendarsEndpoint,
+    async ({ session }) => {
+      await refreshCalendars(context, session.accountId);
+      return {};
+    },
+    limitRequestsPerMinute(30),
+  );
+
+  registerEndpoint(
+    app,
+    loadMonthEndpoint,
+    ({ session, input }) => loadMonth(context, session.accountId, input.month),
+    limitRequestsPerMinute(120),
+  );
+
+  registerEndpoint(app, pullCalendarsEndpoint, ({ session, input }) =>
+    listCalendarChanges(context, session.accountId, input),
+  );
+
+  registerEndpoint(
+    app,
+    pushEventChangeEndpoint,
+    async ({ session, input }) => ({ event: await applyEventChange(context, session.accountId, input) }),
+    limitRequestsPerMinute(120),
+  );
+
+  context.jobs.register(enqueueCalendarRefreshesJob, () => enqueueCalendarRefreshes(context));
+  context.jobs.register(refreshCalendarsJob, ({ accountId }) => refreshCalendars(context, accountId));
+}
