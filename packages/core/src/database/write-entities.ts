@@ -1,4 +1,5 @@
 import type { CoreContext } from '../core-context.ts';
+import { assertCanEdit } from '../subscriptions/read-only.ts';
 import type { Entity, EntityFields, EntityName } from '../sync/entities.ts';
 import { queueSyncOps, type EntityChange } from '../sync/queue-sync-ops.ts';
 import { validateFields } from '../sync/validate-fields.ts';
@@ -12,12 +13,18 @@ export interface EntityUpdate<Name extends EntityName> {
   fields: Partial<EntityFields<Name>>;
 }
 
-/** Every change that the user makes to a synced entity is committed here: row, indexes and SyncOp. */
+/**
+ * Every change that the user makes to a synced entity is committed here: row, indexes and SyncOp.
+ * A read-only account can change only its settings.
+ */
 async function applyChanges<Name extends EntityName>(
   transaction: CoreContext,
   entity: Name,
   changes: EntityChange<Name>[],
 ): Promise<void> {
+  if (entity !== 'settings' && changes.length > 0) {
+    await assertCanEdit(transaction);
+  }
   const rows = changes.map((change) => change.row);
   await storeEntityRows(transaction, entity, rows);
   await queueSyncOps(transaction, entity, changes);

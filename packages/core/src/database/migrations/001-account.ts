@@ -10,5 +10,12 @@ export const accountMigration = [
     deleted integer not null,
     updatedAt text not null
   ) strict`,
+  `create table subscription (
+    state text not null,
+    expiresAt text,
+    isAutoRenewing integer not null,
+    store text,
+    plan text
+  ) strict`,
   `create table deviceState (key text primary key, value text not null) strict`,
 ];
