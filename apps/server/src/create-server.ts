@@ -1,10 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { registerAuth } from './auth/register-auth.ts';
 import { requireSessions } from './auth/require-sessions.ts';
+import { registerCalendars } from './calendars/register-calendars.ts';
 import { createHttpApp } from './http/create-http-app.ts';
 import { registerErrorHandlers } from './http/register-error-handlers.ts';
 import { registerHealthCheck } from './http/register-health-check.ts';
 import { registerWebClient } from './http/register-web-client.ts';
+import { registerOAuth } from './oauth/register-oauth.ts';
 import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
 
@@ -18,6 +20,8 @@ async function registerFeatures(app: FastifyInstance, context: ServerContext): P
   await registerWebClient(app, context);
   registerHealthCheck(app, context);
   await registerAuth(app, context);
+  registerOAuth(app, context);
+  registerCalendars(app, context);
 }
 
 /** Migrates the control database and starts the job workers. The caller calls `app.listen` and `app.close`. */

@@ -1,13 +1,20 @@
 import { systemClock } from '@planner/core/time/clock';
 import { authConfigSchema, createAuthDependencies } from './auth/auth-dependencies.ts';
+import { calendarConfigSchema, createCalendarDependencies } from './calendars/calendar-dependencies.ts';
 import { closeOnSignal } from './close-on-signal.ts';
 import { ConfigError, readConfig } from './config/read-config.ts';
 import { createServer } from './create-server.ts';
 import { createCryptoDependencies, cryptoConfigSchema } from './crypto/crypto-dependencies.ts';
 import { createDatabaseDependencies, databaseConfigSchema } from './database/database-dependencies.ts';
 import { createHttpDependencies, httpConfigSchema } from './http/http-dependencies.ts';
+import { createOAuthDependencies, oauthConfigSchema } from './oauth/oauth-dependencies.ts';
 
-const configSchema = httpConfigSchema.and(databaseConfigSchema).and(cryptoConfigSchema).and(authConfigSchema);
+const configSchema = httpConfigSchema
+  .and(databaseConfigSchema)
+  .and(cryptoConfigSchema)
+  .and(authConfigSchema)
+  .and(oauthConfigSchema)
+  .and(calendarConfigSchema);
 
 try {
   const config = readConfig(configSchema, process.env);
@@ -18,6 +25,8 @@ try {
     ...createDatabaseDependencies(config),
     ...createCryptoDependencies(config),
     ...createAuthDependencies(config),
+    ...createOAuthDependencies(config),
+    ...createCalendarDependencies(config),
   });
   await app.listen({ host: config.HOST, port: config.PORT });
   closeOnSignal(app);

@@ -1,15 +1,23 @@
 import type { Clock } from '@planner/core/time/clock';
 import type { Clock as JobClock } from 'pg-boss';
 import type { AuthDependencies } from './auth/auth-dependencies.ts';
+import type { CalendarDependencies } from './calendars/calendar-dependencies.ts';
 import type { CryptoDependencies } from './crypto/crypto-dependencies.ts';
 import type { DatabaseDependencies } from './database/database-dependencies.ts';
 import type { HttpDependencies } from './http/http-dependencies.ts';
 import type { LogOptions } from './logging/create-logger-options.ts';
 import type { ReportError } from './logging/report-error.ts';
+import type { OAuthDependencies } from './oauth/oauth-dependencies.ts';
 
 /** Everything external to the server. */
 export interface ServerDependencies
-  extends HttpDependencies, DatabaseDependencies, CryptoDependencies, AuthDependencies {
+  extends
+    HttpDependencies,
+    DatabaseDependencies,
+    CryptoDependencies,
+    AuthDependencies,
+    OAuthDependencies,
+    CalendarDependencies {
   clock: Clock;
   /** The time and timers of the job queue. Defaults to the system's. */
   jobClock?: JobClock;

@@ -1,7 +1,9 @@
 import type { Kysely } from 'kysely';
+import type { CalendarTables } from '../calendars/calendar-tables.ts';
+import type { OAuthTables } from '../oauth/oauth-tables.ts';
 
 /** The tables in each account's own database. */
-export interface AccountTables {
+export interface AccountTables extends OAuthTables, CalendarTables {
   kysely_migration: { name: string; timestamp: string };
 }
 

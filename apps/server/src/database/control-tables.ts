@@ -1,8 +1,9 @@
 import type { Kysely } from 'kysely';
 import type { AccountDirectoryTables } from '../accounts/account-directory-tables.ts';
 import type { AuthTables } from '../auth/auth-tables.ts';
+import type { CalendarControlTables } from '../calendars/calendar-tables.ts';
 
 /** The tables shared by all accounts. They hold no note, task or event content. */
-export interface ControlTables extends AccountDirectoryTables, AuthTables {}
+export interface ControlTables extends AccountDirectoryTables, AuthTables, CalendarControlTables {}
 
 export type ControlDatabase = Kysely<ControlTables>;
