@@ -27,10 +27,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     paddingLeft: spacing.tiny,
     paddingTop: spacing.tiny,
   },
-  headerWithoutAction: { paddingTop: spacing.small },
+  headerWithoutAction: { paddingTop: spacing.large, paddingBottom: spacing.small },
   title: { flexShrink: 1 },
 });
