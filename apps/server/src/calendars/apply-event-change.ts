@@ -1,4 +1,3 @@
-import { CALENDAR_REJECTION_CODE } from '@planner/core/api/calendar-endpoints';
 import { getEventId, type CalendarEvent } from '@planner/core/calendar/calendar-event';
 import type { EventChange } from '@planner/core/calendar/event-change';
 import { DAY_MS } from '@planner/core/time/durations';
@@ -11,7 +10,9 @@ import type { ProviderEvent } from './calendar-provider.ts';
 import { getCalendarTimeZone } from './calendar-schedules.ts';
 import type { CalendarRow, ConnectionRow } from './calendar-tables.ts';
 import { CALENDARS_TOPIC, recordConnectionErrors } from './connection-status.ts';
+import { createRejection } from './create-rejection.ts';
 import { runCacheTransaction, toCalendarEvent, writeEvents } from './event-cache.ts';
+import { IcsSyntaxError } from './icalendar/parse-calendars.ts';
 import { openProvider } from './open-provider.ts';
 import { ProviderError, type ProviderFailure } from './provider-error.ts';
 
@@ -32,8 +33,7 @@ interface ChangeTarget {
 }
 
 async function findTarget(database: AccountDatabase, change: EventChange): Promise<ChangeTarget> {
-  const createError = () =>
-    new HttpError(422, CALENDAR_REJECTION_CODE, 'This calendar is no longer connected.');
+  const createError = () => createRejection('This calendar is no longer connected.');
   const calendar = await database
     .selectFrom('calendars')
     .selectAll()
@@ -85,7 +85,10 @@ async function writeToProvider(
 
 function toHttpError(error: unknown): unknown {
   if (error instanceof UserError) {
-    return new HttpError(422, CALENDAR_REJECTION_CODE, error.message);
+    return createRejection(error.message);
+  }
+  if (error instanceof IcsSyntaxError) {
+    return createRejection('This event is in a format that the app can’t edit.');
   }
   if (error instanceof ReauthRequiredError) {
     return new HttpError(409, 'needsReauth', 'The calendar connection must be authorized again');
@@ -94,18 +97,14 @@ function toHttpError(error: unknown): unknown {
     return error;
   }
   if (error.reason === 'ErrorOccurrenceCrossingBoundary') {
-    return new HttpError(
-      422,
-      CALENDAR_REJECTION_CODE,
-      'Outlook can’t move a repeating event onto or past another one in its series.',
-    );
+    return createRejection('Outlook can’t move a repeating event onto or past another one in its series.');
   }
   const message = REJECTION_MESSAGES[error.failure];
   return message === undefined
     ? new HttpError(503, 'providerUnavailable', error.message, {
         retryAfterMs: error.retryAfterMs ?? undefined,
       })
-    : new HttpError(422, CALENDAR_REJECTION_CODE, message);
+    : createRejection(message);
 }
 
 function storeResult(

@@ -1,6 +1,7 @@
 import { filterEventsInRange, type DateRange } from '@planner/core/calendar/date-range';
 import { listOccurrences, type Occurrence } from './icalendar/list-occurrences.ts';
 import { getParameter, parseCalendars } from './icalendar/parse-calendars.ts';
+import { removeInvalidLines } from './icalendar/remove-invalid-lines.ts';
 import { toExpandedEvent, type ExpandedEvent } from './icalendar/to-expanded-event.ts';
 
 function normalizeAddress(address: string): string {
@@ -20,14 +21,14 @@ function isDeclined({ source }: Occurrence, ownAddresses: string[]): boolean {
 
 /**
  * Returns the occurrences in `icsText` that overlap `range`, ordered by start. It omits those that are
- * cancelled or that one of `ownAddresses` declined. Throws SyntaxError when `icsText` cannot be parsed.
+ * cancelled or that one of `ownAddresses` declined. Throws IcsSyntaxError when `icsText` cannot be parsed.
  */
 export function expandCalendarEvents(
   icsText: string,
   range: DateRange,
   ownAddresses: string[] = [],
 ): ExpandedEvent[] {
-  const occurrences = parseCalendars(icsText, range.timeZone).flatMap((calendar) =>
+  const occurrences = parseCalendars(removeInvalidLines(icsText), range.timeZone).flatMap((calendar) =>
     listOccurrences(calendar, range),
   );
   return filterEventsInRange(occurrences, range)

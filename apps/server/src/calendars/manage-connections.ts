@@ -1,9 +1,7 @@
-import { CALENDAR_REJECTION_CODE } from '@planner/core/api/calendar-endpoints';
 import type { OAuthResponse } from '@planner/core/api/oauth-endpoints';
 import { type } from 'arktype';
 import type { ActiveSession } from '../auth/sessions.ts';
 import type { AccountDatabase } from '../database/account-tables.ts';
-import { HttpError } from '../http/http-error.ts';
 import { createAuthorizedFetch } from '../oauth/create-authorized-fetch.ts';
 import { completeOAuthFlow } from '../oauth/oauth-flow.ts';
 import { ReauthRequiredError } from '../oauth/reauth-required-error.ts';
@@ -13,6 +11,7 @@ import type { CalDavCredentials } from './calendar-provider.ts';
 import { createCalendarSchedule } from './calendar-schedules.ts';
 import type { ConnectionRow } from './calendar-tables.ts';
 import { CALENDARS_TOPIC } from './connection-status.ts';
+import { createRejection } from './create-rejection.ts';
 import { runCacheTransaction } from './event-cache.ts';
 import { ProviderError } from './provider-error.ts';
 import { refreshConnection } from './refresh-calendars.ts';
@@ -68,14 +67,10 @@ async function addConnection(
 
 function toConnectionError(error: unknown, refusalMessage: string): unknown {
   if (error instanceof ProviderError && error.failure === 'unavailable') {
-    return new HttpError(
-      422,
-      CALENDAR_REJECTION_CODE,
-      'The calendar service isn’t responding. Try again later.',
-    );
+    return createRejection('The calendar service isn’t responding. Try again later.');
   }
   const isRefusal = error instanceof ProviderError || error instanceof ReauthRequiredError;
-  return isRefusal ? new HttpError(422, CALENDAR_REJECTION_CODE, refusalMessage) : error;
+  return isRefusal ? createRejection(refusalMessage) : error;
 }
 
 export async function connectOAuthCalendar(
@@ -112,7 +107,7 @@ export async function connectICloud(
   const username = input.username.trim().toLowerCase();
   const password = input.password.trim();
   if (!emailSchema.allows(username)) {
-    throw new HttpError(422, CALENDAR_REJECTION_CODE, 'Enter the email address of your Apple Account.');
+    throw createRejection('Enter the email address of your Apple Account.');
   }
   try {
     await context.calendarProviders.icloud({ username, password }, context).getAccountLabel();

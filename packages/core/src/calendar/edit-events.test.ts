@@ -36,7 +36,7 @@ test('updateEvent refuses a read-only calendar', async () => {
   );
 });
 
-test.each([{ hasAttendees: true }, { seriesKey: 'weekly' }])(
+test.each([{ hasAttendees: true }, { seriesKey: 'weekly' }, { meetingUrl: 'https://meet.google.com/abc' }])(
   'an event with %j cannot change its calendar',
   async (fields) => {
     const { context, event } = await createContextWithEvent(fields);

@@ -5,6 +5,7 @@ import { getEventId, type CalendarEvent } from './calendar-event.ts';
 import { setConfirmedEvent } from './confirmed-events.ts';
 import type { EventChange } from './event-change.ts';
 import { getChangedFields, parseEventDraft, toEventDraft, type EventDraft } from './event-draft.ts';
+import { findMeetingUrl } from './find-meeting-url.ts';
 import { getEvent } from './get-event.ts';
 import { rebuildEvent } from './rebuild-event.ts';
 
@@ -72,9 +73,11 @@ function queueDeletion(
   return queueChange(transaction, event.id, { change, draft: toEventDraft(event) }, prerequisiteId);
 }
 
-/** A move recreates the event, which would drop its attendees and detach it from its series. */
+/** A move recreates the event, which would drop its series, attendees and attached video meeting. */
 export function canChangeCalendar(event: CalendarEvent): boolean {
-  return event.seriesKey === null && !event.hasAttendees;
+  const hasAttachedMeeting =
+    event.meetingUrl !== null && findMeetingUrl([event.location, event.description]) !== event.meetingUrl;
+  return event.seriesKey === null && !event.hasAttendees && !hasAttachedMeeting;
 }
 
 /** Shows the event at once and queues it for the provider. Throws UserError when `draft` is invalid. */
@@ -98,7 +101,9 @@ export function updateEvent(
     const changeId = context.createId();
     if (draft.calendarId !== calendarId) {
       if (!canChangeCalendar(event)) {
-        throw new UserError('An event that repeats or has guests can’t move to another calendar.');
+        throw new UserError(
+          'An event that repeats or has guests or a video call can’t move to another calendar.',
+        );
       }
       const movedEvent = await queueCreation(transaction, draft, changeId);
       await queueDeletion(transaction, event, changeId);

@@ -33,7 +33,8 @@ export function isRangeOverride({ component }: IcsEvent): boolean {
 }
 
 /** Returns the occurrence of a single event, or of an override whose master is absent. */
-function createStandaloneOccurrence(event: IcsEvent, originalStart: IcsTime | null): Occurrence {
+function createStandaloneOccurrence(event: IcsEvent): Occurrence {
+  const originalStart = event.recurrenceId;
   const originalTime =
     originalStart && getOccurrenceTime({ ...event, start: originalStart }, originalStart.wallClockMs);
   return {
@@ -92,17 +93,17 @@ function expandSeries(
 function expandEventGroup(calendar: IcsCalendar, group: IcsEvent[], range: DateRange): Occurrence[] {
   const events = group.toSorted((left, right) => left.sequence - right.sequence);
   const overrides = events.filter((event) => event.recurrenceId !== null);
-  const master = events.findLast((event) => event.recurrenceId === null);
-  if (master === undefined) {
-    const occurrences = overrides.map((event) => createStandaloneOccurrence(event, event.recurrenceId));
-    return [...new Map(occurrences.map((occurrence) => [occurrence.eventKey, occurrence])).values()];
-  }
-  if (isCancelled(master)) {
-    return [];
-  }
-  return isRecurring(master) || overrides.length > 0
-    ? expandSeries(calendar, master, overrides, range)
-    : [createStandaloneOccurrence(master, null)];
+  const versions = events.filter((event) => event.recurrenceId === null);
+  // Some producers reuse a UID, so masters with the same SEQUENCE are distinct events.
+  const masters = versions.filter((event) => event.sequence === versions.at(-1)?.sequence);
+  const isSeries = masters.length > 1 || overrides.length > 0 || masters.some(isRecurring);
+  const occurrences =
+    masters.length > 0 && isSeries
+      ? masters.flatMap((master) =>
+          isCancelled(master) ? [] : expandSeries(calendar, master, overrides, range),
+        )
+      : [...masters, ...overrides].map(createStandaloneOccurrence);
+  return [...new Map(occurrences.map((occurrence) => [occurrence.eventKey, occurrence])).values()];
 }
 
 /** Returns every single event and override, and at least the generated occurrences that overlap `range`. */

@@ -1,6 +1,10 @@
 import ICAL from 'ical.js';
 import { createIanaZone, resolveZone, type Zone } from './resolve-zone.ts';
 
+export class IcsSyntaxError extends SyntaxError {
+  override name = 'IcsSyntaxError';
+}
+
 export interface IcsCalendar {
   component: ICAL.Component;
   /** Returns the account's zone for a floating time and for a `tzid` that cannot be resolved. */
@@ -42,15 +46,15 @@ function parseComponents(icsText: string): ICAL.Component[] {
     );
   } catch {
     // The parser's message quotes event content, which must not reach a log.
-    throw new SyntaxError('icsText is truncated or is not valid iCalendar data');
+    throw new IcsSyntaxError('icsText is truncated or is not valid iCalendar data');
   }
 }
 
-/** Returns each VCALENDAR in `icsText`. Throws SyntaxError when there is none. */
+/** Returns each VCALENDAR in `icsText`. Throws IcsSyntaxError when there is none. */
 export function parseCalendars(icsText: string, timeZone: string): [IcsCalendar, ...IcsCalendar[]] {
   const [first, ...others] = parseComponents(icsText).map((component) => createCalendar(component, timeZone));
   if (first === undefined) {
-    throw new SyntaxError('icsText has no VCALENDAR component');
+    throw new IcsSyntaxError('icsText has no VCALENDAR component');
   }
   return [first, ...others];
 }

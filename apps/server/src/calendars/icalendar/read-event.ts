@@ -48,7 +48,7 @@ export function readEvent(calendar: IcsCalendar, component: ICAL.Component, inde
   return {
     component,
     uid: getText(component, 'uid') || `event-${index}`,
-    sequence: Number(getText(component, 'sequence')),
+    sequence: Number(getText(component, 'sequence')) || 0,
     start,
     recurrenceId,
     duration: readDuration(component, start, readTimes(calendar, component, 'dtend')[0]),

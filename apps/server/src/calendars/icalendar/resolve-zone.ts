@@ -86,7 +86,7 @@ function resolveDisplayName(displayName: string): Zone | null {
 /** Returns the IANA name in `tzid`, which can have a prefix such as "/mozilla.org/20050126_1/". */
 function findIanaName(tzid: string): string | undefined {
   const segments = tzid.split('/');
-  return [-3, -2].map((index) => segments.slice(index).join('/')).find(isTimeZone);
+  return [-3, -2, -1].map((index) => segments.slice(index).join('/')).find(isTimeZone);
 }
 
 /** Resolves `tzid` as an IANA name, a VTIMEZONE of `calendar`, a Windows name or a display name. */

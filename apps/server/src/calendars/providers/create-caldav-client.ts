@@ -76,7 +76,9 @@ function parseObjects(rows: dav.DAVResponse[], calendarUrl: string): CalendarObj
 
 /** The WebDAV requests of the CalDAV adapter. */
 export function createCalDavClient(serverUrl: string, credentials: CalDavCredentials) {
-  const options = { headers: dav.getBasicAuthHeaders(credentials), fetch: createProviderFetch(fetch) };
+  // tsdav's own encoder throws on characters outside Latin-1.
+  const authorization = `Basic ${Buffer.from(`${credentials.username}:${credentials.password}`).toString('base64')}`;
+  const options = { headers: { authorization }, fetch: createProviderFetch(fetch) };
 
   return {
     async discoverAccount(): Promise<{ homeUrl: string; addresses: string[] }> {

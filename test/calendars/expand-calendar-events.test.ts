@@ -1,0 +1,182 @@
+import { expandCalendarEvents } from '@planner/server/calendars/expand-calendar-events';
+import { formatEventIcs, formatIcs, SERIES_ICS } from './format-ics.ts';
+
+const MARCH = { startDate: '2027-03-01', endDate: '2027-04-01', timeZone: 'Europe/Berlin' };
+
+/** Returns each start without its year and seconds. */
+function listStarts(icsText, range = {}) {
+  return expandCalendarEvents(icsText, { ...MARCH, ...range }).map((event) => event.start.slice(5, 16));
+}
+
+function addZone(icsText, tzid, offset) {
+  const observance = [
+    'BEGIN:STANDARD',
+    'DTSTART:16010101T000000',
+    `TZOFFSETFROM:${offset}`,
+    `TZOFFSETTO:${offset}`,
+    'END:STANDARD',
+  ];
+  return icsText.replace(
+    'BEGIN:VEVENT',
+    ['BEGIN:VTIMEZONE', `TZID:${tzid}`, ...observance, 'END:VTIMEZONE', '$&'].join('\r\n'),
+  );
+}
+
+test('a series keeps its local time across a DST change and applies its exceptions', () => {
+  expect(listStarts(SERIES_ICS)).toEqual(['03-01T14:00', '03-09T14:00', '03-22T13:00']);
+});
+
+test.each([
+  ['America/New_York', '13:00'],
+  ['US/Pacific', '16:00'],
+  ['/mozilla.org/20050126_1/America/Chicago', '14:00'],
+  ['Eastern Standard Time', '13:00'],
+  ['GMT Standard Time', '08:00'],
+  ['Pacific Daylight Time', '16:00'],
+  ['(UTC-06:00) Central Time (US & Canada)', '14:00'],
+  ['(UTC-06:00) Central America', '15:00'],
+  ['(UTC+00:00) Dublin, Edinburgh, Lisbon, London', '08:00'],
+  ['(GMT+10:00) Canberra, Melbourne, Sydney', '22:00'],
+  ['(UTC+05:30) Chennai, Kolkata, Mumbai, New Delhi', '03:30'],
+  ['GMT-0300', '12:00'],
+  ['tzone://Microsoft/Utc', '09:00'],
+  ['Customized Time Zone', '07:00'],
+])('09:00 on 03-30 in the undefined zone %s is %s UTC', (tzid, expected) => {
+  const [start] = listStarts(formatIcs([`DTSTART;TZID="${tzid}":20270330T090000`]));
+
+  expect(start.slice(-5)).toBe(expected);
+});
+
+test.each(['Customized Time Zone', 'BST'])('a VTIMEZONE defines the zone %s', (tzid) => {
+  expect(listStarts(addZone(formatIcs([`DTSTART;TZID=${tzid}:20270310T090000`]), tzid, '+0400'))).toEqual([
+    '03-10T05:00',
+  ]);
+});
+
+test.each([
+  ['a UTC UNTIL', ['RRULE:FREQ=DAILY;UNTIL=20270302T140000Z'], ['03-01T14:00', '03-02T14:00']],
+  ['a date UNTIL', ['RRULE:FREQ=DAILY;UNTIL=20270302'], ['03-01T14:00', '03-02T14:00']],
+  ['an UNTIL before DTSTART', ['RRULE:FREQ=DAILY;UNTIL=20270228T000000Z'], []],
+  ['a trailing semicolon', ['RRULE:FREQ=DAILY;COUNT=2;'], ['03-01T14:00', '03-02T14:00']],
+  [
+    'a UTC EXDATE list',
+    ['RRULE:FREQ=DAILY;COUNT=3', 'EXDATE:20270301T140000Z,20270303T140000Z'],
+    ['03-02T14:00'],
+  ],
+  ['a date EXDATE', ['RRULE:FREQ=DAILY;COUNT=2', 'EXDATE;VALUE=DATE:20270301'], ['03-02T14:00']],
+  ['a floating EXDATE', ['RRULE:FREQ=DAILY;COUNT=2', 'EXDATE:20270301T090000'], ['03-02T14:00']],
+  ['an RDATE', ['RDATE:20270305T100000Z'], ['03-01T14:00', '03-05T10:00']],
+  ['an RDATE period', ['RDATE;VALUE=PERIOD:20270305T100000Z/PT1H'], ['03-01T14:00', '03-05T10:00']],
+  ['BYSETPOS', ['RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=1,-1'], ['03-01T14:00', '03-31T13:00']],
+  ['an empty rule', ['RRULE:'], ['03-01T14:00']],
+  ['an invalid rule', ['RRULE:FREQ=WEEKLY;BYDAY=XX'], ['03-01T14:00']],
+  ['an unsatisfiable rule', ['RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'], ['03-01T14:00']],
+  ['a rule for every second', ['RRULE:FREQ=SECONDLY'], ['03-01T14:00']],
+  ['a rule for every minute', ['RRULE:FREQ=MINUTELY'], ['03-01T14:00']],
+])('a timed series with %s', (_name, lines, expected) => {
+  expect(listStarts(formatIcs(['DTSTART;TZID=America/New_York:20270301T090000', ...lines]))).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  ['an UNTIL at local midnight in UTC', ['RRULE:FREQ=DAILY;UNTIL=20270301T230000Z'], ['03-01', '03-02']],
+  ['an UNTIL at the end of a UTC day', ['RRULE:FREQ=DAILY;UNTIL=20270302T235959Z'], ['03-01', '03-02']],
+  [
+    'a date-time EXDATE',
+    ['RRULE:FREQ=DAILY;COUNT=2', 'EXDATE;TZID=Tokyo Standard Time:20270302T000000'],
+    ['03-01'],
+  ],
+])('an all-day series with %s', (_name, lines, expected) => {
+  expect(listStarts(formatIcs(['DTSTART;VALUE=DATE:20270301', ...lines]))).toEqual(expected);
+});
+
+test.each([
+  ['DTSTART:19500310T090000Z', 'FREQ=DAILY', 31],
+  ['DTSTART;VALUE=DATE:16040310', 'FREQ=YEARLY', 1],
+  ['DTSTART:20260101T000000Z', 'FREQ=HOURLY;INTERVAL=12', 62],
+])('a series from %s with %s has %i occurrences in a month', (start, rule, expected) => {
+  expect(listStarts(formatIcs([start, `RRULE:${rule}`]))).toHaveLength(expected);
+});
+
+test.each([
+  [['DTSTART;VALUE=DATE:20270310'], { allDay: true, start: '2027-03-10', end: '2027-03-11' }],
+  [['DTSTART:20270310', 'DTEND:20270310'], { allDay: true, end: '2027-03-11' }],
+  [['DTSTART;VALUE=DATE:20270220', 'DURATION:P2W'], { start: '2027-02-20', end: '2027-03-06' }],
+  [['DTSTART:20270310T090000Z'], { end: '2027-03-10T09:00:00.000Z' }],
+  [['DTSTART:20270310T090000Z', 'DTEND:20270310T080000Z'], { end: '2027-03-10T09:00:00.000Z' }],
+  [
+    ['DTSTART:20270327T120000', 'DURATION:P1D'],
+    { start: '2027-03-27T11:00:00.000Z', end: '2027-03-28T10:00:00.000Z' },
+  ],
+  [
+    ['DTSTART:20270310T000000', 'DTEND:20270311T000000', 'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE'],
+    { start: '2027-03-10', end: '2027-03-11' },
+  ],
+])('%j has the bounds %j', (lines, expected) => {
+  expect(expandCalendarEvents(formatIcs(lines), MARCH)).toMatchObject([expected]);
+});
+
+test.each([
+  [0, ['03-01T09:00', '03-02T09:00']],
+  [1, ['03-01T09:00']],
+])('two events with one UID and the sequences %i and 0 yield %j', (sequence, expected) => {
+  const icsText = formatIcs(
+    ['UID:1', 'DTSTART:20270301T090000Z', `SEQUENCE:${sequence}`],
+    ['UID:1', 'DTSTART:20270302T090000Z'],
+  );
+
+  expect(listStarts(icsText)).toEqual(expected);
+});
+
+describe('an override', () => {
+  const master = ['UID:1', 'DTSTART:20270301T090000Z', 'RRULE:FREQ=DAILY;COUNT=3'];
+  const override = ['UID:1', 'RECURRENCE-ID:20270302T090000Z', 'DTSTART:20270302T110000Z'];
+
+  test.each([
+    ['precedes its master', [override, master], ['03-01T09:00', '03-02T11:00', '03-03T09:00']],
+    ['has no master', [override], ['03-02T11:00']],
+    [
+      'has an RRULE',
+      [master, [...override, 'RRULE:FREQ=DAILY']],
+      ['03-01T09:00', '03-02T11:00', '03-03T09:00'],
+    ],
+    ['is cancelled', [master, [...override, 'STATUS:CANCELLED']], ['03-01T09:00', '03-03T09:00']],
+    [
+      'moves out of the range',
+      [master, override.with(2, 'DTSTART:20270601T110000Z')],
+      ['03-01T09:00', '03-03T09:00'],
+    ],
+    [
+      'has a later version',
+      [[...override, 'SEQUENCE:2'], override.with(2, 'DTSTART:20270302T120000Z')],
+      ['03-02T11:00'],
+    ],
+    [
+      'applies to future occurrences',
+      [master, override.with(1, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270302T090000Z')],
+      ['03-01T09:00', '03-02T11:00', '03-03T11:00'],
+    ],
+  ])('%s', (_name, events, expected) => {
+    expect(listStarts(formatIcs(...events))).toEqual(expected);
+  });
+});
+
+test.each([
+  ['a byte order mark', (text) => `\uFEFF${text}`],
+  ['LF line ends', (text) => text.replaceAll('\r\n', '\n')],
+  ['CR line ends', (text) => text.replaceAll('\r\n', '\r')],
+  ['blank lines', (text) => text.replaceAll('\r\n', '\r\n\r\n')],
+  ['a folded line', (text) => text.replace('SUMMARY:Den', 'SUMMARY:Den\r\n ')],
+])('a file with %s equals the clean file', (_name, transformText) => {
+  const icsText = formatEventIcs('Dentist');
+
+  expect(expandCalendarEvents(transformText(icsText), MARCH)).toEqual(expandCalendarEvents(icsText, MARCH));
+});
+
+test.each(['', '<html>Not found</html>', SERIES_ICS.slice(0, 200)])(
+  'invalid text %# throws SyntaxError',
+  (icsText) => {
+    expect(() => expandCalendarEvents(icsText, MARCH)).toThrow(SyntaxError);
+  },
+);
