@@ -26,7 +26,8 @@ function readDuration(
       : { dayCount: 0, exactMs: Math.max(getEpochMs(end) - getEpochMs(start), 0) };
   }
   const text = String(component.getFirstProperty('duration')?.jCal[3]);
-  if (!/^\+?P(T?\d+[WDHMS])+$/.test(text)) {
+  // The digit limits keep the end within the range of Date.
+  if (!/^\+?P(\d{1,5}[WD]|T?\d{1,7}[HMS]){1,5}$/.test(text)) {
     return { dayCount: 0, exactMs: 0 };
   }
   const duration = ICAL.Duration.fromString(text);
