@@ -1,43 +1,29 @@
+import { listProseLines } from './markdown/code-blocks.ts';
+
 const MAX_TAG_LENGTH = 100;
 
-const CODE_FENCE_PATTERN = /^[ \t>]*(`{3,}(?=[^`]*$)|~{3,})/;
 // Inline code, [[links]], link destinations and HTML tags.
 const LITERAL_SPAN_PATTERN = /``.*?``|`[^`]*`|\[\[[^[\]]*\]\]|\]\([^()]*\)|<[a-z][^<>]*>/gi;
 
 const TAG_WORD = String.raw`[\p{L}\p{M}\p{N}_/-]+`;
 // The first alternative is Bear's form for a tag with spaces: #two words#.
+// Its lookbehind makes "#todo learn C#" one tag followed by text.
 const TAG_PATTERN = new RegExp(
-  String.raw`(?:^|\s)#(?:(${TAG_WORD}(?: ${TAG_WORD}){1,4})#(?=$|[\s.,;:!?])|(${TAG_WORD}))`,
+  String.raw`(^|\s)#(?:(${TAG_WORD}(?: ${TAG_WORD}){1,4})(?<! [A-Ga-g])#(?=$|[\s.,;:!?])|(${TAG_WORD}))`,
   'gu',
 );
 const LETTER_PATTERN = /\p{L}/u;
-// "#todo learn C#" is one tag followed by text.
-const SHARP_NAME_PATTERN = / [A-G]$/i;
 
-function listLinesOutsideCodeBlocks(markdown: string): string[] {
-  const lines = [];
-  let openFence: string | null = null;
-  for (const line of markdown.split('\n')) {
-    const fence = CODE_FENCE_PATTERN.exec(line)?.[1];
-    if (openFence !== null) {
-      openFence = fence?.startsWith(openFence) ? null : openFence;
-    } else if (fence !== undefined) {
-      openFence = fence;
-    } else {
-      lines.push(line);
-    }
+/** Returns the tags of one line outside a code block. `from` and `to` include the `#`. */
+export function findLineTags(line: string): { tag: string; from: number; to: number }[] {
+  if (!line.includes('#')) {
+    return [];
   }
-  return lines;
-}
-
-function extractLineTags(line: string): string[] {
-  const matches = line.replace(LITERAL_SPAN_PATTERN, '.').matchAll(TAG_PATTERN);
-  return Array.from(matches, ([, spacedTag, tag = '']) => {
-    if (spacedTag === undefined) {
-      return tag;
-    }
-    return SHARP_NAME_PATTERN.test(spacedTag) ? spacedTag.slice(0, spacedTag.indexOf(' ')) : spacedTag;
-  });
+  const maskedLine = line.replace(LITERAL_SPAN_PATTERN, (span) => '.'.repeat(span.length));
+  return Array.from(maskedLine.matchAll(TAG_PATTERN), (match) => {
+    const [text, leadingSpace = '', spacedTag, tag = ''] = match;
+    return { tag: spacedTag ?? tag, from: match.index + leadingSpace.length, to: match.index + text.length };
+  }).filter(({ tag }) => tag.length <= MAX_TAG_LENGTH && LETTER_PATTERN.test(tag));
 }
 
 /**
@@ -48,9 +34,6 @@ export function extractTags(markdown: string): string[] {
   if (!markdown.includes('#')) {
     return [];
   }
-  const tags = listLinesOutsideCodeBlocks(markdown)
-    .filter((line) => line.includes('#'))
-    .flatMap(extractLineTags)
-    .filter((tag) => tag.length <= MAX_TAG_LENGTH && LETTER_PATTERN.test(tag));
-  return [...new Set(tags)];
+  const matches = listProseLines(markdown).flatMap(findLineTags);
+  return [...new Set(matches.map(({ tag }) => tag))];
 }

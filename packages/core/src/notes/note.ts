@@ -18,7 +18,7 @@ export const noteFieldsSchema = type({
   archived: 'boolean',
   importKey: 'string <= 500 | null',
   createdAt: instantSchema,
-  /** The last change to the title or body. */
+  /** When the user last edited the title or body. A change that follows from an edit elsewhere leaves it. */
   editedAt: instantSchema,
   deleted: 'boolean',
   deletedAt: instantSchema.or('null'),

@@ -1,34 +1,49 @@
 import type { CoreContext } from '../core-context.ts';
+import { indexNoteReferences, isNoteListed } from '../notes/index-note-references.ts';
 import type { Note } from '../notes/note.ts';
 import type { Entity, EntityName } from '../sync/entities.ts';
+import type { Step } from '../tasks/step.ts';
 import type { Task } from '../tasks/task.ts';
+import { getNoteSearchBody, taskSearchBodyColumn } from './search-bodies.ts';
 import { addToSearchIndex, removeFromSearchIndex } from './update-search-index.ts';
 
-function listDeletedIds(rows: (Note | Task)[]): string[] {
-  return rows.filter((row) => row.deleted).map((row) => row.id);
+async function indexTasksById(transaction: CoreContext, ids: string[]): Promise<void> {
+  const tasks = await transaction.database
+    .selectFrom('tasks')
+    .select(['id', 'title', 'deleted', taskSearchBodyColumn])
+    .where('id', 'in', ids)
+    .execute();
+  const documents = tasks.filter((task) => !task.deleted);
+  const deletedIds = tasks.filter((task) => task.deleted).map(({ id }) => id);
+  await addToSearchIndex(transaction, 'task', documents);
+  await removeFromSearchIndex(transaction, deletedIds);
 }
 
-async function indexTasks(transaction: CoreContext, tasks: Task[]): Promise<void> {
-  const documents = tasks
-    .filter((task) => !task.deleted)
-    .map(({ id, title, notes }) => ({ id, title, body: notes }));
-  await addToSearchIndex(transaction, 'task', documents);
-  await removeFromSearchIndex(transaction, listDeletedIds(tasks));
+function indexTasks(transaction: CoreContext, tasks: Task[]): Promise<void> {
+  const taskIds = tasks.map(({ id }) => id);
+  return indexTasksById(transaction, taskIds);
+}
+
+function indexSteps(transaction: CoreContext, steps: Step[]): Promise<void> {
+  const taskIds = steps.map(({ taskId }) => taskId);
+  return indexTasksById(transaction, taskIds);
 }
 
 async function indexNotes(transaction: CoreContext, notes: Note[]): Promise<void> {
   const documents = notes
-    .filter((note) => !note.deleted)
-    .map(({ id, title, bodyMarkdown }) => ({ id, title, body: bodyMarkdown }));
+    .filter(isNoteListed)
+    .map((note) => ({ id: note.id, title: note.title, body: getNoteSearchBody(note) }));
+  const unlistedIds = notes.filter((note) => !isNoteListed(note)).map(({ id }) => id);
   await addToSearchIndex(transaction, 'note', documents);
-  await removeFromSearchIndex(transaction, listDeletedIds(notes));
+  await removeFromSearchIndex(transaction, unlistedIds);
+  await indexNoteReferences(transaction, notes);
 }
 
 type Indexers = { [Name in EntityName]?: (transaction: CoreContext, rows: Entity<Name>[]) => Promise<void> };
 
-const INDEXERS: Indexers = { tasks: indexTasks, notes: indexNotes };
+const INDEXERS: Indexers = { tasks: indexTasks, steps: indexSteps, notes: indexNotes };
 
-/** Updates the tables derived from `rows`, after a local write and after a pull. */
+/** Updates the tables derived from `rows`, which are already stored, after a local write and after a pull. */
 export async function indexEntities<Name extends EntityName>(
   transaction: CoreContext,
   entity: Name,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
 import { normalizeSearchText } from './normalize-search-text.ts';
-import type { SearchKind } from './search-tables.ts';
+import { SEARCH_INDEX_TABLES, type SearchKind } from './search-tables.ts';
 
 export interface SearchDocument {
   id: string;
@@ -26,7 +26,7 @@ export async function addToSearchIndex(
   ]);
   await sql`insert or ignore into searchEntries (kind, entityId)
     select ${kind}, value from json_each(${JSON.stringify(ids)})`.execute(database);
-  await sql`insert or replace into searchIndex (rowid, title, body)
+  await sql`insert or replace into ${sql.table(SEARCH_INDEX_TABLES[kind])} (rowid, title, body)
     select searchEntries.id, value ->> 1, value ->> 2
     from json_each(${JSON.stringify(tuples)}) join searchEntries on entityId = value ->> 0`.execute(database);
 }
@@ -36,8 +36,9 @@ export async function removeFromSearchIndex({ database }: CoreContext, ids: stri
     return;
   }
   const isRemoved = sql`entityId in (select value from json_each(${JSON.stringify(ids)}))`;
-  await sql`delete from searchIndex where rowid in (select id from searchEntries where ${isRemoved})`.execute(
-    database,
-  );
+  for (const [kind, table] of Object.entries(SEARCH_INDEX_TABLES)) {
+    await sql`delete from ${sql.table(table)}
+      where rowid in (select id from searchEntries where kind = ${kind} and ${isRemoved})`.execute(database);
+  }
   await sql`delete from searchEntries where ${isRemoved}`.execute(database);
 }

@@ -1,3 +1,6 @@
+const VERSION_INTERVAL_SECONDS = 300;
+const MAX_VERSIONS_PER_NOTE = 50;
+
 export const notesMigration = [
   // bodyMarkdown is last, so reading the other columns never loads its overflow pages.
   `create table notes (
@@ -19,6 +22,8 @@ export const notesMigration = [
     bodyMarkdown text not null
   ) strict`,
   `create index notesByEditedAt on notes (editedAt)`,
+  `create index listedNotes on notes (archived, editedAt) where not deleted and kind != 'template'`,
+  `create index templateNotes on notes (title) where kind = 'template'`,
   `create index notesByTitle on notes (title)`,
   `create index notesByEventKey on notes (eventKey) where eventKey is not null`,
   `create index notesByEventStart on notes (eventStart) where eventStart is not null`,
@@ -37,9 +42,28 @@ export const notesMigration = [
   `create table noteVersions (
     id integer primary key,
     noteId text not null references notes on delete cascade,
-    savedAt text not null,
-    title text not null,
+    editedAt text not null,
+    replacedAt text not null,
     bodyMarkdown text not null
   ) strict`,
-  `create index noteVersionsByNoteId on noteVersions (noteId, savedAt)`,
+  `create index noteVersionsByNoteId on noteVersions (noteId, replacedAt)`,
+  // A trigger has the replaced text of local and pulled edits alike, and adds no work to a bulk insert.
+  // It keeps that text once per interval, and before any edit that removes 200 bytes or half of the body.
+  `create trigger saveNoteVersion before update of bodyMarkdown on notes
+  when old.bodyMarkdown not in ('', new.bodyMarkdown) and (
+    octet_length(old.bodyMarkdown) - octet_length(new.bodyMarkdown)
+      >= min(200, max(10, octet_length(old.bodyMarkdown) / 2))
+    or abs(unixepoch(new.updatedAt) - unixepoch(
+      coalesce((select max(replacedAt) from noteVersions where noteId = old.id), old.createdAt)
+    )) >= ${VERSION_INTERVAL_SECONDS}
+  ) begin
+    insert into noteVersions (noteId, editedAt, replacedAt, bodyMarkdown)
+    values (old.id, old.editedAt, new.updatedAt, old.bodyMarkdown);
+  end`,
+  `create trigger pruneNoteVersions after insert on noteVersions begin
+    delete from noteVersions where id in (
+      select id from noteVersions where noteId = new.noteId
+      order by id desc limit -1 offset ${MAX_VERSIONS_PER_NOTE}
+    );
+  end`,
 ];

@@ -4,6 +4,9 @@ export const searchMigration = [
     kind text not null,
     entityId text not null unique
   ) strict`,
-  // The rowid is searchEntries.id. The table is contentless, so text is not stored twice.
-  `create virtual table searchIndex using fts5(title, body, content = '', contentless_delete = 1)`,
+  // One table per kind, so the occurrences of a recurring event cannot displace notes from the top results.
+  // The rowid is searchEntries.id. The tables are contentless, so text is not stored twice.
+  ...['noteSearchIndex', 'taskSearchIndex', 'eventSearchIndex'].map(
+    (table) => `create virtual table ${table} using fts5(title, body, content = '', contentless_delete = 1)`,
+  ),
 ];

@@ -1,0 +1,33 @@
+import { normalizeSearchText } from './normalize-search-text.ts';
+
+export const MAX_QUERY_LENGTH = 200;
+
+// A quoted phrase, or else a run of characters without whitespace.
+const TERM_PATTERN = /["“„][^"“”]*["“”]|\S+/g;
+const TOKEN_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+// Whitespace, ASCII, general and CJK punctuation, and Thai marks. A \p class would be slow to compile per query.
+const TOKEN_SEPARATOR = String.raw`[\s!-/:-@[-\x60{-~\u2000-\u206F\u3000-\u3004\u3008-\u3020\u30FB\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]*`;
+
+export interface SearchQuery {
+  /** An FTS5 expression in which every term is a prefix phrase. */
+  matchExpression: string;
+  /** A global pattern that matches any term in the output of `foldText`. */
+  termPattern: RegExp;
+}
+
+/** Returns null when `text` has no letter or digit. No other character reaches FTS5, so none is syntax. */
+export function parseSearchQuery(text: string): SearchQuery | null {
+  const terms = (text.slice(0, MAX_QUERY_LENGTH).match(TERM_PATTERN) ?? [])
+    .map((term) => normalizeSearchText(term).match(TOKEN_PATTERN))
+    .filter((tokens) => tokens !== null);
+  if (terms.length === 0) {
+    return null;
+  }
+  const alternatives = terms
+    .map((tokens) => tokens.join(TOKEN_SEPARATOR))
+    .sort((left, right) => right.length - left.length);
+  return {
+    matchExpression: terms.map((tokens) => `"${tokens.join(' ')}"*`).join(' '),
+    termPattern: new RegExp(alternatives.join('|'), 'g'),
+  };
+}

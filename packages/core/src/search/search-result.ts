@@ -1,0 +1,17 @@
+import type { CalendarEvent } from '../calendar/calendar-event.ts';
+import type { Note } from '../notes/note.ts';
+import type { Task } from '../tasks/task.ts';
+import type { HighlightedText } from './highlight-matches.ts';
+
+interface ResultFields {
+  id: string;
+  title: HighlightedText;
+  snippet: HighlightedText;
+  /** BM25, where a lower value is a better match. */
+  score: number;
+}
+
+export type NoteResult = ResultFields & { kind: 'note' } & Pick<Note, 'editedAt' | 'archived' | 'logDate'>;
+export type TaskResult = ResultFields & { kind: 'task' } & Pick<Task, 'status' | 'dueDate'>;
+export type EventResult = ResultFields & { kind: 'event' } & Pick<CalendarEvent, 'start' | 'allDay'>;
+export type SearchResult = NoteResult | TaskResult | EventResult;
