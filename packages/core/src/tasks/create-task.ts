@@ -1,9 +1,10 @@
 import type { CoreContext } from '../core-context.ts';
+import { runTransaction } from '../database/run-transaction.ts';
 import { insertEntities, type NewEntity } from '../database/write-entities.ts';
-import { collapseWhitespace } from '../text/collapse-whitespace.ts';
-import { UserError } from '../user-error.ts';
 import { getTask } from './get-task.ts';
-import { MAX_TITLE_LENGTH, type Task } from './task.ts';
+import { findOrCreateTaskList } from './lists/create-task-list.ts';
+import { normalizeTitle } from './normalize-title.ts';
+import type { Task } from './task.ts';
 
 export type TaskInput = Partial<NewEntity<'tasks'>> & { title: string };
 
@@ -36,15 +37,17 @@ export function buildTask({ clock, createId }: CoreContext, input: TaskInput): N
   };
 }
 
-export async function createTask(context: CoreContext, input: TaskInput): Promise<Task> {
-  const title = collapseWhitespace(input.title);
-  if (title === '') {
-    throw new UserError('Give the task a title.');
-  }
-  if (title.length > MAX_TITLE_LENGTH) {
-    throw new UserError(`A task title can have up to ${MAX_TITLE_LENGTH} characters.`);
-  }
-  const task = buildTask(context, { ...input, title });
-  await insertEntities(context, 'tasks', [task]);
-  return getTask(context, task.id);
+/** `listName` takes precedence over `listId`, and its list is created when there is none. */
+export function createTask(
+  context: CoreContext,
+  { listName, ...input }: TaskInput & { listName?: string | null },
+): Promise<Task> {
+  return runTransaction(context, async (transaction) => {
+    const task = buildTask(transaction, { ...input, title: normalizeTitle(input.title, 'task') });
+    if (listName) {
+      task.listId = await findOrCreateTaskList(transaction, { name: listName });
+    }
+    await insertEntities(transaction, 'tasks', [task]);
+    return getTask(transaction, task.id);
+  });
 }

@@ -19,6 +19,7 @@ export function selectTaskSummaries({ database }: CoreContext) {
       'tasks.priority',
       'tasks.repeatRule',
       'tasks.status',
+      'tasks.completedAt',
       'taskLists.name as listName',
       'notes.title as sourceNoteTitle',
       sql<number>`(select count(*) from steps where taskId = tasks.id and not deleted)`.as('stepCount'),

@@ -6,7 +6,7 @@ export const MAX_TITLE_LENGTH = 500;
 
 export const taskFieldsSchema = type({
   '+': 'reject',
-  /** Null is the Inbox. */
+  /** Null, or the id of a deleted list, is the Inbox. */
   listId: 'string.uuid | null',
   title: `1 <= string <= ${MAX_TITLE_LENGTH}`,
   notes: 'string',

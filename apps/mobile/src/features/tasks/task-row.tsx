@@ -6,7 +6,7 @@ import { Checkbox } from '../../ui/checkbox';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { useFormatters } from '../time/time-hooks';
-import { useToggleTask } from './use-toggle-task';
+import { useTaskActions } from './use-task-actions';
 
 interface TaskRowProps {
   task: TaskSummary;
@@ -17,7 +17,7 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRow({ task, isOverdue, sectionDate }: TaskRowProps) {
   const { formatRelativeDate, formatTime } = useFormatters();
-  const toggleTask = useToggleTask();
+  const { toggleTask } = useTaskActions();
   const isDone = task.status === 'done';
   const dueLabel = [
     task.dueDate !== null && task.dueDate !== sectionDate && formatRelativeDate(task.dueDate),
