@@ -1,0 +1,1 @@
+export { ICloudScreen as default } from '../../../features/calendar-accounts/icloud-screen';

@@ -1,0 +1,1 @@
+export { CalendarAccountsScreen as default } from '../../../features/calendar-accounts/calendar-accounts-screen';
