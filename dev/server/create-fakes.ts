@@ -2,11 +2,13 @@ import { createDevAuthDependencies } from './auth/create-dev-auth-dependencies.t
 import { createDevCalendarDependencies } from './calendars/create-dev-calendar-dependencies.ts';
 import { createDevOAuthDependencies } from './calendars/create-dev-oauth-dependencies.ts';
 import type { DevEnvironment } from './dev-environment.ts';
+import { createDevSubscriptionDependencies } from './subscriptions/create-dev-subscription-dependencies.ts';
 
 /** Returns a stand-in for each external service. Tests reach them through `server.dependencies`. */
 export async function createFakes(environment: DevEnvironment) {
   return {
     ...(await createDevAuthDependencies(environment)),
+    ...createDevSubscriptionDependencies(environment),
     ...createDevOAuthDependencies(environment),
     ...createDevCalendarDependencies(environment),
   };

@@ -9,6 +9,7 @@ import { registerWebClient } from './http/register-web-client.ts';
 import { registerOAuth } from './oauth/register-oauth.ts';
 import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
+import { registerSubscriptions } from './subscriptions/register-subscriptions.ts';
 
 export interface Server {
   app: FastifyInstance;
@@ -20,6 +21,7 @@ async function registerFeatures(app: FastifyInstance, context: ServerContext): P
   await registerWebClient(app, context);
   registerHealthCheck(app, context);
   await registerAuth(app, context);
+  registerSubscriptions(app, context);
   registerOAuth(app, context);
   registerCalendars(app, context);
 }

@@ -8,11 +8,16 @@ import { createCryptoDependencies, cryptoConfigSchema } from './crypto/crypto-de
 import { createDatabaseDependencies, databaseConfigSchema } from './database/database-dependencies.ts';
 import { createHttpDependencies, httpConfigSchema } from './http/http-dependencies.ts';
 import { createOAuthDependencies, oauthConfigSchema } from './oauth/oauth-dependencies.ts';
+import {
+  createSubscriptionDependencies,
+  subscriptionConfigSchema,
+} from './subscriptions/subscription-dependencies.ts';
 
 const configSchema = httpConfigSchema
   .and(databaseConfigSchema)
   .and(cryptoConfigSchema)
   .and(authConfigSchema)
+  .and(subscriptionConfigSchema)
   .and(oauthConfigSchema)
   .and(calendarConfigSchema);
 
@@ -25,6 +30,7 @@ try {
     ...createDatabaseDependencies(config),
     ...createCryptoDependencies(config),
     ...createAuthDependencies(config),
+    ...createSubscriptionDependencies(config),
     ...createOAuthDependencies(config),
     ...createCalendarDependencies(config),
   });

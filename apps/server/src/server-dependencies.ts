@@ -8,6 +8,7 @@ import type { HttpDependencies } from './http/http-dependencies.ts';
 import type { LogOptions } from './logging/create-logger-options.ts';
 import type { ReportError } from './logging/report-error.ts';
 import type { OAuthDependencies } from './oauth/oauth-dependencies.ts';
+import type { SubscriptionDependencies } from './subscriptions/subscription-dependencies.ts';
 
 /** Everything external to the server. */
 export interface ServerDependencies
@@ -16,6 +17,7 @@ export interface ServerDependencies
     DatabaseDependencies,
     CryptoDependencies,
     AuthDependencies,
+    SubscriptionDependencies,
     OAuthDependencies,
     CalendarDependencies {
   clock: Clock;
