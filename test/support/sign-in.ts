@@ -1,5 +1,6 @@
 import { exchangeSignInCodeEndpoint, startSignInEndpoint } from '@planner/core/api/auth-endpoints';
 import { createApiClient } from '@planner/core/api/create-api-client';
+import { startTrialEndpoint } from '@planner/core/api/subscription-endpoints';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 export function postForm(url, fields, fetch = globalThis.fetch) {
@@ -46,10 +47,17 @@ export async function requestSignInCode(baseUrl, { accountName = randomUUID(), .
   return { code: new URL(redirectUrl).searchParams.get('code'), codeVerifier };
 }
 
-/** Signs in to a dev server as a phone does. Without `accountName`, the account is new. */
-export async function signIn(baseUrl, { fetch = globalThis.fetch, ...options } = {}) {
+/**
+ * Signs in to a dev server as a phone does, and starts the trial unless `hasTrial` is false.
+ * Without `accountName`, the account is new.
+ */
+export async function signIn(baseUrl, { fetch = globalThis.fetch, hasTrial = true, ...options } = {}) {
   const input = await requestSignInCode(baseUrl, { ...options, fetch });
   const publicApi = createApiClient({ baseUrl, fetch, token: null });
   const { accountId, token } = await publicApi.call(exchangeSignInCodeEndpoint, input);
-  return { accountId, token, api: createApiClient({ baseUrl, fetch, token }) };
+  const api = createApiClient({ baseUrl, fetch, token });
+  if (hasTrial) {
+    await api.call(startTrialEndpoint, {});
+  }
+  return { accountId, token, api };
 }

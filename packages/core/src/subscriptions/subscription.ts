@@ -31,6 +31,10 @@ export function isReadOnly({ state }: Subscription): boolean {
   return state === 'none' || state === 'expired';
 }
 
+export function isPaid(subscription: Subscription | null): boolean {
+  return subscription?.state === 'active' || subscription?.state === 'grace';
+}
+
 /** Returns the instant from which changes may not upload, or null when all of them may. */
 export function getUploadCutoff(subscription: Subscription): Instant | null {
   return isReadOnly(subscription) ? (subscription.expiresAt ?? new Date(0).toISOString()) : null;
