@@ -55,6 +55,7 @@ export function createTestServices(overrides = {}) {
     changeChannel: createEmitter(),
     databaseStorage: createDatabaseStorage(),
     device: createDevice(),
+    deviceCalendarStore: null,
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     requestAppleCredential: null,
     secureStore: createSecureStore(),

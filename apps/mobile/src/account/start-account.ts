@@ -1,4 +1,5 @@
 import type { Session } from '@planner/core/api/auth-endpoints';
+import { startCalendarSync } from '../features/calendar/start-calendar-sync';
 import { readTimeState, startTimeUpdates } from '../features/time/start-time-updates';
 import type { Services } from '../platform/services';
 import { createStore, type AppStore } from '../store/create-store';
@@ -6,7 +7,7 @@ import { startQueryInvalidation } from '../store/start-query-invalidation';
 import type { AccountProcess } from './account-process';
 import { openAccount, type Account } from './open-account';
 
-const ACCOUNT_PROCESSES: AccountProcess[] = [startQueryInvalidation, startTimeUpdates];
+const ACCOUNT_PROCESSES: AccountProcess[] = [startQueryInvalidation, startTimeUpdates, startCalendarSync];
 
 export interface RunningAccount {
   account: Account;

@@ -2,10 +2,12 @@ import { Stack } from 'expo-router';
 import { Provider } from 'react-redux';
 import { useSession } from '../account/session-provider';
 import { AccountContext } from '../account/use-account';
+import { useRejectionToasts } from '../features/events/use-rejection-toasts';
 import { useFailureToasts } from '../store/use-failure-toasts';
 
 function AccountNavigator() {
   useFailureToasts();
+  useRejectionToasts();
   return (
     <Stack screenOptions={{ title: '', headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />

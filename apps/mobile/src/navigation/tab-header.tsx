@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReconnectBanner } from '../features/calendar-accounts/reconnect-banner';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { MIN_TARGET_SIZE, spacing } from '../ui/theme';
@@ -28,6 +29,9 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         </Text>
         <View style={styles.row}>{children}</View>
       </View>
+      <View style={styles.banners}>
+        <ReconnectBanner />
+      </View>
     </View>
   );
 }
@@ -37,5 +41,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET_SIZE },
   subtitle: { flex: 1, alignSelf: 'flex-end' },
   titleRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  banners: { gap: spacing.small, paddingRight: spacing.medium },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { requestAppleCredential } from './apple-sign-in/request-apple-credential
 import { createAuthBrowser } from './auth-browser/create-auth-browser';
 import { createChangeChannel } from './change-channel/create-change-channel';
 import { createDatabaseStorage } from './database-storage/create-database-storage';
+import { createDeviceCalendarStore } from './device-calendar/create-device-calendar-store';
 import { createDevice } from './device/create-device';
 import { createHaptics } from './haptics/create-haptics';
 import { createSecureStore } from './secure-store/create-secure-store';
@@ -13,6 +14,7 @@ import type { Services } from './services';
 /** Creates the production adapters. It does not depend on React, so background tasks can use the result. */
 export function createServices(apiUrl: string): Services {
   const reportError = (error: unknown) => console.error(error);
+  const device = createDevice();
   return {
     apiUrl,
     fetch: (url, init) => fetch(url, init),
@@ -24,7 +26,8 @@ export function createServices(apiUrl: string): Services {
     authBrowser: createAuthBrowser(),
     changeChannel: createChangeChannel(),
     databaseStorage: createDatabaseStorage(),
-    device: createDevice(),
+    device,
+    deviceCalendarStore: Platform.OS === 'ios' ? createDeviceCalendarStore(device) : null,
     haptics: createHaptics(reportError),
     requestAppleCredential: Platform.OS === 'ios' ? requestAppleCredential : null,
     secureStore: createSecureStore(),

@@ -1,4 +1,5 @@
 import type { ApiClientOptions } from '@planner/core/api/create-api-client';
+import type { DeviceCalendarStore } from '@planner/core/calendar/device/device-calendar-store';
 import type { Clock } from '@planner/core/time/clock';
 import type { AuthBrowser } from './auth-browser/auth-browser';
 import type { ChangeChannel } from './change-channel/change-channel';
@@ -21,6 +22,8 @@ export interface Services {
   changeChannel: ChangeChannel;
   databaseStorage: DatabaseStorage;
   device: Device;
+  /** Null where iCloud is not part of the system. */
+  deviceCalendarStore: DeviceCalendarStore | null;
   haptics: Haptics;
   /** Null where Sign in with Apple is not native. */
   requestAppleCredential: RequestAppleCredential | null;

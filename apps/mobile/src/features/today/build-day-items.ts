@@ -14,6 +14,7 @@ type RowContent =
 
 export type DayItem =
   | { type: 'header' | 'emptyText'; key: string; text: string }
+  | { type: 'emptySchedule'; key: string }
   | { type: 'overdueHeader'; key: string; hasEarlierTasks: boolean }
   | { type: 'notes'; key: string; notes: DayNote[] }
   | (RowContent & { position: CardPosition });
@@ -75,7 +76,8 @@ export function buildDayItems(day: Day): DayItem[] {
   );
   const noteItems: DayItem[] = notes.length > 0 ? [{ type: 'notes', key: 'notes', notes }] : [];
   return [
-    ...buildSection('Schedule', eventItems, 'Nothing scheduled'),
+    { type: 'header', key: 'Schedule', text: 'Schedule' },
+    ...(eventItems.length > 0 ? eventItems : [{ type: 'emptySchedule', key: 'emptySchedule' } as const]),
     ...buildTaskSections(day),
     ...buildSection('Log', logItems, 'Nothing logged'),
     ...buildSection('Notes for the day', noteItems, 'No notes'),

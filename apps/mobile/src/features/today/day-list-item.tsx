@@ -3,6 +3,7 @@ import { Card } from '../../ui/card';
 import { CardItem } from '../../ui/card-item';
 import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
+import { EmptySchedule } from '../calendar-accounts/empty-schedule';
 import { TaskRow } from '../tasks/task-row';
 import type { DayItem } from './build-day-items';
 import { DayNotes } from './day-notes';
@@ -16,6 +17,8 @@ export function DayListItem({ item, date }: { item: DayItem; date: LocalDate }) 
       return <SectionHeader title={item.text} />;
     case 'overdueHeader':
       return <OverdueHeader hasEarlierTasks={item.hasEarlierTasks} />;
+    case 'emptySchedule':
+      return <EmptySchedule />;
     case 'emptyText':
       return (
         <Card>

@@ -41,7 +41,12 @@ export function EventRow({ item, date }: { item: ScheduleItem; date: LocalDate }
     return dateLabel + formatTime(bound.time);
   }
 
-  const details = [isCurrent && `until ${formatBound(event.end, ' ')}`, event.location, event.calendarName];
+  const details = [
+    isCurrent && `until ${formatBound(event.end, ' ')}`,
+    event.location,
+    event.calendarName,
+    event.isPending && 'Pending',
+  ];
   return (
     <Touchable
       style={[styles.row, isCurrent && styles.currentRow]}
