@@ -1,3 +1,4 @@
+import { type } from 'arktype';
 import { noteFieldsSchema } from '../notes/note.ts';
 import { settingsFieldsSchema } from '../settings/settings.ts';
 import { stepFieldsSchema } from '../tasks/step.ts';
@@ -19,6 +20,12 @@ type FieldsByEntity = { [Name in EntityName]: (typeof ENTITY_SCHEMAS)[Name]['inf
 export type EntityFields<Name extends EntityName> = FieldsByEntity[Name];
 export type Entity<Name extends EntityName> = EntityFields<Name> & EntityMetadata;
 export type EntityTables = { [Name in EntityName]: Entity<Name> };
+
+export const ENTITY_NAMES = Object.keys(ENTITY_SCHEMAS) as EntityName[];
+export const entityNameSchema = type.enumerated(...ENTITY_NAMES);
+
+/** The field of an entity that merges by line. Every other field is last-write-wins. */
+export const TEXT_FIELDS: Partial<Record<EntityName, string>> = { tasks: 'notes', notes: 'bodyMarkdown' };
 
 export function listEntityColumns<Name extends EntityName>(entity: Name): (keyof Entity<Name> & string)[] {
   const fieldNames = ENTITY_SCHEMAS[entity].props.map(({ key }) => key);

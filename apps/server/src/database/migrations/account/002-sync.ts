@@ -1,0 +1,28 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table "syncRows" (
+      entity text collate "C" not null,
+      id text collate "C" not null,
+      sequence integer not null unique,
+      fields jsonb not null,
+      "updatedAt" text not null,
+      "fieldTimes" jsonb not null,
+      "initialLineHashes" jsonb,
+      "isPurged" boolean not null,
+      "byteCount" integer not null,
+      "purgeAt" timestamptz,
+      primary key (entity, id)
+    );
+    create index on "syncRows" ("purgeAt") where "purgeAt" is not null;
+
+    create table "processedOps" (id uuid primary key, "rejectionReason" text);
+
+    create table "syncCheckpoints" (
+      sequence integer primary key,
+      id uuid not null unique default gen_random_uuid()
+    );
+    insert into "syncCheckpoints" (sequence) values (0);
+  `.execute(database);
+}
