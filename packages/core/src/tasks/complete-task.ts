@@ -2,6 +2,7 @@ import type { CoreContext } from '../core-context.ts';
 import { readEntityRows } from '../database/entity-rows.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { updateEntities } from '../database/write-entities.ts';
+import { updateSourceLine } from '../notes/update-source-line.ts';
 import { getLocalNow } from '../settings/get-settings.ts';
 import { createSuccessor, removeSuccessor, type Successor } from './series/successor.ts';
 import type { Task } from './task.ts';
@@ -19,6 +20,9 @@ async function setStatus(transaction: CoreContext, ids: string[], status: Task['
   const completedAt = status === 'done' ? transaction.clock.getNow().toISOString() : null;
   const updates = tasks.map(({ id }) => ({ id, fields: { status, completedAt } }));
   await updateEntities(transaction, 'tasks', updates);
+  for (const task of tasks.filter(({ sourceLineId }) => sourceLineId !== null)) {
+    await updateSourceLine(transaction, task.id);
+  }
   return tasks;
 }
 

@@ -55,7 +55,7 @@ async function copySteps(transaction: CoreContext, task: Task): Promise<void> {
   await insertEntities(transaction, 'steps', newSteps);
 }
 
-/** Takes `successor` out of Trash. Its text is replaced only when it is known to be an unedited copy. */
+/** Takes `successor` out of Trash. Its text is replaced only when it was purged or is an unedited copy. */
 async function restoreSuccessor(
   transaction: CoreContext,
   task: Task,
@@ -64,7 +64,8 @@ async function restoreSuccessor(
 ): Promise<void> {
   const removedHash = await getDeviceState(transaction, getRemovalKey(successor));
   await setDeviceState(transaction, getRemovalKey(successor), null);
-  if (removedHash === (await hashTaskText(transaction, successor))) {
+  const isPurged = successor.deletedAt === null;
+  if (isPurged || removedHash === (await hashTaskText(transaction, successor))) {
     await updateEntity(transaction, 'tasks', successor.id, fields);
     await copySteps(transaction, task);
   } else {
