@@ -4,6 +4,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createFakeNotifications } from './create-fake-notifications.ts';
 import { openNodeSqlite } from './open-node-sqlite.ts';
 
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'planner-'));
@@ -57,6 +58,7 @@ export function createTestServices(overrides = {}) {
     device: createDevice(),
     deviceCalendarStore: null,
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
+    notifications: createFakeNotifications(),
     requestAppleCredential: null,
     secureStore: createSecureStore(),
     ...overrides,

@@ -1,5 +1,6 @@
 import { signOutEndpoint, type Session } from '@planner/core/api/auth-endpoints';
 import { createEmitter } from '@planner/core/collections/create-emitter';
+import { stopNotifications } from '../features/reminders/stop-notifications';
 import type { Services } from '../platform/services';
 import { describeFailure, reportUnexpectedError } from '../store/describe-failure';
 import { getDatabaseFileName } from './open-account';
@@ -70,6 +71,7 @@ export function createSessionManager(services: Services) {
     }
     const { api, session } = state.account;
     await endSession('signedOut');
+    await stopNotifications(services);
     api.call(signOutEndpoint, {}).catch((error: unknown) => reportUnexpectedError(services, error));
     await services.databaseStorage.deleteDatabase(getDatabaseFileName(session.accountId));
   }

@@ -1,5 +1,7 @@
 import type { Session } from '@planner/core/api/auth-endpoints';
 import { startCalendarSync } from '../features/calendar/start-calendar-sync';
+import { startPushRegistration } from '../features/reminders/start-push-registration';
+import { startReminders } from '../features/reminders/start-reminders';
 import { readTimeState, startTimeUpdates } from '../features/time/start-time-updates';
 import type { Services } from '../platform/services';
 import { createStore, type AppStore } from '../store/create-store';
@@ -7,7 +9,13 @@ import { startQueryInvalidation } from '../store/start-query-invalidation';
 import type { AccountProcess } from './account-process';
 import { openAccount, type Account } from './open-account';
 
-const ACCOUNT_PROCESSES: AccountProcess[] = [startQueryInvalidation, startTimeUpdates, startCalendarSync];
+const ACCOUNT_PROCESSES: AccountProcess[] = [
+  startQueryInvalidation,
+  startTimeUpdates,
+  startCalendarSync,
+  startReminders,
+  startPushRegistration,
+];
 
 export interface RunningAccount {
   account: Account;

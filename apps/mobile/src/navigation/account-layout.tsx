@@ -3,11 +3,13 @@ import { Provider } from 'react-redux';
 import { useSession } from '../account/session-provider';
 import { AccountContext } from '../account/use-account';
 import { useRejectionToasts } from '../features/events/use-rejection-toasts';
+import { useNotificationResponses } from '../features/reminders/use-notification-responses';
 import { useFailureToasts } from '../store/use-failure-toasts';
 
 function AccountNavigator() {
   useFailureToasts();
   useRejectionToasts();
+  useNotificationResponses();
   return (
     <Stack screenOptions={{ title: '', headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />

@@ -8,6 +8,7 @@ import { createDatabaseStorage } from './database-storage/create-database-storag
 import { createDeviceCalendarStore } from './device-calendar/create-device-calendar-store';
 import { createDevice } from './device/create-device';
 import { createHaptics } from './haptics/create-haptics';
+import { createNotifications } from './notifications/create-notifications';
 import { createSecureStore } from './secure-store/create-secure-store';
 import type { Services } from './services';
 
@@ -29,6 +30,7 @@ export function createServices(apiUrl: string): Services {
     device,
     deviceCalendarStore: Platform.OS === 'ios' ? createDeviceCalendarStore(device) : null,
     haptics: createHaptics(reportError),
+    notifications: createNotifications(reportError),
     requestAppleCredential: Platform.OS === 'ios' ? requestAppleCredential : null,
     secureStore: createSecureStore(),
   };

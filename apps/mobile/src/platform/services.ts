@@ -7,6 +7,7 @@ import type { DatabaseStorage } from './database-storage/database-storage';
 import type { Device } from './device/device';
 import type { Haptics } from './haptics/haptics';
 import type { RequestAppleCredential } from './apple-sign-in/request-apple-credential';
+import type { Notifications } from './notifications/notifications';
 import type { SecureStore } from './secure-store/secure-store';
 
 /** Everything outside the app's own code. An entry point creates it and passes it to Root. */
@@ -25,6 +26,7 @@ export interface Services {
   /** Null where iCloud is not part of the system. */
   deviceCalendarStore: DeviceCalendarStore | null;
   haptics: Haptics;
+  notifications: Notifications;
   /** Null where Sign in with Apple is not native. */
   requestAppleCredential: RequestAppleCredential | null;
   secureStore: SecureStore;
