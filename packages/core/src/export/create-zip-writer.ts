@@ -4,6 +4,8 @@ import { concatenateBytes } from '../import/files/byte-reader.ts';
 // A zip can store only local dates from 1980 to 2099.
 const MIN_MODIFIED_MS = Date.UTC(1980, 0, 2);
 const MAX_MODIFIED_MS = Date.UTC(2099, 11, 30);
+// The default level allocates a 2 MB hash table for each entry, which costs more than compressing a note.
+const MEMORY_LEVEL = 2;
 
 export type ByteSink = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
@@ -33,7 +35,7 @@ export function createZipWriter(sink: ByteSink): ZipWriter {
 
   return {
     addEntry(path, modifiedAt) {
-      const entry = new ZipDeflate(path);
+      const entry = new ZipDeflate(path, { mem: MEMORY_LEVEL });
       entry.mtime = Math.min(Math.max(modifiedAt.getTime(), MIN_MODIFIED_MS), MAX_MODIFIED_MS);
       zip.add(entry);
       return {

@@ -6,7 +6,7 @@ import { previewImport } from './preview-import.ts';
 
 const NOTE_FILES = { 'Plan.md': '---\ntags: [label]\n---\nText #inline', 'Trip.md': 'Pack' };
 const MANY_NOTE_FILES = Object.fromEntries(
-  Array.from({ length: 600 }, (_, index) => [`${index}.md`, 'Text']),
+  Array.from({ length: 1200 }, (_, index) => [`${index}.md`, 'Text']),
 );
 const PROJECT_CSV = 'TYPE,CONTENT,INDENT\ntask,Pay rent,1\ntask,Log in,2';
 
@@ -38,6 +38,20 @@ test('a second import leaves an edited note unchanged', async () => {
   expect(await listRows(context, 'notes')).toMatchObject([{ bodyMarkdown: 'Edited' }]);
 });
 
+test.each([
+  ['in Trash is a duplicate', '2027-03-01T00:00:00.000Z', { deleted: true, bodyMarkdown: '' }],
+  ['purged from Trash is imported again', null, { deleted: false, bodyMarkdown: 'Text' }],
+])('a note %s', async (_, deletedAt, expected) => {
+  const context = await createTestContext();
+  await importTestFiles(context, 'markdown', { 'Plan.md': 'Text' });
+  const [id] = await listIds(context, 'notes');
+  await updateEntity(context, 'notes', id, { bodyMarkdown: '', deleted: true, deletedAt });
+
+  await importTestFiles(context, 'markdown', { 'Plan.md': 'Text' });
+
+  expect(await listRows(context, 'notes')).toMatchObject([expected]);
+});
+
 test('an item that arrives after the preview is skipped', async () => {
   const context = await createTestContext();
   const preview = await previewImport(context, await parseTestFiles('markdown', NOTE_FILES));
@@ -56,8 +70,8 @@ test('importing again after a cancellation adds only the rest', async () => {
   const cancelled = await importTestFiles(context, 'markdown', MANY_NOTE_FILES, options);
   const resumed = await importTestFiles(context, 'markdown', MANY_NOTE_FILES);
 
-  expect(cancelled).toMatchObject({ addedNoteCount: 250, isCancelled: true });
-  expect(resumed).toMatchObject({ addedNoteCount: 350, duplicateCount: 250 });
+  expect(cancelled).toMatchObject({ addedNoteCount: 1000, isCancelled: true });
+  expect(resumed).toMatchObject({ addedNoteCount: 200, duplicateCount: 1000 });
 });
 
 test('a failed batch leaves no task without its steps', async () => {

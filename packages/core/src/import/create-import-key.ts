@@ -1,14 +1,23 @@
+import crc32 from 'crc-32';
 import { createDeterministicId } from '../sync/create-deterministic-id.ts';
 import type { ImportSource } from './parsed-import.ts';
 
-/** Returns the importKey of an item that has no id in its source, from the values that identify it. */
-export function createImportKey(source: ImportSource, values: (string | number)[]): string {
+const MAX_LITERAL_LENGTH = 200;
+
+function createFingerprint(value: string | number): string {
   // Saving a file again can change its Unicode normalization and whitespace, but not what it is.
-  const content = values
-    .join('\u001F')
+  const text = String(value)
     .normalize('NFC')
     .replace(/\s{2,}|[^\S ]/g, ' ');
-  return `${source}:${createDeterministicId('importContent', content)}`;
+  // On Hermes the SHA-1 of a UUID runs in interpreted JavaScript, so a body enters it as its checksum.
+  return text.length <= MAX_LITERAL_LENGTH
+    ? text
+    : `${text.length}:${crc32.buf(new TextEncoder().encode(text))}`;
+}
+
+/** Returns the importKey of an item that has no id in its source, from the values that identify it. */
+export function createImportKey(source: ImportSource, values: (string | number)[]): string {
+  return `${source}:${createDeterministicId('importContent', values.map(createFingerprint).join('\u001F'))}`;
 }
 
 /** Returns a createImportKey that tells items with equal values apart by their occurrence index. */

@@ -6,12 +6,13 @@ import type { CoreContext } from '../core-context.ts';
  * item's id comes from its importKey, or from this app's export, so an equal id is the same item.
  */
 export async function findDuplicateIds({ database }: CoreContext, ids: string[]): Promise<Set<string>> {
-  const isListed = sql<boolean>`id in (select value from json_each(${JSON.stringify(ids)}))`;
+  const isMatch = sql<boolean>`id in (select value from json_each(${JSON.stringify(ids)}))
+    and (not deleted or deletedAt is not null)`;
   const rows = await database
     .selectFrom('notes')
     .select('id')
-    .where(isListed)
-    .unionAll(database.selectFrom('tasks').select('id').where(isListed))
+    .where(isMatch)
+    .unionAll(database.selectFrom('tasks').select('id').where(isMatch))
     .execute();
   return new Set(rows.map(({ id }) => id));
 }

@@ -1,4 +1,5 @@
 import { createDeterministicId } from '../sync/create-deterministic-id.ts';
+import { MAX_LIST_NAME_LENGTH } from '../tasks/task-list.ts';
 import { MAX_TITLE_LENGTH } from '../tasks/task.ts';
 import { collapseWhitespace } from '../text/collapse-whitespace.ts';
 import type { Instant } from '../time/time-zone.ts';
@@ -6,8 +7,6 @@ import { getImportedItemId } from './create-import-key.ts';
 import { describeUnparsedValue } from './import-warnings.ts';
 import type { ImportedTask } from './parsed-import.ts';
 import { joinParagraphs, truncateText } from './values/text.ts';
-
-const MAX_LIST_NAME_LENGTH = 200;
 
 type DirectField =
   | 'title'
