@@ -1,0 +1,30 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { ArchiveSaver } from './archive-saver';
+
+/** On Android the receiving app reads the file after shareAsync resolves, so the next export deletes it. */
+function createExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'export');
+  if (directory.exists) {
+    directory.delete();
+  }
+  directory.create();
+  const file = new File(directory, fileName);
+  file.create();
+  return file;
+}
+
+export function createArchiveSaver(): ArchiveSaver {
+  return {
+    async saveArchive(fileName, writeArchive) {
+      const file = createExportFile(fileName);
+      const handle = file.open(FileMode.WriteOnly);
+      try {
+        await writeArchive((bytes) => handle.writeBytes(bytes));
+      } finally {
+        handle.close();
+      }
+      await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+    },
+  };
+}
