@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Action } from './action';
 import { Text } from './text';
@@ -15,6 +16,7 @@ interface ChipProps extends Action {
   variant?: 'plain' | 'tinted';
   /** When given, the chip is one option of a choice and has the radio role. */
   isSelected?: boolean;
+  leading?: ReactNode;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
 }
@@ -23,6 +25,7 @@ export function Chip({
   label,
   variant = 'plain',
   isSelected,
+  leading,
   trailingIcon: Icon,
   accessibilityLabel,
   onPress,
@@ -38,6 +41,7 @@ export function Chip({
       onPress={onPress}
     >
       <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+        {leading}
         <Text variant="detail" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -57,7 +61,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.tiny,
+    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.small,
     borderRadius: radii.pill,
