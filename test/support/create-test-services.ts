@@ -5,6 +5,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createFakeNotifications } from './create-fake-notifications.ts';
+import { createFakeArchiveSaver, createFakeFilePicker } from './file-fakes.ts';
 import { openNodeSqlite } from './open-node-sqlite.ts';
 
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'planner-'));
@@ -52,11 +53,13 @@ export function createTestServices(overrides = {}) {
     createId: randomUUID,
     hashText: async (text) => createHash('sha256').update(text).digest('base64'),
     reportError: jest.fn((error) => console.error(error)),
+    archiveSaver: createFakeArchiveSaver(),
     authBrowser: { getReturnUrl: (route) => `dailyplanner://${route}`, openUrl: jest.fn(async () => null) },
     changeChannel: createEmitter(),
     databaseStorage: createDatabaseStorage(),
     device: createDevice(),
     deviceCalendarStore: null,
+    filePicker: createFakeFilePicker(),
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     notifications: createFakeNotifications(),
     requestAppleCredential: null,
