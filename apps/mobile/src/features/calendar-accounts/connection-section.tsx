@@ -1,10 +1,10 @@
 import type { ConnectionWithCalendars } from '@planner/core/calendar/list-connections';
 import { Card } from '../../ui/card';
+import { ColorDot } from '../../ui/color-dot';
 import { confirmAction } from '../../ui/confirm-action';
 import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { SwitchRow } from '../../ui/switch-row';
-import { CalendarDot } from './calendar-dot';
 import { useRemoveConnectionMutation, useSetCalendarVisibilityMutation } from './connections-api';
 import { PROVIDER_LABELS } from './providers';
 import { useConnectCalendar } from './use-connect-calendar';
@@ -52,7 +52,7 @@ export function ConnectionSection({ connection }: { connection: ConnectionWithCa
             key={id}
             title={name}
             subtitle={writable ? undefined : 'Read-only'}
-            leading={<CalendarDot color={color} />}
+            leading={<ColorDot color={color} />}
             isOn={visible}
             onChange={(isOn) => void setCalendarVisibility({ id, visible: isOn })}
           />

@@ -5,15 +5,25 @@ import {
 } from '@planner/core/calendar/device/device-connection';
 import { listConnections, type ConnectionWithCalendars } from '@planner/core/calendar/list-connections';
 import { connectICloud, removeConnection } from '@planner/core/calendar/manage-connections';
+import { UserError } from '@planner/core/user-error';
 import type { Account } from '../../account/open-account';
 import { createQueryFn } from '../../store/create-query-fn';
 import { getTableTags, localApi } from '../../store/local-api';
 import { remoteApi } from '../../store/remote-api';
 import { pullDeviceCalendars } from '../calendar/sync-calendars';
 
+/** A refusal is a result, because the form shows it beside the password. */
 async function connectCalDav(account: Account, credentials: { username: string; password: string }) {
-  await connectICloud(account, account.api, credentials);
+  try {
+    await connectICloud(account, account.api, credentials);
+  } catch (error) {
+    if (error instanceof UserError) {
+      return { refusalMessage: error.message };
+    }
+    throw error;
+  }
   await pullDeviceCalendars(account);
+  return { refusalMessage: null };
 }
 
 async function connectDevice(account: Account) {

@@ -19,15 +19,16 @@ export function ICloudScreen() {
   const [username, setUsername] = useState(parameters.username ?? '');
   const [password, setPassword] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [connectICloud, { isLoading, isSuccess, error }] = useConnectICloudMutation();
+  const [connectICloud, { data: result, isLoading }] = useConnectICloudMutation();
+  const isConnected = result?.refusalMessage === null;
   const isFocused = useIsFocused();
   const credentials = { username: username.trim(), password: password.trim() };
 
   useEffect(() => {
-    if (isSuccess && isFocused) {
+    if (isConnected && isFocused) {
       router.back();
     }
-  }, [isFocused, isSuccess]);
+  }, [isConnected, isFocused]);
 
   function submitCredentials(): void {
     setIsSubmitted(true);
@@ -72,7 +73,9 @@ export function ICloudScreen() {
             autoComplete="off"
             autoCapitalize="none"
             enterKeyHint="go"
-            errorMessage={isSubmitted && credentials.password === '' ? 'Paste the password.' : error?.message}
+            errorMessage={
+              isSubmitted && credentials.password === '' ? 'Paste the password.' : result?.refusalMessage
+            }
             onChangeText={setPassword}
             onSubmitEditing={submitCredentials}
           />

@@ -5,7 +5,8 @@ import { reportUnexpectedError } from '../../store/describe-failure';
 import { connectionsApi, remoteConnectionsApi } from '../calendar-accounts/connections-api';
 import { eventsApi } from '../events/events-api';
 import { oauthApi } from '../oauth/oauth-api';
-import { pullAllCalendars, pushAllCalendars, syncCalendars } from './sync-calendars';
+import { subscribeToRefresh, subscribeToSignal } from '../sync/sync-events';
+import { pullAllCalendars, pushAllCalendars, refreshAllCalendars } from './sync-calendars';
 
 const FAILURE_RETRY_DELAY_MS = MINUTE_MS;
 
@@ -43,24 +44,25 @@ export const startCalendarSync: AccountProcess = (account, store) => {
     }
   }
 
-  function startPush(): void {
-    void runWithRetry('push', async () => (await pushAllCalendars(account)).retryDelayMs);
+  function pushChanges(): Promise<void> {
+    return runWithRetry('push', async () => (await pushAllCalendars(account)).retryDelayMs);
   }
 
-  function startPull(pullEvents: typeof pullAllCalendars): void {
-    void runWithRetry('pull', () => pullEvents(account).then(() => null));
+  function pullEvents(pullFunction: typeof pullAllCalendars): Promise<void> {
+    return runWithRetry('pull', () => pullFunction(account).then(() => null));
   }
 
-  function startSync(): void {
-    startPush();
-    startPull(syncCalendars);
+  function syncEvents(): Promise<unknown> {
+    return Promise.all([pushChanges(), pullEvents(refreshAllCalendars)]);
   }
 
-  startSync();
+  void syncEvents();
   const unsubscribeFunctions = [
-    services.device.subscribeToForeground(startSync),
-    services.device.subscribeToReconnection(startSync),
-    store.dispatch(addListener({ matcher: isPushTrigger, effect: startPush })),
+    services.device.subscribeToForeground(() => void syncEvents()),
+    services.device.subscribeToReconnection(() => void syncEvents()),
+    subscribeToRefresh(store, syncEvents),
+    subscribeToSignal(store, 'calendars', () => void pullEvents(pullAllCalendars)),
+    store.dispatch(addListener({ matcher: isPushTrigger, effect: pushChanges })),
   ];
   return () => {
     isStopped = true;

@@ -37,7 +37,7 @@ export async function pullAllCalendars(account: Account): Promise<void> {
 }
 
 /** Updates the cache from every source, fastest first: the device, the server's cache, the providers. */
-export async function syncCalendars(account: Account): Promise<void> {
+export async function refreshAllCalendars(account: Account): Promise<void> {
   await pullDeviceCalendars(account).catch(account.services.reportError);
   await pullAllCalendars(account);
   if (await hasServerConnection(account)) {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ColorDot } from '../../ui/color-dot';
 import { MenuSheet } from '../../ui/menu-sheet';
 import { Row } from '../../ui/row';
-import { CalendarDot } from '../calendar-accounts/calendar-dot';
 import { useListConnectionsQuery } from '../calendar-accounts/connections-api';
 import { PROVIDER_LABELS } from '../calendar-accounts/providers';
 
@@ -21,7 +21,7 @@ export function EventCalendarField({ calendarId, isLocked, onChange }: EventCale
       .map(({ id, name, color, visible }) => ({
         title: visible ? name : `${name} (hidden)`,
         subtitle: `${PROVIDER_LABELS[provider]} · ${accountLabel}`,
-        leading: <CalendarDot color={color} />,
+        leading: <ColorDot color={color} />,
         isSelected: id === calendarId,
         onPress: () => onChange(id),
       })),

@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { ColorDot } from '../../ui/color-dot';
 import { confirmAction } from '../../ui/confirm-action';
 import { FormScreen } from '../../ui/form-screen';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { spacing } from '../../ui/theme';
-import { CalendarDot } from '../calendar-accounts/calendar-dot';
 import { EventNoteRows } from './event-note-rows';
 import { useDeleteEventMutation, useGetEventQuery } from './events-api';
 import { MissingEventScreen } from './missing-event-screen';
@@ -67,7 +67,7 @@ export function EventScreen() {
           <Row
             leading={
               <View style={styles.dot}>
-                <CalendarDot color={event.color} />
+                <ColorDot color={event.color} />
               </View>
             }
             title={event.calendarName}

@@ -1,0 +1,119 @@
+import type { Block } from '@planner/core/calendar/layout/layout-blocks';
+import { shiftStart } from '@planner/core/calendar/layout/shift-start';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { createStyles, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useFormatters } from '../time/time-hooks';
+import { MINUTE_HEIGHT, SNAP_MINUTES, toPercent } from './grid-metrics';
+import { GRID_LINE_HEIGHT, GridText } from './grid-text';
+import { ItemBox } from './item-box';
+import { useBlockDrag, type BlockProps } from './use-block-drag';
+import { useItemProps } from './use-item-props';
+
+const MIN_DETAIL_WIDTH = 70;
+
+/** The screen-reader equivalents of a drag. */
+const MOVE_ACTIONS = [
+  { name: 'earlier', label: `Move ${SNAP_MINUTES} minutes earlier`, dayCount: 0, minuteCount: -SNAP_MINUTES },
+  { name: 'later', label: `Move ${SNAP_MINUTES} minutes later`, dayCount: 0, minuteCount: SNAP_MINUTES },
+  { name: 'previousDay', label: 'Move to the previous day', dayCount: -1, minuteCount: 0 },
+  { name: 'nextDay', label: 'Move to the next day', dayCount: 1, minuteCount: 0 },
+];
+
+function getHeight({ startMinute, endMinute }: Block): number {
+  return (endMinute - startMinute) * MINUTE_HEIGHT;
+}
+
+function getFrame({ block, dayIndex, dayCount }: BlockProps) {
+  return {
+    top: block.startMinute * MINUTE_HEIGHT,
+    height: getHeight(block),
+    left: toPercent((dayIndex + block.columnIndex / block.columnCount) / dayCount),
+    width: toPercent(block.columnSpan / block.columnCount / dayCount),
+  };
+}
+
+function BlockContent({ block, dayWidth }: BlockProps) {
+  const { formatTime } = useFormatters();
+  const { item } = block;
+  const lineCount = Math.floor((getHeight(block) - spacing.small) / GRID_LINE_HEIGHT);
+  const width = (dayWidth * block.columnSpan) / block.columnCount;
+  const hasDetail = lineCount > 1 && width >= MIN_DETAIL_WIDTH;
+  const details = [
+    item.startTime && formatTime(item.startTime),
+    item.type === 'event' && item.event.location,
+  ];
+  return (
+    <ItemBox
+      item={item}
+      titleLineCount={hasDetail ? lineCount - 1 : lineCount}
+      detail={hasDetail ? details.filter(Boolean).join(' · ') : undefined}
+    />
+  );
+}
+
+/** A block of a read-only calendar or of an adjacent page. */
+export function StaticBlock(props: BlockProps & { isFocusable: boolean }) {
+  const styles = useStyles();
+  const itemProps = useItemProps(props.block.item);
+  return (
+    <Touchable {...itemProps} tabIndex={props.isFocusable ? 0 : -1} style={[styles.frame, getFrame(props)]}>
+      <BlockContent {...props} />
+    </Touchable>
+  );
+}
+
+export function DraggableBlock(props: BlockProps) {
+  const { block, onMove } = props;
+  const styles = useStyles();
+  const { formatTime } = useFormatters();
+  const itemProps = useItemProps(block.item);
+  const { gesture, dragStyle, dragOffset } = useBlockDrag(props);
+  const isDragging = dragOffset !== null;
+
+  function runMoveAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const action = MOVE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
+    if (action !== undefined) {
+      void onMove(block.item, action);
+    }
+  }
+
+  return (
+    <Animated.View style={[styles.frame, getFrame(props), isDragging && styles.draggedFrame, dragStyle]}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Touchable
+          {...itemProps}
+          accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
+          style={styles.button}
+          onAccessibilityAction={runMoveAction}
+          // A browser sends a click at the end of a drag.
+          onPress={isDragging ? undefined : itemProps.onPress}
+        >
+          <BlockContent {...props} />
+        </Touchable>
+      </GestureDetector>
+      {isDragging && (
+        <View style={styles.timeBadge}>
+          <GridText color="onAccent">{formatTime(shiftStart(block.item, dragOffset).time)}</GridText>
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { position: 'absolute', padding: 1 },
+  draggedFrame: { zIndex: 1 },
+  button: { flex: 1 },
+  timeBadge: {
+    position: 'absolute',
+    bottom: '100%',
+    width: 76,
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+}));

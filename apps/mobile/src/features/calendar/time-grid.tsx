@@ -1,0 +1,134 @@
+import { listDates } from '@planner/core/calendar/layout/calendar-period';
+import { createLocalTime, getMinuteOfDay } from '@planner/core/time/local-time';
+import { toLocalDateTime } from '@planner/core/time/time-zone';
+import { useRef, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useServices } from '../../platform/use-services';
+import { createStyles, MIN_TARGET_SIZE, spacing, typography } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useFormatters, useRegion, useToday } from '../time/time-hooks';
+import { AllDayRow } from './all-day-row';
+import { HOUR_HEIGHT, HOURS, MINUTE_HEIGHT } from './grid-metrics';
+import { GRID_LINE_HEIGHT, GridText } from './grid-text';
+import { PagerView } from './pager-view';
+import { VERTICAL_SCROLL_STYLE } from './pointer-input';
+import { TimeGridPage } from './time-grid-page';
+import type { CalendarNavigation } from './use-calendar-navigation';
+import { usePager } from './use-pager';
+
+const GUTTER_WIDTH = 64;
+const DEFAULT_SCROLL_MINUTE = 7 * 60;
+const VISIBLE_PAST_MINUTES = 150;
+
+function HourLines() {
+  const styles = useStyles();
+  const { formatTime } = useFormatters();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {HOURS.map((hour) => (
+        <View key={hour} style={styles.hour}>
+          <GridText color="secondaryText" adjustsFontSizeToFit style={styles.hourLabel}>
+            {formatTime(createLocalTime(hour, 0))}
+          </GridText>
+          <View style={styles.hourLine} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The day and 3-day views. The header and the hours are two pagers that move together. */
+export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
+  const { pageIndex, getPageRange, showDay, showPage } = navigation;
+  const styles = useStyles();
+  const { clock } = useServices();
+  const { formatDate } = useFormatters();
+  const { timeZone } = useRegion();
+  const today = useToday();
+  const pager = usePager(pageIndex, showPage);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const hasScrolledRef = useRef(false);
+
+  function scrollToInitialTime(): void {
+    if (hasScrolledRef.current) {
+      return;
+    }
+    hasScrolledRef.current = true;
+    const minute = listDates(getPageRange(pageIndex)).includes(today)
+      ? getMinuteOfDay(toLocalDateTime(clock.getNow(), timeZone).time) - VISIBLE_PAST_MINUTES
+      : DEFAULT_SCROLL_MINUTE;
+    scrollViewRef.current?.scrollTo({ y: Math.max(minute, 0) * MINUTE_HEIGHT, animated: false });
+  }
+
+  function renderHeader(index: number, isCurrent: boolean) {
+    const range = getPageRange(index);
+    return (
+      <>
+        <View style={styles.row}>
+          {listDates(range).map((date) => (
+            <Touchable
+              key={date}
+              aria-label={formatDate(date, 'longWithWeekday')}
+              tabIndex={isCurrent ? 0 : -1}
+              style={styles.dayButton}
+              onPress={() => showDay(date)}
+            >
+              <GridText
+                color={date === today ? 'accent' : 'text'}
+                style={date === today ? typography.label : typography.detail}
+              >
+                {formatDate(date, 'shortWeekday')} {Number(date.slice(8))}
+              </GridText>
+            </Touchable>
+          ))}
+        </View>
+        <AllDayRow range={range} isCurrent={isCurrent} />
+      </>
+    );
+  }
+
+  return (
+    <GestureDetector gesture={pager.gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.grid}>
+        <View style={[styles.row, styles.pages, styles.header]}>
+          <PagerView pager={pager} renderPage={renderHeader} />
+        </View>
+        <ScrollView
+          ref={scrollViewRef}
+          style={VERTICAL_SCROLL_STYLE}
+          contentContainerStyle={styles.scrollContent}
+          onContentSizeChange={scrollToInitialTime}
+        >
+          <View style={[styles.row, styles.pages]}>
+            <HourLines />
+            <PagerView
+              pager={pager}
+              renderPage={(index, isCurrent) => (
+                <TimeGridPage range={getPageRange(index)} width={pager.pageWidth} isCurrent={isCurrent} />
+              )}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  grid: { flex: 1 },
+  row: { flexDirection: 'row' },
+  pages: { paddingLeft: GUTTER_WIDTH, paddingRight: spacing.tiny },
+  header: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  dayButton: { flex: 1, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  scrollContent: { paddingVertical: spacing.medium },
+  hour: { height: HOUR_HEIGHT, flexDirection: 'row', alignItems: 'flex-start' },
+  hourLabel: {
+    width: GUTTER_WIDTH,
+    marginTop: -GRID_LINE_HEIGHT / 2,
+    paddingRight: 6,
+    fontSize: 11,
+    textAlign: 'right',
+  },
+  hourLine: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+}));

@@ -1,0 +1,83 @@
+import { MINUTES_PER_DAY, type Block } from '@planner/core/calendar/layout/layout-blocks';
+import type { GridOffset } from '@planner/core/calendar/layout/shift-start';
+import { useState } from 'react';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useServices } from '../../platform/use-services';
+import { MINUTE_HEIGHT, SNAP_MINUTES } from './grid-metrics';
+import { hasMouse, useTouchScrollLock } from './pointer-input';
+import type { MoveItem } from './use-move-item';
+
+const LONG_PRESS_MS = 300;
+const ZERO_OFFSET: GridOffset = { dayCount: 0, minuteCount: 0 };
+
+export interface BlockProps {
+  block: Block;
+  dayIndex: number;
+  dayCount: number;
+  dayWidth: number;
+  /** Resolves when the grid shows the result of the move. */
+  onMove: MoveItem;
+}
+
+/** Drags a block in steps of SNAP_MINUTES and whole days. `dragOffset` is null while the block is at rest. */
+export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: BlockProps) {
+  const { haptics } = useServices();
+  const { startMinute } = block;
+  const offset = useSharedValue(ZERO_OFFSET);
+  const [dragOffset, setDragOffset] = useState<GridOffset | null>(null);
+  useTouchScrollLock(dragOffset !== null);
+
+  function showOffset(nextOffset: GridOffset): void {
+    haptics.playSelection();
+    setDragOffset(nextOffset);
+  }
+
+  async function dropBlock(finalOffset: GridOffset): Promise<void> {
+    if (finalOffset.dayCount !== 0 || finalOffset.minuteCount !== 0) {
+      await onMove(block.item, finalOffset);
+    }
+    offset.set(ZERO_OFFSET);
+    setDragOffset(null);
+  }
+
+  const gesture = usePanGesture({
+    testID: `drag-${block.item.id}`,
+    // A finger that moves at once scrolls or swipes instead.
+    activateAfterLongPress: hasMouse() ? 0 : LONG_PRESS_MS,
+    onActivate: () => {
+      scheduleOnRN(showOffset, ZERO_OFFSET);
+    },
+    onUpdate: ({ translationX, translationY }) => {
+      const stepCount = clamp(
+        Math.round(translationY / MINUTE_HEIGHT / SNAP_MINUTES),
+        -Math.floor(startMinute / SNAP_MINUTES),
+        Math.floor((MINUTES_PER_DAY - 1 - startMinute) / SNAP_MINUTES),
+      );
+      const nextOffset = {
+        dayCount: clamp(Math.round(translationX / dayWidth), -dayIndex, dayCount - 1 - dayIndex),
+        minuteCount: stepCount * SNAP_MINUTES,
+      };
+      if (
+        nextOffset.dayCount !== offset.get().dayCount ||
+        nextOffset.minuteCount !== offset.get().minuteCount
+      ) {
+        offset.set(nextOffset);
+        scheduleOnRN(showOffset, nextOffset);
+      }
+    },
+    onDeactivate: ({ canceled }) => {
+      scheduleOnRN(dropBlock, canceled ? ZERO_OFFSET : offset.get());
+    },
+  });
+
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().dayCount * dayWidth },
+      { translateY: offset.get().minuteCount * MINUTE_HEIGHT },
+    ],
+  }));
+
+  return { gesture, dragStyle, dragOffset };
+}
