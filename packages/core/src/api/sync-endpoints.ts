@@ -18,7 +18,7 @@ const checkpointSchema = type({ id: 'string.uuid', sequence: 'number.integer' })
 export type Checkpoint = typeof checkpointSchema.infer;
 
 // The server checks each op against syncOpSchema separately, so that an invalid op fails alone.
-const pushedOpSchema = type({ id: 'string.uuid', createdAt: 'string' });
+const pushedOpSchema = type({ id: 'string.uuid', entity: 'string', createdAt: 'string' });
 export type PushedOp = typeof pushedOpSchema.infer;
 
 const rejectionSchema = type({ opId: 'string', reason: "'invalid' | 'tooLarge' | 'rowMissing'" });

@@ -27,6 +27,12 @@ export const entityNameSchema = type.enumerated(...ENTITY_NAMES);
 /** The field of an entity that merges by line. Every other field is last-write-wins. */
 export const TEXT_FIELDS: Partial<Record<EntityName, string>> = { tasks: 'notes', notes: 'bodyMarkdown' };
 
+/** Returns the value of the line-merged field, or undefined when `fields` has none. */
+export function getText(entity: EntityName, fields: Record<string, unknown>): string | undefined {
+  const text = fields[TEXT_FIELDS[entity] ?? ''];
+  return typeof text === 'string' ? text : undefined;
+}
+
 export function listEntityColumns<Name extends EntityName>(entity: Name): (keyof Entity<Name> & string)[] {
   const fieldNames = ENTITY_SCHEMAS[entity].props.map(({ key }) => key);
   return ['id', 'updatedAt', ...fieldNames] as (keyof Entity<Name> & string)[];

@@ -1,8 +1,20 @@
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
-import type { Entity, EntityFields, EntityName } from './entities.ts';
+import { getText, type Entity, type EntityFields, type EntityName } from './entities.ts';
+import type { SyncOp } from './sync-op.ts';
 
 const OPS_PER_STATEMENT = 500;
+
+/** An op that changes one field of a group carries all of them, so a merge takes the group from one device. */
+const FIELD_GROUPS = [
+  ['status', 'completedAt'],
+  ['deleted', 'deletedAt'],
+  ['dueDate', 'dueTime'],
+  ['repeatRule', 'repeatFrom', 'repeatStartDate', 'scheduledDate', 'scheduledTime'],
+  ['sourceNoteId', 'sourceLineId'],
+  ['eventKey', 'eventTitle', 'eventStart'],
+  ['timeZone', 'isTimeZoneFixed'],
+];
 
 export interface EntityChange<Name extends EntityName> {
   /** Null when the change creates the row. */
@@ -12,31 +24,64 @@ export interface EntityChange<Name extends EntityName> {
   fields: Partial<EntityFields<Name>>;
 }
 
-/** Returns the previous value of the line-merged field when the change edits that field. */
-function getBaseText({ previousRow, fields }: EntityChange<EntityName>): string | undefined {
-  if ('bodyMarkdown' in fields) {
-    return previousRow !== null && 'bodyMarkdown' in previousRow ? previousRow.bodyMarkdown : '';
+function createPayload(
+  entity: EntityName,
+  { previousRow, row, fields }: EntityChange<EntityName>,
+): SyncOp['payload'] {
+  if (previousRow === null) {
+    return { fields, snapshot: 'create' };
   }
-  if ('notes' in fields) {
-    return previousRow !== null && 'notes' in previousRow ? previousRow.notes : '';
+  const groupedNames = FIELD_GROUPS.filter((names) => names.some((name) => name in fields)).flat();
+  const groupedEntries = Object.entries(row).filter(([name]) => groupedNames.includes(name));
+  return {
+    fields: { ...Object.fromEntries(groupedEntries), ...fields },
+    baseText: getText(entity, fields) === undefined ? undefined : getText(entity, previousRow),
+  };
+}
+
+/** Removes the row's last op when it is unsent and `op` overwrites all of it. Returns the op to queue. */
+async function coalesceWithLastOp({ database }: CoreContext, op: SyncOp): Promise<SyncOp> {
+  const lastOp = await database
+    .selectFrom('syncOps')
+    .select(['sequence', 'payload'])
+    .where('entityId', '=', op.entityId)
+    .where('entity', '=', op.entity)
+    // A row's ops are sent in order, so no sent op follows this one.
+    .where('isSent', '=', false)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (lastOp === undefined) {
+    return op;
   }
-  return undefined;
+  const { fields, baseText = op.payload.baseText, snapshot } = lastOp.payload;
+  if (snapshot !== undefined || !Object.keys(fields).every((name) => name in op.payload.fields)) {
+    return op;
+  }
+  await database.deleteFrom('syncOps').where('sequence', '=', lastOp.sequence).execute();
+  return { ...op, payload: { fields: op.payload.fields, baseText } };
+}
+
+export async function insertSyncOps({ database }: CoreContext, ops: SyncOp[]): Promise<void> {
+  for (const batch of splitIntoBatches(ops, OPS_PER_STATEMENT)) {
+    await database.insertInto('syncOps').values(batch).execute();
+  }
 }
 
 export async function queueSyncOps(
-  { database, createId }: CoreContext,
+  transaction: CoreContext,
   entity: EntityName,
   changes: EntityChange<EntityName>[],
 ): Promise<void> {
-  const syncOps = changes.map((change) => ({
-    id: createId(),
+  const ops = changes.map((change): SyncOp => ({
+    id: transaction.createId(),
     entity,
     entityId: change.row.id,
-    op: change.fields.deleted === true ? ('delete' as const) : ('upsert' as const),
-    payload: { fields: change.fields, baseText: getBaseText(change) },
+    op: change.fields.deleted === true ? 'delete' : 'upsert',
+    payload: createPayload(entity, change),
     createdAt: change.row.updatedAt,
   }));
-  for (const batch of splitIntoBatches(syncOps, OPS_PER_STATEMENT)) {
-    await database.insertInto('syncOps').values(batch).execute();
-  }
+  // Typing changes one row at a time, so bulk writes skip the lookup.
+  const singleOp = ops.length === 1 ? ops[0] : undefined;
+  await insertSyncOps(transaction, singleOp ? [await coalesceWithLastOp(transaction, singleOp)] : ops);
 }

@@ -1,17 +1,25 @@
 import type { Generated } from 'kysely';
-import type { Instant } from '../time/time-zone.ts';
-import type { EntityName } from './entities.ts';
+import type { SyncOp } from './sync-op.ts';
+
+export interface SyncState {
+  /** This device has every server change up to this sequence number. */
+  cursor: number;
+  /** The server's latest commit that this device knows of. */
+  checkpointId: string | null;
+  checkpointSequence: number;
+  /** Counts the applied server responses, so that a tab can detect another tab's progress. */
+  revision: number;
+}
 
 export interface SyncTables {
-  syncOps: {
+  syncOps: SyncOp & {
     sequence: Generated<number>;
-    id: string;
-    entity: EntityName;
-    entityId: string;
-    op: 'upsert' | 'delete';
-    payload: { fields: object; baseText?: string };
-    createdAt: Instant;
+    /** The number of pushes that the server answered with an error. */
     attempts: Generated<number>;
+    /** A sent op is immutable, because the server may have applied it. */
     isSent: Generated<boolean>;
+    isRejected: Generated<boolean>;
   };
+  /** One row. */
+  syncState: SyncState;
 }

@@ -13,7 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "isPurged" boolean not null,
       "byteCount" integer not null,
       "purgeAt" timestamptz,
-      primary key (entity, id)
+      primary key (id, entity)
     );
     create index on "syncRows" ("purgeAt") where "purgeAt" is not null;
 

@@ -1,0 +1,17 @@
+import type { ActiveSession } from '../auth/sessions.ts';
+import type { ServerContext } from '../server-context.ts';
+import type { AppliedChange } from './applied-change.ts';
+import { schedulePurge } from './purge-trash.ts';
+import { TRASH_RETENTION_MS } from './trash.ts';
+
+/** Runs after a push has committed. The response waits for it, so slow work belongs in a job. */
+export async function announcePush(
+  context: ServerContext,
+  session: ActiveSession,
+  changes: AppliedChange[],
+): Promise<void> {
+  await context.signals.publish(session.accountId, 'sync');
+  if (changes.some(({ fields }) => fields.deleted)) {
+    await schedulePurge(context, session.accountId, TRASH_RETENTION_MS);
+  }
+}

@@ -1,0 +1,34 @@
+import type { NoteFields } from '@planner/core/notes/note';
+import { getText } from '@planner/core/sync/entities';
+import type { Instant } from '@planner/core/time/time-zone';
+import { randomUUID } from 'node:crypto';
+import type { SyncRow } from './sync-tables.ts';
+
+/** Returns a new note that holds the text of `row`, a note or a task. */
+export function createConflictCopy(row: SyncRow, now: Instant): SyncRow {
+  const fields: NoteFields = {
+    title: `${String(row.fields.title)} (conflict copy)`.trim(),
+    bodyMarkdown: getText(row.entity, row.fields) ?? '',
+    tags: [],
+    kind: 'plain',
+    eventKey: null,
+    eventTitle: null,
+    eventStart: null,
+    logDate: null,
+    archived: false,
+    importKey: null,
+    createdAt: now,
+    editedAt: now,
+    deleted: false,
+    deletedAt: null,
+  };
+  return {
+    entity: 'notes',
+    id: randomUUID(),
+    fields,
+    updatedAt: now,
+    fieldTimes: {},
+    initialLineHashes: null,
+    isPurged: false,
+  };
+}

@@ -1,0 +1,44 @@
+import { HEARTBEAT_INTERVAL_MS, SIGNAL_TOPICS } from '@planner/core/api/sync-endpoints';
+import type { WebSocket } from '@fastify/websocket';
+import { isSessionActive, SESSIONS_TOPIC, type ActiveSession } from '../auth/sessions.ts';
+import type { ServerContext } from '../server-context.ts';
+
+const POLICY_VIOLATION_CODE = 1008;
+
+/** Sends the account's signals to `socket` until it closes, stops answering pings or loses its session. */
+export function forwardSignals(context: ServerContext, session: ActiveSession, socket: WebSocket): void {
+  async function closeIfSessionEnded(): Promise<void> {
+    if (!(await isSessionActive(context, session.id))) {
+      // The pull that follows gets 401, which signs the device out.
+      socket.send('sync');
+      socket.close(POLICY_VIOLATION_CODE);
+    }
+  }
+
+  let isPongPending = false;
+  function sendHeartbeat(): void {
+    if (isPongPending || context.clock.getNow() >= session.expiresAt) {
+      socket.terminate();
+      return;
+    }
+    isPongPending = true;
+    socket.ping();
+    // Client code cannot observe pings.
+    socket.send('heartbeat');
+  }
+
+  const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+  const unsubscribeFunctions = [
+    context.signals.subscribe(session.accountId, SESSIONS_TOPIC, closeIfSessionEnded),
+    ...SIGNAL_TOPICS.map((topic) =>
+      context.signals.subscribe(session.accountId, topic, () => socket.send(topic)),
+    ),
+  ];
+  socket.on('pong', () => (isPongPending = false));
+  socket.on('close', () => {
+    clearInterval(heartbeatTimer);
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  });
+  // The device may have missed any topic while it was disconnected.
+  SIGNAL_TOPICS.forEach((topic) => socket.send(topic));
+}

@@ -1,0 +1,22 @@
+import type { PushRequest, PushResult } from '@planner/core/api/sync-endpoints';
+import type { ActiveSession } from '../auth/sessions.ts';
+import type { ServerContext } from '../server-context.ts';
+import { assertChangesAllowed } from '../subscriptions/assert-can-edit.ts';
+import { announcePush } from './announce-push.ts';
+import { applyPush } from './apply-push.ts';
+import { runSyncTransaction } from './checkpoints.ts';
+
+export async function handlePush(
+  context: ServerContext,
+  session: ActiveSession,
+  request: PushRequest,
+): Promise<PushResult> {
+  const changeTimes = request.ops.filter((op) => op.entity !== 'settings').map((op) => op.createdAt);
+  await assertChangesAllowed(context, session.accountId, changeTimes);
+  const { result, changes } = await context.accountDatabases.withDatabase(session.accountId, (database) =>
+    runSyncTransaction(database, (transaction) => applyPush(transaction, request, context.clock.getNow())),
+  );
+  // When this throws, the device repeats the push, which applies nothing and announces the same rows.
+  await announcePush(context, session, changes);
+  return result;
+}

@@ -1,0 +1,51 @@
+import type { PushResult } from '../api/sync-endpoints.ts';
+import type { CoreContext } from '../core-context.ts';
+import { runTransaction } from '../database/run-transaction.ts';
+import { matchOps, type PushBatch } from './push-batch.ts';
+import { recoverRows } from './recover-rows.ts';
+import { advanceSyncState, getSyncState } from './sync-state.ts';
+
+export async function markOpsRejected({ database }: CoreContext, ops: PushBatch['ops']): Promise<void> {
+  await database.updateTable('syncOps').set({ isRejected: true }).where(matchOps(ops)).execute();
+}
+
+function getNextCursor(cursor: number, { previousSequence, isFastForward, checkpoint }: PushResult): number {
+  if (isFastForward && cursor === previousSequence) {
+    return checkpoint.sequence;
+  }
+  // Another tab may have pulled the pushed rows while the queued ops still hid their merged fields.
+  return Math.min(cursor, previousSequence);
+}
+
+async function applyRejections(
+  transaction: CoreContext,
+  { ops }: PushBatch,
+  { rejections }: PushResult,
+): Promise<void> {
+  const reasons = new Map(rejections.map(({ opId, reason }) => [opId, reason]));
+  const rejectedOps = ops.filter(({ id }) => reasons.has(id));
+  await recoverRows(
+    transaction,
+    rejectedOps.filter(({ id }) => reasons.get(id) === 'rowMissing'),
+  );
+  await markOpsRejected(
+    transaction,
+    rejectedOps.filter(({ id }) => reasons.get(id) !== 'rowMissing'),
+  );
+}
+
+/** Removes the ops that the server has processed from the queue. Rejected ops stay. */
+export function settleBatch(context: CoreContext, batch: PushBatch, result: PushResult): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    if (result.rejections.length > 0) {
+      await applyRejections(transaction, batch, result);
+    }
+    await transaction.database
+      .deleteFrom('syncOps')
+      .where(matchOps(batch.ops))
+      .where('isRejected', '=', false)
+      .execute();
+    const state = await getSyncState(transaction);
+    await advanceSyncState(transaction, state, getNextCursor(state.cursor, result), result.checkpoint);
+  });
+}
