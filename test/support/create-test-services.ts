@@ -49,6 +49,7 @@ export function createTestServices(overrides = {}) {
   return {
     apiUrl: 'https://planner.example',
     fetch: () => Promise.reject(new TypeError('Network request failed')),
+    openSocket: jest.fn(() => () => {}),
     clock: systemClock,
     createId: randomUUID,
     hashText: async (text) => createHash('sha256').update(text).digest('base64'),

@@ -10,6 +10,7 @@ import { registerOAuth } from './oauth/register-oauth.ts';
 import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
 import { registerSubscriptions } from './subscriptions/register-subscriptions.ts';
+import { registerSync } from './sync/register-sync.ts';
 
 export interface Server {
   app: FastifyInstance;
@@ -21,6 +22,7 @@ async function registerFeatures(app: FastifyInstance, context: ServerContext): P
   await registerWebClient(app, context);
   registerHealthCheck(app, context);
   await registerAuth(app, context);
+  await registerSync(app, context);
   registerSubscriptions(app, context);
   registerOAuth(app, context);
   registerCalendars(app, context);

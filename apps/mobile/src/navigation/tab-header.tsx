@@ -3,6 +3,8 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReconnectBanner } from '../features/calendar-accounts/reconnect-banner';
+import { SyncBanner } from '../features/sync/sync-banner';
+import { SyncIndicator } from '../features/sync/sync-indicator';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { MIN_TARGET_SIZE, spacing } from '../ui/theme';
@@ -21,6 +23,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         <Text variant="caption" color="secondaryText" style={styles.subtitle}>
           {subtitle}
         </Text>
+        <SyncIndicator />
         <IconButton icon={Settings2} label="Settings" onPress={() => router.push('/settings')} />
       </View>
       <View style={[styles.row, styles.titleRow]}>
@@ -30,6 +33,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         <View style={styles.row}>{children}</View>
       </View>
       <View style={styles.banners}>
+        <SyncBanner />
         <ReconnectBanner />
       </View>
     </View>

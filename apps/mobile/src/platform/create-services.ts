@@ -13,6 +13,7 @@ import { createHaptics } from './haptics/create-haptics';
 import { createNotifications } from './notifications/create-notifications';
 import { createSecureStore } from './secure-store/create-secure-store';
 import type { Services } from './services';
+import { openSocket } from './socket/open-socket';
 
 /** Creates the production adapters. It does not depend on React, so background tasks can use the result. */
 export function createServices(apiUrl: string): Services {
@@ -21,6 +22,7 @@ export function createServices(apiUrl: string): Services {
   return {
     apiUrl,
     fetch: (url, init) => fetch(url, init),
+    openSocket,
     clock: systemClock,
     createId: randomUUID,
     hashText: (text) =>

@@ -1,5 +1,6 @@
 import type { ApiClientOptions } from '@planner/core/api/create-api-client';
 import type { DeviceCalendarStore } from '@planner/core/calendar/device/device-calendar-store';
+import type { OpenSocket } from '@planner/core/sync/connect-signals';
 import type { Clock } from '@planner/core/time/clock';
 import type { ArchiveSaver } from './archive-saver/archive-saver';
 import type { AuthBrowser } from './auth-browser/auth-browser';
@@ -16,6 +17,7 @@ import type { SecureStore } from './secure-store/secure-store';
 export interface Services {
   apiUrl: string;
   fetch: ApiClientOptions['fetch'];
+  openSocket: OpenSocket;
   clock: Clock;
   createId: () => string;
   /** Returns the SHA-256 digest of `text` in base64. */

@@ -1,10 +1,11 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Account } from '../account/open-account';
+import { syncSlice } from '../features/sync/sync-slice';
 import { timeSlice, type TimeState } from '../features/time/time-slice';
 import { localApi } from './local-api';
 import { remoteApi } from './remote-api';
 
-const reducer = combineSlices(localApi, remoteApi, timeSlice);
+const reducer = combineSlices(localApi, remoteApi, syncSlice, timeSlice);
 
 export function createStore(account: Account, time: TimeState) {
   return configureStore({

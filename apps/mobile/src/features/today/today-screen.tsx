@@ -5,6 +5,7 @@ import { Chip } from '../../ui/chip';
 import { ChipGroup } from '../../ui/chip-group';
 import { Screen } from '../../ui/screen';
 import { scrollProps } from '../../ui/scroll-props';
+import { useRefreshControl } from '../sync/use-refresh-control';
 import { QuickAddBar } from '../tasks/quick-add-bar';
 import { useToday } from '../time/time-hooks';
 import type { DayItem } from './build-day-items';
@@ -22,6 +23,7 @@ export function TodayScreen() {
   const date = selectedDate ?? today;
   const isToday = date === today;
   const items = useDayItems(date);
+  const refreshControl = useRefreshControl();
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const scrollToNewEntry = useScrollToNewEntry(listRef, items);
 
@@ -53,6 +55,7 @@ export function TodayScreen() {
         key={date}
         ref={listRef}
         data={items}
+        refreshControl={refreshControl}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={({ item }) => <DayListItem item={item} date={date} />}
