@@ -13,14 +13,13 @@ export interface NoteFilter {
   isArchived: boolean;
 }
 
+// Written as in the partial index listedNotes, so that SQLite uses it.
+export const isListedCondition = sql<boolean>`not deleted and kind != 'template'`;
+
 export const bodyStartColumn = sql<string>`substr(bodyMarkdown, 1, ${PREVIEW_SOURCE_LENGTH})`.as('bodyStart');
 
 function selectFilteredNotes({ database }: CoreContext, { tag, isArchived }: NoteFilter) {
-  const notes = database
-    .selectFrom('notes')
-    // Written as in the partial index listedNotes, so that SQLite uses it.
-    .where(sql<boolean>`not deleted and kind != 'template'`)
-    .where('archived', '=', isArchived);
+  const notes = database.selectFrom('notes').where(isListedCondition).where('archived', '=', isArchived);
   if (tag === null) {
     return notes;
   }

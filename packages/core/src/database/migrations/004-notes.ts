@@ -61,6 +61,8 @@ export const notesMigration = [
     values (old.id, old.editedAt, new.updatedAt, old.bodyMarkdown);
   end`,
   `create trigger pruneNoteVersions after insert on noteVersions begin
+    delete from noteVersions
+    where noteId = new.noteId and id != new.id and editedAt = new.editedAt and bodyMarkdown = new.bodyMarkdown;
     delete from noteVersions where id in (
       select id from noteVersions where noteId = new.noteId
       order by id desc limit -1 offset ${MAX_VERSIONS_PER_NOTE}

@@ -1,0 +1,106 @@
+import { history, historyKeymap, standardKeymap } from '@codemirror/commands';
+import { Compartment, EditorState } from '@codemirror/state';
+import { EditorView, keymap, placeholder, ViewPlugin } from '@codemirror/view';
+import type { EditorText } from '@planner/core/notes/create-editor-buffer';
+import { formatLineId } from '@planner/core/notes/markdown/line-id';
+import type { EditorActions } from '../editor-protocol';
+import { completeLinksAndTags } from './complete-links-and-tags';
+import { keepCursorInContent } from './keep-cursor-in-content';
+import { addTaskLineIds, codeBlocksField, taskLineIdsField } from './editor-line';
+import { editorTheme } from './editor-theme';
+import { formatKeymap } from './format-commands';
+import { handleTaps } from './handle-taps';
+import { limitSize } from './limit-size';
+import { listKeymap } from './list-commands';
+import { formatLive } from './format-live';
+import { keepLineIds } from './task-lines';
+import { reportEdits } from './report-edits';
+
+// With the EditContext API, Android keyboards lose the cursor and duplicate predicted words.
+Object.assign(EditorView, { EDIT_CONTEXT: false });
+
+export interface EditorSettings {
+  isReadOnly: boolean;
+  maxBytes: number;
+  taskLineIds: string[];
+  /** The line to scroll to and highlight. */
+  targetLineId: string | null;
+}
+
+const readOnlyCompartment = new Compartment();
+
+function configureReadOnly(isReadOnly: boolean) {
+  return [
+    EditorState.readOnly.of(isReadOnly),
+    EditorView.editable.of(!isReadOnly),
+    EditorState.changeFilter.of(() => !isReadOnly),
+  ];
+}
+
+// The editor shrinks when the keyboard opens, which can hide the line that was just tapped.
+const revealCursorOnResize = ViewPlugin.define((view) => {
+  const observer = new ResizeObserver(() => {
+    if (view.hasFocus) {
+      view.dispatch({ scrollIntoView: true });
+    }
+  });
+  observer.observe(view.dom);
+  return { destroy: () => observer.disconnect() };
+});
+
+/** `getProps` returns the current props, because Expo replaces the action functions on each render. */
+export function createEditor(
+  parent: HTMLElement,
+  { text, revision }: EditorText,
+  getProps: () => EditorActions & EditorSettings,
+): EditorView {
+  const { isReadOnly, maxBytes, taskLineIds, targetLineId } = getProps();
+  const targetOffset = targetLineId === null ? -1 : text.indexOf(formatLineId(targetLineId));
+  return new EditorView({
+    parent,
+    doc: text,
+    selection: { anchor: targetOffset === -1 ? 0 : targetOffset },
+    scrollTo: targetOffset === -1 ? undefined : EditorView.scrollIntoView(targetOffset, { y: 'center' }),
+    extensions: [
+      // Keeps any carriage return, so that offsets here are offsets in the stored text.
+      EditorState.lineSeparator.of('\n'),
+      EditorView.clipboardInputFilter.of((pastedText) => pastedText.replace(/\r\n?/g, '\n')),
+      EditorView.lineWrapping,
+      EditorView.perLineTextDirection.of(true),
+      EditorView.contentAttributes.of({
+        'aria-label': 'Note text',
+        autocapitalize: 'sentences',
+        autocorrect: 'on',
+        spellcheck: 'true',
+        tabindex: '0',
+      }),
+      EditorView.domEventObservers({ focus: () => getProps().onFocus() }),
+      readOnlyCompartment.of(configureReadOnly(isReadOnly)),
+      history(),
+      keymap.of([...listKeymap, ...formatKeymap, ...historyKeymap, ...standardKeymap]),
+      placeholder('Start writing…'),
+      editorTheme,
+      revealCursorOnResize,
+      codeBlocksField,
+      taskLineIdsField.init(() => new Set(taskLineIds)),
+      formatLive(targetLineId),
+      // Transaction filters run from last to first.
+      limitSize(maxBytes, () => getProps().onOversizedEdit()),
+      keepCursorInContent,
+      keepLineIds,
+      handleTaps((kind, target) => getProps().openLink(kind, target)),
+      completeLinksAndTags(getProps),
+      reportEdits(revision, (edit) => getProps().onEdit(edit)),
+    ],
+  });
+}
+
+/** Applies the settings that can change while a note is open. */
+export function applySettings(view: EditorView, { isReadOnly, taskLineIds }: EditorSettings): void {
+  if (view.state.readOnly !== isReadOnly) {
+    view.dispatch({ effects: readOnlyCompartment.reconfigure(configureReadOnly(isReadOnly)) });
+  }
+  if (taskLineIds.some((lineId) => !view.state.field(taskLineIdsField).has(lineId))) {
+    view.dispatch({ effects: addTaskLineIds.of(taskLineIds) });
+  }
+}

@@ -1,0 +1,1 @@
+export { default as MarkdownEditor } from './dom/markdown-editor';

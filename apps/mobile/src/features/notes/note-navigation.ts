@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+export type NewNoteKind = 'plain' | 'template';
+
+export function openNote(id: string): void {
+  router.push({ pathname: '/note/[id]', params: { id } });
+}
+
+/** Opens the editor for a note that is created by its first edit. */
+export function openNewNote(id: string, kind: NewNoteKind): void {
+  router.push({ pathname: '/note/[id]', params: { id, new: kind } });
+}
