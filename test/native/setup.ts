@@ -11,6 +11,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-webview', () => jest.requireActual('../support/fake-web-view.ts'));
+
 // On Android the picker requires its native modules at import time.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));

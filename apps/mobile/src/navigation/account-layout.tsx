@@ -5,13 +5,22 @@ import { AccountContext } from '../account/use-account';
 import { useRejectionToasts } from '../features/events/use-rejection-toasts';
 import { useNotificationResponses } from '../features/reminders/use-notification-responses';
 import { useFailureToasts } from '../store/use-failure-toasts';
+import { spacing } from '../ui/theme';
+
+const SCREEN_OPTIONS = {
+  title: '',
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+  // Only the web header reads this; native headers have their own margins.
+  headerRightContainerStyle: { paddingRight: spacing.small },
+} as const;
 
 function AccountNavigator() {
   useFailureToasts();
   useRejectionToasts();
   useNotificationResponses();
   return (
-    <Stack screenOptions={{ title: '', headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+    <Stack screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
     </Stack>
   );

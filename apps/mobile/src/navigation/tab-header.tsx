@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +25,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
           {subtitle}
         </Text>
         <SyncIndicator />
+        <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
         <IconButton icon={Settings2} label="Settings" onPress={() => router.push('/settings')} />
       </View>
       <View style={[styles.row, styles.titleRow]}>

@@ -1,8 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import FileText from 'lucide-react-native/icons/file-text';
 import Sun from 'lucide-react-native/icons/sun';
 
 export const TABS = [
   { name: 'index', title: 'Today', iosIcon: 'sun.max', androidIcon: 'light_mode', WebIcon: Sun },
+  { name: 'notes', title: 'Notes', iosIcon: 'doc.text', androidIcon: 'description', WebIcon: FileText },
   {
     name: 'calendar',
     title: 'Calendar',
