@@ -3,11 +3,11 @@ import { createEvent } from '@planner/core/calendar/edit-events';
 import { listConnections } from '@planner/core/calendar/list-connections';
 import { loadMonth, pullCalendars, refreshCalendars } from '@planner/core/calendar/pull-calendars';
 import { pushCalendarChanges } from '@planner/core/calendar/push-calendar-changes';
+import { searchAll } from '@planner/core/search/search-all';
 import { enqueueCalendarRefreshesJob } from '@planner/server/calendars/calendar-schedules';
 import { listDayEvents } from '@planner/server/calendars/list-day-events';
 import { ProviderError } from '@planner/server/calendars/provider-error';
 import { startTestServer } from '@planner/test/start-test-server';
-import { sql } from 'kysely';
 import {
   createConnectedDevice,
   createDevice,
@@ -88,13 +88,10 @@ test('concurrent pulls page through 1,200 events', async () => {
   expect(await listTitles(device)).toHaveLength(1200);
 });
 
-test('a cached event is in the search index', async () => {
+test('search finds a cached event', async () => {
   const { device, event } = await createConnectedDevice(server);
 
-  const { rows } = await sql`select kind, entityId from searchEntries
-    where id in (select rowid from searchIndex where searchIndex match 'dentist')`.execute(device.database);
-
-  expect(rows).toEqual([{ kind: 'event', entityId: event.id }]);
+  expect(await searchAll(device, { text: 'dentist' })).toMatchObject([{ kind: 'event', id: event.id }]);
 });
 
 test.each(['2019-05-20', '2031-12-31'])(
