@@ -1,9 +1,10 @@
 import { getText, TEXT_FIELDS } from '@planner/core/sync/entities';
 import type { Instant } from '@planner/core/time/time-zone';
 import { createConflictCopy } from './create-conflict-copy.ts';
-import { getUndeleteFields, hasContentField, mergeFields } from './merge-fields.ts';
+import { getLaterTime, getUndeleteFields, hasContentField, mergeFields } from './merge-fields.ts';
 import { getInitialLineHashes, mergeText } from './merge-text.ts';
 import type { ValidOp } from './parse-op.ts';
+import { createSyncRow } from './sync-rows.ts';
 import type { SyncRow } from './sync-tables.ts';
 import { isTombstone } from './trash.ts';
 
@@ -14,22 +15,14 @@ export interface OpResult {
 
 /** Limits the op's time to the server's, so that a fast clock does not win against later edits. */
 function getOpTime({ createdAt }: ValidOp, storedRow: SyncRow | undefined, now: Instant): Instant {
-  const latestTime = storedRow !== undefined && storedRow.updatedAt > now ? storedRow.updatedAt : now;
+  const latestTime = getLaterTime(now, storedRow?.updatedAt ?? now);
   return createdAt < latestTime ? createdAt : latestTime;
 }
 
 function createRow({ entity, entityId, payload: { fields, snapshot } }: ValidOp, time: Instant): SyncRow {
   const editedNames = snapshot === 'recover' ? Object.keys(fields) : [];
   const fieldTimes = Object.fromEntries(editedNames.map((name) => [name, time]));
-  return {
-    entity,
-    id: entityId,
-    fields,
-    updatedAt: time,
-    fieldTimes,
-    initialLineHashes: null,
-    isPurged: false,
-  };
+  return { ...createSyncRow({ entity, id: entityId, fields, updatedAt: time }), fieldTimes };
 }
 
 function applyText(row: SyncRow, { payload }: ValidOp, now: Instant): OpResult {
@@ -51,20 +44,19 @@ function applyText(row: SyncRow, { payload }: ValidOp, now: Instant): OpResult {
       ...row,
       // On a conflict the row takes the op's text, which is the base of its sender's next edit.
       fields: { ...row.fields, ...erasedFields, ...restoredFields, [textField]: mergedText ?? text },
-      fieldTimes: { ...row.fieldTimes, [textField]: row.updatedAt },
       initialLineHashes: getInitialLineHashes(row),
     },
     conflictCopy: mergedText === null ? createConflictCopy(row, now) : undefined,
   };
 }
 
-/** Trash lists the rows that have a deletedAt. A deleted row with edited content must be among them. */
+/** Trash lists the rows that have a deletedAt. A deleted row that has content must be among them. */
 function keepContentInTrash(row: SyncRow, now: Instant): SyncRow {
   if (isTombstone(row.entity, row.fields)) {
     return row;
   }
   const isHidden = row.fields.deleted === true && row.fields.deletedAt === null;
-  const fields = isHidden && hasContentField(row.fieldTimes) ? { ...row.fields, deletedAt: now } : row.fields;
+  const fields = isHidden ? { ...row.fields, deletedAt: now } : row.fields;
   return { ...row, fields, isPurged: false };
 }
 

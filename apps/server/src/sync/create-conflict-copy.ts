@@ -2,6 +2,7 @@ import type { NoteFields } from '@planner/core/notes/note';
 import { getText } from '@planner/core/sync/entities';
 import type { Instant } from '@planner/core/time/time-zone';
 import { randomUUID } from 'node:crypto';
+import { createSyncRow } from './sync-rows.ts';
 import type { SyncRow } from './sync-tables.ts';
 
 /** Returns a new note that holds the text of `row`, a note or a task. */
@@ -22,13 +23,5 @@ export function createConflictCopy(row: SyncRow, now: Instant): SyncRow {
     deleted: false,
     deletedAt: null,
   };
-  return {
-    entity: 'notes',
-    id: randomUUID(),
-    fields,
-    updatedAt: now,
-    fieldTimes: {},
-    initialLineHashes: null,
-    isPurged: false,
-  };
+  return createSyncRow({ entity: 'notes', id: randomUUID(), fields, updatedAt: now });
 }

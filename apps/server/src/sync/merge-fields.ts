@@ -18,34 +18,45 @@ export function getUndeleteFields({ fields }: SyncRow): Fields {
   return 'deletedAt' in fields ? { deleted: false, deletedAt: null } : { deleted: false };
 }
 
-/** True for a list, and for a row that bypassed Trash, such as the successor of an undone completion. */
-function canCreateAgain({ entity, fields, isPurged }: SyncRow): boolean {
-  return entity === 'taskLists' || (fields.deleted === true && fields.deletedAt === null && !isPurged);
+/** A delete without deletedAt undoes a creation, such as that of a repeating task's successor. */
+function isWithdrawal(fields: Fields): boolean {
+  return fields.deleted === true && fields.deletedAt === null;
 }
 
-function getRequestedFields(row: SyncRow, { fields, snapshot }: ValidOp['payload']): Fields {
-  switch (snapshot) {
-    case 'create':
-      return canCreateAgain(row) ? getUndeleteFields(row) : {};
-    case 'recover':
-      return Object.fromEntries(
-        Object.entries(fields).filter(([name, value]) => !isDeepStrictEqual(value, row.fields[name])),
-      );
-    case undefined:
-      // Writing in an item competes with its deletion, so the later of the two decides.
-      return hasContentField(fields) ? { ...getUndeleteFields(row), ...fields } : fields;
+function getRequestedFields(row: SyncRow, { fields, snapshot }: ValidOp['payload'], time: Instant): Fields {
+  if (snapshot === 'create') {
+    // A list has no Trash, and the device that creates it again has tasks in it.
+    const canCreateAgain = row.entity === 'taskLists' || (row.isWithdrawn && !row.isPurged);
+    return canCreateAgain ? getUndeleteFields(row) : {};
   }
+  if (snapshot === 'recover') {
+    return Object.fromEntries(
+      Object.entries(fields).filter(([name, value]) => !isDeepStrictEqual(value, row.fields[name])),
+    );
+  }
+  if (isWithdrawal(fields) && time < row.lastCreatedAt) {
+    return {};
+  }
+  // Writing in an item competes with its deletion, so the later of the two decides.
+  return hasContentField(fields) ? { ...getUndeleteFields(row), ...fields } : fields;
+}
+
+export function getLaterTime(left: Instant, right: Instant): Instant {
+  return left > right ? left : right;
 }
 
 /** Applies last-write-wins to each field except the line-merged one. On a tie, the later arrival wins. */
 export function mergeFields(row: SyncRow, payload: ValidOp['payload'], time: Instant): SyncRow {
-  const fields = { ...row.fields };
-  const fieldTimes = { ...row.fieldTimes };
-  for (const [name, value] of Object.entries(getRequestedFields(row, payload))) {
-    if (name !== TEXT_FIELDS[row.entity] && time >= (fieldTimes[name] ?? INITIAL_VALUE_TIME)) {
-      fields[name] = value;
-      fieldTimes[name] = time;
-    }
-  }
-  return { ...row, fields, fieldTimes, updatedAt: time > row.updatedAt ? time : row.updatedAt };
+  const winningEntries = Object.entries(getRequestedFields(row, payload, time)).filter(
+    ([name]) => name !== TEXT_FIELDS[row.entity] && time >= (row.fieldTimes[name] ?? INITIAL_VALUE_TIME),
+  );
+  const winningFields = Object.fromEntries(winningEntries);
+  return {
+    ...row,
+    fields: { ...row.fields, ...winningFields },
+    fieldTimes: { ...row.fieldTimes, ...Object.fromEntries(winningEntries.map(([name]) => [name, time])) },
+    updatedAt: getLaterTime(row.updatedAt, time),
+    lastCreatedAt: payload.snapshot === 'create' ? getLaterTime(row.lastCreatedAt, time) : row.lastCreatedAt,
+    isWithdrawn: 'deleted' in winningFields ? isWithdrawal(winningFields) : row.isWithdrawn,
+  };
 }

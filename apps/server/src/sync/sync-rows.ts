@@ -8,10 +8,22 @@ export function getRowKey({ entity, id }: Pick<SyncRow, 'entity' | 'id'>): strin
   return `${entity}/${id}`;
 }
 
+export function createSyncRow(row: Pick<SyncRow, 'entity' | 'id' | 'fields' | 'updatedAt'>): SyncRow {
+  return {
+    ...row,
+    fieldTimes: {},
+    initialLineHashes: null,
+    lastCreatedAt: row.updatedAt,
+    isWithdrawn: false,
+    isPurged: false,
+  };
+}
+
 export function selectSyncRows(database: AccountDatabase) {
   return database
     .selectFrom('syncRows')
-    .select(['entity', 'id', 'fields', 'updatedAt', 'fieldTimes', 'initialLineHashes', 'isPurged']);
+    .select(['entity', 'id', 'fields', 'updatedAt', 'fieldTimes', 'initialLineHashes'])
+    .select(['lastCreatedAt', 'isWithdrawn', 'isPurged']);
 }
 
 /** Returns the existing rows by `getRowKey`. */
@@ -46,6 +58,8 @@ export async function writeSyncRows(
       "updatedAt" = excluded."updatedAt",
       "fieldTimes" = excluded."fieldTimes",
       "initialLineHashes" = excluded."initialLineHashes",
+      "lastCreatedAt" = excluded."lastCreatedAt",
+      "isWithdrawn" = excluded."isWithdrawn",
       "isPurged" = excluded."isPurged",
       "byteCount" = excluded."byteCount",
       "purgeAt" = excluded."purgeAt"

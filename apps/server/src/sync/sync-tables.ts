@@ -15,6 +15,10 @@ export interface SyncRow {
   fieldTimes: Record<string, Instant>;
   /** Identifies the lines that the row was created with. Null while the text is unchanged. */
   initialLineHashes: string[] | null;
+  /** The time of the latest creation. Several devices can create one deterministic id. */
+  lastCreatedAt: Instant;
+  /** True when the row was deleted by undoing its creation. */
+  isWithdrawn: boolean;
   isPurged: boolean;
 }
 

@@ -52,6 +52,9 @@ export function createSyncScheduler(context: SyncContext, { onStatus, onError }:
   }
 
   function scheduleWork(work: () => Promise<void>, delayMs: number): void {
+    if (isStopped) {
+      return;
+    }
     clearTimeout(timer);
     timer = setTimeout(() => {
       timer = undefined;

@@ -10,6 +10,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "updatedAt" text not null,
       "fieldTimes" jsonb not null,
       "initialLineHashes" jsonb,
+      "lastCreatedAt" text not null,
+      "isWithdrawn" boolean not null,
       "isPurged" boolean not null,
       "byteCount" integer not null,
       "purgeAt" timestamptz,
