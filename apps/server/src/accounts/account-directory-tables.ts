@@ -13,4 +13,8 @@ export interface AccountDirectoryTables {
     clientId: string;
     encryptedRefreshToken: string | null;
   };
+  /** Deleted accounts whose database or jobs may still exist. */
+  pendingDeletions: { accountId: string; clusterId: string };
+  /** Vendor tokens of deleted accounts. A row does not name its account. */
+  pendingRevocations: { id: Generated<string>; encryptedCredential: string; expiresAt: Date };
 }

@@ -3,6 +3,8 @@ import type { VerifiedIdentity } from '../auth/identity-provider.ts';
 import type { AccountLocation } from '../database/account-databases.ts';
 import type { ControlDatabase } from '../database/control-tables.ts';
 import type { ServerContext } from '../server-context.ts';
+import { hasAccount } from './has-account.ts';
+import { lockIdentity } from './lock-identity.ts';
 import { saveIdentity } from './save-identity.ts';
 
 function findAccount(
@@ -15,6 +17,7 @@ function findAccount(
     .select(['identities.accountId', 'accounts.clusterId'])
     .where('provider', '=', provider)
     .where('subject', '=', subject)
+    .forKeyShare('accounts')
     .executeTakeFirst();
 }
 
@@ -41,14 +44,17 @@ export async function findOrCreateAccount(
   identity: VerifiedIdentity,
 ): Promise<string> {
   const location = await context.controlDatabase.transaction().execute(async (transaction) => {
-    // Two concurrent first sign-ins must create one account.
-    const lockKey = `identity:${identity.provider}:${identity.subject}`;
-    await sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`.execute(transaction);
+    await lockIdentity(transaction, identity);
     const account = (await findAccount(transaction, identity)) ?? (await insertAccount(transaction, context));
     await saveIdentity({ ...context, controlDatabase: transaction }, account.accountId, identity);
     return account;
   });
   // CREATE DATABASE cannot join the transaction. Repeating it at every sign-in completes an interrupted one.
   await context.accountDatabases.createDatabase(location);
-  return location.accountId;
+  if (await hasAccount(context.controlDatabase, location.accountId)) {
+    return location.accountId;
+  }
+  // The account was deleted after the transaction, so createDatabase may have followed the drop.
+  await context.accountDatabases.dropDatabase(location);
+  return findOrCreateAccount(context, identity);
 }

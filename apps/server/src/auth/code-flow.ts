@@ -1,3 +1,4 @@
+import { LINK_RETURN_ROUTE } from '@planner/core/api/account-endpoints';
 import type { AuthProvider, startSignInEndpoint } from '@planner/core/api/auth-endpoints';
 import { MINUTE_MS } from '@planner/core/time/durations';
 import { createRandomToken, hashToken } from '../crypto/tokens.ts';
@@ -15,18 +16,19 @@ export function getCallbackPath(provider: AuthProvider): string {
   return `/api/auth/callback/${provider}`;
 }
 
-/** Returns the URL of the provider's sign-in page. */
+/** Returns the URL of the provider's sign-in page. With a `sessionId`, the flow links a provider. */
 export async function startCodeFlow(
   context: ServerContext,
   { provider, codeChallenge, returnUrl }: typeof startSignInEndpoint.input.infer,
+  sessionId: string | null,
 ): Promise<string> {
-  assertReturnUrl(context, returnUrl, 'sign-in');
+  assertReturnUrl(context, returnUrl, sessionId === null ? 'sign-in' : LINK_RETURN_ROUTE);
   const state = createRandomToken();
   const nonce = createRandomToken();
   const expiresAt = getExpiry(context.clock, FLOW_LIFETIME_MS);
   await context.controlDatabase
     .insertInto('signInFlows')
-    .values({ stateHash: hashToken(state), provider, nonce, codeChallenge, returnUrl, expiresAt })
+    .values({ stateHash: hashToken(state), provider, nonce, codeChallenge, returnUrl, sessionId, expiresAt })
     .execute();
   const redirectUri = context.publicUrl + getCallbackPath(provider);
   return context.identityProviders[provider].getAuthorizationUrl({ redirectUri, state, nonce });
@@ -51,7 +53,7 @@ export async function finishCodeFlow(
   if (flow === undefined) {
     return null;
   }
-  const { returnUrl, nonce, codeChallenge } = flow;
+  const { returnUrl, nonce, codeChallenge, sessionId } = flow;
   if (CANCELLATION_ERRORS.includes(callbackParameters.get('error') ?? '')) {
     return `${returnUrl}?error=cancelled`;
   }
@@ -62,7 +64,7 @@ export async function finishCodeFlow(
     const request = { redirectUri: context.publicUrl + getCallbackPath(provider), state, nonce };
     const identity = await context.identityProviders[provider].exchangeCode(request, callbackParameters);
     const grant = { identity, isWeb: isWebReturnUrl(returnUrl) };
-    return `${returnUrl}?code=${await createSignInCode(context, grant, codeChallenge)}`;
+    return `${returnUrl}?code=${await createSignInCode(context, grant, { codeChallenge, sessionId })}`;
   } catch (error) {
     if (error instanceof SignInRefusedError) {
       return `${returnUrl}?error=refused`;

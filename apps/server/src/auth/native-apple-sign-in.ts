@@ -10,11 +10,14 @@ import {
 
 const NONCE_LIFETIME_MS = 15 * MINUTE_MS;
 
-export async function createNonce({ controlDatabase, clock }: ServerContext): Promise<string> {
+export async function createNonce(
+  { controlDatabase, clock }: ServerContext,
+  sessionId: string | null,
+): Promise<string> {
   const nonce = createRandomToken();
   await controlDatabase
     .insertInto('signInNonces')
-    .values({ nonceHash: hashToken(nonce), expiresAt: getExpiry(clock, NONCE_LIFETIME_MS) })
+    .values({ nonceHash: hashToken(nonce), sessionId, expiresAt: getExpiry(clock, NONCE_LIFETIME_MS) })
     .execute();
   return nonce;
 }
@@ -23,14 +26,18 @@ export async function createNonce({ controlDatabase, clock }: ServerContext): Pr
 export async function redeemAppleCredential(
   { controlDatabase, clock, identityProviders }: ServerContext,
   credential: NativeAppleCredential,
+  sessionId: string | null,
 ): Promise<VerifiedIdentity> {
   const row = await controlDatabase
     .deleteFrom('signInNonces')
     .where('nonceHash', '=', hashToken(credential.nonce))
-    .returning('expiresAt')
+    .returning(['sessionId', 'expiresAt'])
     .executeTakeFirst();
   if (row === undefined || isExpired(clock, row)) {
     throw new SignInRefusedError('nonce is unknown, expired or already used');
+  }
+  if (row.sessionId !== sessionId) {
+    throw new SignInRefusedError('nonce was not issued to this session');
   }
   return identityProviders.apple.exchangeNativeCredential(credential);
 }

@@ -6,7 +6,7 @@ import {
   startSignInEndpoint,
 } from '@planner/core/api/auth-endpoints';
 import { MINUTE_MS } from '@planner/core/time/durations';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { findOrCreateAccount } from '../accounts/find-or-create-account.ts';
 import { registerEndpoint, registerPublicEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
@@ -24,15 +24,17 @@ async function signIn(context: ServerContext, identity: VerifiedIdentity) {
   return { accountId, token: await createSession(context, accountId) };
 }
 
+export function getSignInRouteOptions(context: ServerContext): RouteShorthandOptions {
+  return { config: { rateLimit: { max: context.maxSignInRequestsPerMinute, timeWindow: MINUTE_MS } } };
+}
+
 export async function registerAuth(app: FastifyInstance, context: ServerContext): Promise<void> {
-  const options = {
-    config: { rateLimit: { max: context.maxSignInRequestsPerMinute, timeWindow: MINUTE_MS } },
-  };
+  const options = getSignInRouteOptions(context);
 
   registerPublicEndpoint(
     app,
     startSignInEndpoint,
-    async ({ input }) => ({ authorizationUrl: await startCodeFlow(context, input) }),
+    async ({ input }) => ({ authorizationUrl: await startCodeFlow(context, input, null) }),
     options,
   );
 
@@ -42,7 +44,7 @@ export async function registerAuth(app: FastifyInstance, context: ServerContext)
     app,
     exchangeSignInCodeEndpoint,
     async ({ input, request, reply }) => {
-      const { identity, isWeb } = await redeemSignInCode(context, input);
+      const { identity, isWeb } = await redeemSignInCode(context, input, null);
       if (!isWeb) {
         return signIn(context, identity);
       }
@@ -57,14 +59,14 @@ export async function registerAuth(app: FastifyInstance, context: ServerContext)
   registerPublicEndpoint(
     app,
     createNonceEndpoint,
-    async () => ({ nonce: await createNonce(context) }),
+    async () => ({ nonce: await createNonce(context, null) }),
     options,
   );
 
   registerPublicEndpoint(
     app,
     exchangeAppleTokenEndpoint,
-    async ({ input }) => signIn(context, await redeemAppleCredential(context, input)),
+    async ({ input }) => signIn(context, await redeemAppleCredential(context, input, null)),
     options,
   );
 

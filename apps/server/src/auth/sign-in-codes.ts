@@ -16,7 +16,7 @@ interface SignInGrant {
 export async function createSignInCode(
   { controlDatabase, credentialCipher, clock }: ServerContext,
   { identity, isWeb }: SignInGrant,
-  codeChallenge: string,
+  { codeChallenge, sessionId }: { codeChallenge: string; sessionId: string | null },
 ): Promise<string> {
   const code = createRandomToken();
   await controlDatabase
@@ -24,6 +24,7 @@ export async function createSignInCode(
     .values({
       codeHash: hashToken(code),
       codeChallenge,
+      sessionId,
       isWeb,
       encryptedIdentity: credentialCipher.encrypt(JSON.stringify(identity)),
       expiresAt: getExpiry(clock, CODE_LIFETIME_MS),
@@ -32,10 +33,11 @@ export async function createSignInCode(
   return code;
 }
 
-/** Any attempt consumes the code, also one with the wrong `codeVerifier`. */
+/** Any attempt consumes the code, also one with the wrong `codeVerifier` or `sessionId`. */
 export async function redeemSignInCode(
   { controlDatabase, credentialCipher, clock }: ServerContext,
   { code, codeVerifier }: typeof exchangeSignInCodeEndpoint.input.infer,
+  sessionId: string | null,
 ): Promise<SignInGrant> {
   const row = await controlDatabase
     .deleteFrom('signInCodes')
@@ -44,6 +46,9 @@ export async function redeemSignInCode(
     .executeTakeFirst();
   if (row === undefined || isExpired(clock, row)) {
     throw new SignInRefusedError('code is unknown, expired or already used');
+  }
+  if (row.sessionId !== sessionId) {
+    throw new SignInRefusedError('code was not issued to this session');
   }
   if (hashToken(codeVerifier) !== row.codeChallenge) {
     throw new SignInRefusedError('codeVerifier does not match codeChallenge');

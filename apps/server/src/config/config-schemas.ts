@@ -11,6 +11,12 @@ export const originSchema = type('string').pipe((text, traversal) => {
     : traversal.error('an http or https URL without a path');
 });
 
+export const sentryDsnSchema = type('string').narrow((text, traversal) => {
+  const url = URL.parse(text);
+  const isDsn = url !== null && /^https?:$/.test(url.protocol) && url.username !== '';
+  return isDsn || traversal.mustBe('a Sentry DSN');
+});
+
 /** A PEM private key. Line breaks can be written as `\n`, since many hosts accept only one-line values. */
 export const privateKeySchema = type('string').pipe((text, traversal) => {
   const pem = text.replaceAll('\\n', '\n');

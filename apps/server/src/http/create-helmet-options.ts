@@ -1,7 +1,9 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { HttpDependencies } from './http-dependencies.ts';
 
-export function createHelmetOptions(publicUrl: string): FastifyHelmetOptions {
+export function createHelmetOptions({ publicUrl, webSentryDsn }: HttpDependencies): FastifyHelmetOptions {
   const isHttps = publicUrl.startsWith('https:');
+  const sentryOrigins = webSentryDsn === undefined ? [] : [new URL(webSentryDsn).origin];
   return {
     contentSecurityPolicy: {
       directives: {
@@ -10,7 +12,7 @@ export function createHelmetOptions(publicUrl: string): FastifyHelmetOptions {
         // react-native-web and CodeMirror insert style elements.
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'"],
-        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws')],
+        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), ...sentryOrigins],
         upgradeInsecureRequests: isHttps ? [] : null,
       },
     },

@@ -41,7 +41,7 @@ export async function createHttpApp(dependencies: ServerDependencies): Promise<F
     },
   });
   disableKeepAliveOnClose(app);
-  await app.register(helmet, createHelmetOptions(dependencies.publicUrl));
+  await app.register(helmet, createHelmetOptions(dependencies));
   await app.register(cookie);
   await app.register(cors, {
     origin: dependencies.webOrigins,

@@ -1,10 +1,15 @@
 import { type } from 'arktype';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { originSchema, positiveIntegerSchema } from '../config/config-schemas.ts';
+import { originSchema, positiveIntegerSchema, sentryDsnSchema } from '../config/config-schemas.ts';
+import { ConfigError } from '../config/read-config.ts';
+
+const DEFAULT_WEB_DIRECTORY = path.join(import.meta.dirname, '../../../mobile/dist');
 
 export const httpConfigSchema = type({
   PUBLIC_URL: originSchema,
-  'WEB_ORIGIN?': originSchema,
+  WEB_DIRECTORY: type('string').default(DEFAULT_WEB_DIRECTORY),
+  'EXPO_PUBLIC_SENTRY_DSN?': sentryDsnSchema,
   'TRUSTED_PROXIES?': 'string',
   HOST: "string = '127.0.0.1'",
   PORT: positiveIntegerSchema.default('3000'),
@@ -20,13 +25,20 @@ export interface HttpDependencies {
   trustedProxies?: string;
   /** The absolute path of the web export to serve. */
   webDirectory?: string;
+  /** The DSN to which the web export reports errors. */
+  webSentryDsn?: string;
 }
 
 export function createHttpDependencies(config: typeof httpConfigSchema.infer): HttpDependencies {
+  const webDirectory = path.resolve(config.WEB_DIRECTORY);
+  if (!existsSync(path.join(webDirectory, 'index.html'))) {
+    throw new ConfigError(`The web build is missing from ${webDirectory}. Run "npm run build:web" first.`);
+  }
   return {
     publicUrl: config.PUBLIC_URL,
-    webOrigins: [config.WEB_ORIGIN ?? config.PUBLIC_URL],
+    webOrigins: [config.PUBLIC_URL],
     trustedProxies: config.TRUSTED_PROXIES,
-    webDirectory: path.join(import.meta.dirname, '../../../mobile/dist'),
+    webDirectory,
+    webSentryDsn: config.EXPO_PUBLIC_SENTRY_DSN,
   };
 }

@@ -9,26 +9,22 @@ import {
 import { createApiClient } from '@planner/core/api/create-api-client';
 import { UserError } from '@planner/core/user-error';
 import type { Services } from '../../platform/services';
+import { createPkcePair } from './create-pkce-pair';
 
 const CODE_VERIFIER_KEY = 'codeVerifier';
 
 export const SIGN_IN_REFUSED_MESSAGE = 'We couldn’t sign you in. Please try again.';
 
-function createPublicApi({ apiUrl, fetch }: Services) {
+export function createPublicApi({ apiUrl, fetch }: Services) {
   return createApiClient({ baseUrl: apiUrl, fetch, token: null });
-}
-
-function toBase64Url(base64: string): string {
-  return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }
 
 /** Opens the provider's page. Returns what `AuthBrowser.openUrl` returns. */
 export async function startBrowserSignIn(services: Services, provider: AuthProvider) {
-  const { authBrowser, createId, hashText, secureStore } = services;
-  const codeVerifier = createId() + createId();
+  const { authBrowser, secureStore } = services;
+  const { codeVerifier, codeChallenge } = await createPkcePair(services);
   // The page reloads on the web, and Android can terminate the app while the browser is open.
   await secureStore.setValue(CODE_VERIFIER_KEY, codeVerifier);
-  const codeChallenge = toBase64Url(await hashText(codeVerifier));
   const returnUrl = authBrowser.getReturnUrl('sign-in');
   const { authorizationUrl } = await createPublicApi(services).call(startSignInEndpoint, {
     provider,
