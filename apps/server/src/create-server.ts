@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { registerAccounts } from './accounts/register-accounts.ts';
 import { registerAuth } from './auth/register-auth.ts';
 import { requireSessions } from './auth/require-sessions.ts';
 import { registerCalendars } from './calendars/register-calendars.ts';
@@ -22,6 +23,7 @@ async function registerFeatures(app: FastifyInstance, context: ServerContext): P
   await registerWebClient(app, context);
   registerHealthCheck(app, context);
   await registerAuth(app, context);
+  registerAccounts(app, context);
   await registerSync(app, context);
   registerSubscriptions(app, context);
   registerOAuth(app, context);

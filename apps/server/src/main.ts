@@ -7,6 +7,8 @@ import { createServer } from './create-server.ts';
 import { createCryptoDependencies, cryptoConfigSchema } from './crypto/crypto-dependencies.ts';
 import { createDatabaseDependencies, databaseConfigSchema } from './database/database-dependencies.ts';
 import { createHttpDependencies, httpConfigSchema } from './http/http-dependencies.ts';
+import { createMonitoring, monitoringConfigSchema } from './monitoring/create-monitoring.ts';
+import { exitOnUncaughtError } from './monitoring/exit-on-uncaught-error.ts';
 import { createOAuthDependencies, oauthConfigSchema } from './oauth/oauth-dependencies.ts';
 import {
   createSubscriptionDependencies,
@@ -16,6 +18,7 @@ import {
 const configSchema = httpConfigSchema
   .and(databaseConfigSchema)
   .and(cryptoConfigSchema)
+  .and(monitoringConfigSchema)
   .and(authConfigSchema)
   .and(subscriptionConfigSchema)
   .and(oauthConfigSchema)
@@ -23,9 +26,11 @@ const configSchema = httpConfigSchema
 
 try {
   const config = readConfig(configSchema, process.env);
+  const monitoring = await createMonitoring(config);
   const { app } = await createServer({
     clock: systemClock,
     log: { level: config.LOG_LEVEL, stream: process.stdout },
+    reportError: monitoring?.reportError,
     ...createHttpDependencies(config),
     ...createDatabaseDependencies(config),
     ...createCryptoDependencies(config),
@@ -36,6 +41,7 @@ try {
   });
   await app.listen({ host: config.HOST, port: config.PORT });
   closeOnSignal(app);
+  exitOnUncaughtError(monitoring);
 } catch (error) {
   if (!(error instanceof ConfigError)) {
     throw error;

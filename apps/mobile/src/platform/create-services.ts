@@ -10,6 +10,7 @@ import { createDeviceCalendarStore } from './device-calendar/create-device-calen
 import { createDevice } from './device/create-device';
 import { createFilePicker } from './file-picker/create-file-picker';
 import { createHaptics } from './haptics/create-haptics';
+import { createErrorReporter } from './monitoring/create-error-reporter';
 import { createNotifications } from './notifications/create-notifications';
 import { createSecureStore } from './secure-store/create-secure-store';
 import type { Services } from './services';
@@ -17,7 +18,7 @@ import { openSocket } from './socket/open-socket';
 
 /** Creates the production adapters. It does not depend on React, so background tasks can use the result. */
 export function createServices(apiUrl: string): Services {
-  const reportError = (error: unknown) => console.error(error);
+  const reportError = createErrorReporter();
   const device = createDevice();
   return {
     apiUrl,

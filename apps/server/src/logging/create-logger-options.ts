@@ -1,5 +1,5 @@
+import { scrubError } from '@planner/core/monitoring/scrub-error';
 import type { FastifyServerOptions, LogLevel } from 'fastify';
-import { scrubError } from './scrub-error.ts';
 
 export interface LogOptions {
   level: LogLevel;
