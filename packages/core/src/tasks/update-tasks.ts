@@ -14,10 +14,12 @@ export function undoTaskChange(context: CoreContext, undo: TaskUndo): Promise<vo
   return updateEntities(context, 'tasks', undo);
 }
 
-/** Sets fields that no other field depends on. */
+type DetailField = 'listId' | 'priority' | 'reminderMinutes' | 'sourceNoteId' | 'sourceLineId';
+
+/** Sets fields that affect neither the text nor the schedule. */
 export function updateTask(
   context: CoreContext,
-  { id, ...fields }: Pick<Task, 'id'> & Partial<Pick<Task, 'listId' | 'priority' | 'reminderMinutes'>>,
+  { id, ...fields }: Pick<Task, 'id'> & Partial<Pick<Task, DetailField>>,
 ): Promise<void> {
   return updateEntity(context, 'tasks', id, fields);
 }

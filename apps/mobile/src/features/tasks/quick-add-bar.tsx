@@ -1,35 +1,71 @@
-import type { LocalDate } from '@planner/core/time/local-date';
+import Plus from 'lucide-react-native/icons/plus';
+import Type from 'lucide-react-native/icons/type';
 import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ComponentRef } from 'react';
+import type { TextInput } from 'react-native';
 import { Composer } from '../../ui/composer';
-import { useDraft } from '../drafts/use-draft';
-import { useCreateTaskMutation } from './tasks-api';
+import { Row } from '../../ui/row';
+import { QuickAddChips } from './quick-add/quick-add-chips';
+import { useQuickAdd, type QuickAddDefaults } from './quick-add/use-quick-add';
 
-interface QuickAddBarProps {
-  draftName: string;
-  defaultDueDate: LocalDate | null;
+interface QuickAddBarProps extends QuickAddDefaults {
   /** When given, the bar takes focus as it appears, and has a Close button while it is empty. */
   onClose?: () => void;
 }
 
-export function QuickAddBar({ draftName, defaultDueDate, onClose }: QuickAddBarProps) {
-  const draft = useDraft(draftName);
-  const [createTask] = useCreateTaskMutation();
+export function QuickAddBar({ onClose, ...defaults }: QuickAddBarProps) {
+  const quickAdd = useQuickAdd(defaults);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  // The offer is shown in the bar, because a sheet or an alert would close the keyboard.
+  const [isOfferingList, setIsOfferingList] = useState(false);
+  // In a browser, pressing a button takes the focus from the input.
+  const focusInput = () => inputRef.current?.focus();
 
-  async function saveTask(title: string): Promise<boolean> {
-    const { error } = await createTask({ title, dueDate: defaultDueDate });
-    return error === undefined;
+  function changeText(text: string): void {
+    setIsOfferingList(false);
+    quickAdd.setText(text);
+  }
+
+  function saveTask(dismissedKind?: 'list'): void {
+    setIsOfferingList(false);
+    quickAdd.submitTask(dismissedKind);
+    focusInput();
+  }
+
+  function submitText(): void {
+    if (quickAdd.isNewList && !isOfferingList) {
+      setIsOfferingList(true);
+    } else {
+      saveTask();
+    }
   }
 
   return (
-    <Composer
-      label="New task"
-      placeholder="Add a task…"
-      submitLabel="Save task"
-      autoFocus={onClose !== undefined}
-      text={draft.text}
-      onChangeText={draft.setText}
-      onSubmit={() => void draft.submitText(saveTask)}
-      emptyAction={onClose && { icon: X, label: 'Close new task', onPress: onClose }}
-    />
+    <>
+      {isOfferingList ? (
+        <>
+          <Row
+            title={`Create the list “${quickAdd.result.listName}”`}
+            icon={Plus}
+            color="accent"
+            onPress={() => saveTask()}
+          />
+          <Row title="Keep it in the title" icon={Type} onPress={() => saveTask('list')} />
+        </>
+      ) : (
+        <QuickAddChips quickAdd={quickAdd} onChipPressed={focusInput} />
+      )}
+      <Composer
+        ref={inputRef}
+        label="New task"
+        placeholder="Add a task…"
+        submitLabel="Save task"
+        autoFocus={onClose !== undefined}
+        text={quickAdd.text}
+        onChangeText={changeText}
+        onSubmit={submitText}
+        emptyAction={onClose && { icon: X, label: 'Close new task', onPress: onClose }}
+      />
+    </>
   );
 }

@@ -30,12 +30,24 @@ function editSchedule(
 }
 
 /** Returns COUNT minus the occurrences before `date`. */
-function getRemainingCount(rule: RepeatRule, startDate: LocalDate, date: LocalDate): number | null {
+export function getRemainingCount(rule: RepeatRule, startDate: LocalDate, date: LocalDate): number | null {
   if (rule.count === null) {
     return null;
   }
   const repeatRule = formatRepeatRule({ ...rule, count: null, untilDate: addDays(date, -1) });
   return rule.count - listOccurrences({ repeatRule, startDate, limit: rule.count - 1 }).length;
+}
+
+/**
+ * Returns the first day on or after `fromDate` that the rule selects, or null when there is none. The interval
+ * counts from that day, so "every 2 weeks on Tuesday" starts on the coming Tuesday.
+ */
+export function getRestartDate(repeatRule: string, fromDate: LocalDate): LocalDate | null {
+  const rule = getRepeatRule({ repeatRule });
+  return (
+    rule &&
+    getFirstOccurrence({ repeatRule: formatRepeatRule({ ...rule, interval: 1 }), startDate: fromDate })
+  );
 }
 
 /** Moves this occurrence to `dueDate` and continues the series from there. */
@@ -77,9 +89,9 @@ export function setTaskRepeat(
     if (repeatRule === null) {
       return { repeatRule, repeatFrom, repeatStartDate: null, scheduledDate: null, scheduledTime: null };
     }
-    const series = { repeatRule, startDate: task.dueDate ?? today };
-    validateRepeatRule(series);
-    const dueDate = getFirstOccurrence(series);
+    const fromDate = task.dueDate ?? today;
+    const dueDate = getRestartDate(repeatRule, fromDate) ?? fromDate;
+    validateRepeatRule({ repeatRule, startDate: dueDate });
     return {
       repeatRule,
       repeatFrom,

@@ -4,7 +4,6 @@ import { readEntityRows } from '../../database/entity-rows.ts';
 import { insertEntities, updateEntities, updateEntity } from '../../database/write-entities.ts';
 import { createDeterministicId } from '../../sync/create-deterministic-id.ts';
 import type { LocalDate } from '../../time/local-date.ts';
-import { deleteTasks } from '../delete-task.ts';
 import { listSteps } from '../edit-steps.ts';
 import { findTask } from '../get-task.ts';
 import type { Task, TaskFields } from '../task.ts';
@@ -110,8 +109,8 @@ export async function createSuccessor(
 }
 
 /**
- * Deletes the successor of `task`, unless it is completed or has text of its own. It goes to Trash,
- * because another device can hold an unsent edit of it.
+ * Deletes the successor of `task`, unless it is completed or has text of its own. The null deletedAt tells
+ * the server that another device's completion may restore it. The server then moves it to Trash.
  */
 export async function removeSuccessor(transaction: CoreContext, task: Task): Promise<void> {
   const successor = await findTask(transaction, getSuccessorId(task));
@@ -120,7 +119,7 @@ export async function removeSuccessor(transaction: CoreContext, task: Task): Pro
   }
   const textHash = await hashTaskText(transaction, successor);
   if (textHash === (await hashTaskText(transaction, task))) {
-    await deleteTasks(transaction, [successor.id]);
+    await updateEntity(transaction, 'tasks', successor.id, { deleted: true, deletedAt: null });
     await setDeviceState(transaction, getRemovalKey(successor), textHash);
   }
 }

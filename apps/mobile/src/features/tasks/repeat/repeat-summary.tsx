@@ -1,0 +1,37 @@
+import { describeRepeatRule } from '@planner/core/tasks/recurrence/describe-repeat-rule';
+import type { RepeatPreview } from '@planner/core/tasks/series/repeat-form';
+import { View } from 'react-native';
+import { Text } from '../../../ui/text';
+import { createStyles, radii, spacing } from '../../../ui/theme';
+import { useFormatters, useRegion } from '../../time/time-hooks';
+
+export function RepeatSummary({ preview: { repeatRule, dates, errors } }: { preview: RepeatPreview }) {
+  const styles = useStyles();
+  const { locale } = useRegion();
+  const { formatRelativeDate } = useFormatters();
+  if (errors.rule !== undefined) {
+    return (
+      <Text role="alert" color="danger">
+        {errors.rule}
+      </Text>
+    );
+  }
+  if (repeatRule === null) {
+    return null;
+  }
+  return (
+    <View aria-live="polite" style={styles.summary}>
+      <Text variant="headline">{describeRepeatRule(repeatRule, locale)}</Text>
+      <Text variant="detail">{dates.map(formatRelativeDate).join(' · ')}</Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  summary: {
+    gap: spacing.tiny,
+    padding: spacing.large,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentSurface,
+  },
+}));
