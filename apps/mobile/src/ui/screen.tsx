@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -15,12 +16,19 @@ interface ScreenProps {
 /** The frame of every screen. It handles safe areas, the keyboard, wide windows and toasts. */
 export function Screen({ footer, isWide, children }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
+  // Native tabs keep every tab mounted.
+  const isFocused = useIsFocused();
   const columnStyle = !isWide && styles.column;
   return (
     // A provider measures its own frame, so an edge that a header or tab bar already covers has no inset.
     <SafeAreaProvider>
       <SafeAreaView edges={['bottom']} style={[styles.frame, Boolean(footer) && styles.frameWithFooter]}>
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
+        <KeyboardAvoidingView
+          aria-hidden={!isFocused}
+          behavior="padding"
+          automaticOffset
+          style={styles.content}
+        >
           <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
             <View style={[styles.content, columnStyle]}>
               {children}
