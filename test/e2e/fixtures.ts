@@ -18,13 +18,24 @@ export const test = baseTest.extend({
   baseURL: ({ server }, use) => use(server.url),
 });
 
-/** Signs in through the local identity provider and waits for Today. Returns the account name. */
-export async function signIn(page, accountName = randomUUID()) {
+/** Signs in through the local identity provider. A new account then sees Onboarding. */
+export async function submitSignIn(page, accountName = randomUUID()) {
   await page.goto('/');
   await page.getByRole('button', { name: 'Continue with Google' }).click();
   await page.getByLabel('Account name').fill(accountName);
   await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+}
+
+/** Signs in, skips Onboarding, which starts the trial, and waits for Today. Returns the account name. */
+export async function signIn(page, accountName = randomUUID()) {
+  await submitSignIn(page, accountName);
+  const todayHeading = page.getByRole('heading', { name: 'Today', exact: true });
+  const skipButton = page.getByRole('button', { name: 'Skip all' });
+  await expect(todayHeading.or(skipButton)).toBeVisible();
+  if (await skipButton.isVisible()) {
+    await skipButton.click();
+  }
+  await expect(todayHeading).toBeVisible();
   return accountName;
 }
 

@@ -2,7 +2,6 @@ import { AppStoreServerAPIClient, Status } from '@apple/app-store-server-library
 import { createAppStoreVerifier } from '@planner/server/subscriptions/verifiers/create-app-store-verifier';
 import { UnsecuredJWT } from 'jose';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/start-test-server.ts';
 import { createCertificateChain } from './create-certificate-chain.ts';
 import { fetchSubscription, postNotification, submitReceipt } from './subscription-api.ts';

@@ -1,5 +1,4 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/start-test-server.ts';
 import { PACKAGE_NAME, startFakeGooglePlay } from './start-fake-google-play.ts';
 import { fetchSubscription, postNotification, submitReceipt } from './subscription-api.ts';

@@ -1,6 +1,5 @@
 import { startTrialEndpoint } from '@planner/core/api/subscription-endpoints';
 import { enqueuePurchaseRefreshesJob } from '@planner/server/subscriptions/refresh-overdue-purchases';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { startTestServer } from '../support/start-test-server.ts';
 import { buyMonthlyPlan, fetchSubscription, postNotification, submitReceipt } from './subscription-api.ts';
 

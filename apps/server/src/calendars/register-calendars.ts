@@ -12,6 +12,7 @@ import { MINUTE_MS } from '@planner/core/time/durations';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
+import { assertChangesAllowed } from '../subscriptions/assert-can-edit.ts';
 import { applyEventChange } from './apply-event-change.ts';
 import {
   enqueueCalendarRefreshes,
@@ -81,7 +82,11 @@ export function registerCalendars(app: FastifyInstance, context: ServerContext):
   registerEndpoint(
     app,
     pushEventChangeEndpoint,
-    async ({ session, input }) => ({ event: await applyEventChange(context, session.accountId, input) }),
+    async ({ session, input }) => {
+      const createdAt = input.createdAt ?? context.clock.getNow().toISOString();
+      await assertChangesAllowed(context, session.accountId, [createdAt]);
+      return { event: await applyEventChange(context, session.accountId, input) };
+    },
     limitRequestsPerMinute(120),
   );
 

@@ -1,15 +1,39 @@
+import { router } from 'expo-router';
 import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form-screen';
+import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
+import { CalendarSettingsSection } from '../calendar-accounts/calendar-settings-section';
+import { DataSettingsSection } from '../export/data-settings-section';
+import { ReminderSettingsSection } from '../reminders/reminder-settings-section';
 import { SignOutRow } from '../sign-in/sign-out-row';
+import { LegalLinks } from '../subscription/legal-links';
+import { SubscriptionSettingsSection } from '../subscription/subscription-settings-section';
+import { useRegion } from '../time/time-hooks';
+import { formatTimeZone } from './search-time-zones';
 
 export function SettingsScreen() {
+  const { timeZone } = useRegion();
   return (
     <FormScreen title="Settings">
+      <SubscriptionSettingsSection />
+      <CalendarSettingsSection />
+      <ReminderSettingsSection />
+      <SectionHeader title="Date and time" />
+      <Card>
+        <Row
+          title="Time zone"
+          value={formatTimeZone(timeZone)}
+          hasChevron
+          onPress={() => router.push('/settings/time-zone')}
+        />
+      </Card>
+      <DataSettingsSection />
       <SectionHeader title="Account" />
       <Card>
         <SignOutRow />
       </Card>
+      <LegalLinks />
     </FormScreen>
   );
 }
