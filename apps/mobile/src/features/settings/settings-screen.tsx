@@ -3,12 +3,13 @@ import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form-screen';
 import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
+import { AccountSettingsSection } from '../account-settings/account-settings-section';
 import { CalendarSettingsSection } from '../calendar-accounts/calendar-settings-section';
 import { DataSettingsSection } from '../export/data-settings-section';
 import { ReminderSettingsSection } from '../reminders/reminder-settings-section';
-import { SignOutRow } from '../sign-in/sign-out-row';
 import { LegalLinks } from '../subscription/legal-links';
 import { SubscriptionSettingsSection } from '../subscription/subscription-settings-section';
+import { SyncRow } from '../sync/sync-row';
 import { useRegion } from '../time/time-hooks';
 import { formatTimeZone } from './search-time-zones';
 
@@ -19,7 +20,7 @@ export function SettingsScreen() {
       <SubscriptionSettingsSection />
       <CalendarSettingsSection />
       <ReminderSettingsSection />
-      <SectionHeader title="Date and time" />
+      <SectionHeader title="General" />
       <Card>
         <Row
           title="Time zone"
@@ -27,12 +28,10 @@ export function SettingsScreen() {
           hasChevron
           onPress={() => router.push('/settings/time-zone')}
         />
+        <SyncRow />
       </Card>
       <DataSettingsSection />
-      <SectionHeader title="Account" />
-      <Card>
-        <SignOutRow />
-      </Card>
+      <AccountSettingsSection />
       <LegalLinks />
     </FormScreen>
   );
