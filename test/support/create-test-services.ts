@@ -63,6 +63,7 @@ export function createTestServices(overrides = {}) {
     filePicker: createFakeFilePicker(),
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     notifications: createFakeNotifications(),
+    purchaseStore: null,
     requestAppleCredential: null,
     secureStore: createSecureStore(),
     ...overrides,

@@ -1,5 +1,6 @@
 import { signOutEndpoint, type Session } from '@planner/core/api/auth-endpoints';
 import { createEmitter } from '@planner/core/collections/create-emitter';
+import { refreshSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { stopNotifications } from '../features/reminders/stop-notifications';
 import type { Services } from '../platform/services';
 import { describeFailure, reportUnexpectedError } from '../store/describe-failure';
@@ -43,8 +44,15 @@ export function createSessionManager(services: Services) {
     }
   }
 
-  async function openSession(session: Session): Promise<void> {
+  async function openSession(session: Session, { isNew = false } = {}): Promise<void> {
     const runningAccount = await startAccount(services, session, () => expireSession(session));
+    if (isNew) {
+      // The subscription decides between Onboarding and Today.
+      const { account } = runningAccount;
+      await refreshSubscription(account, account.api).catch((error: unknown) =>
+        reportUnexpectedError(services, error),
+      );
+    }
     await setState({ status: 'signedIn', ...runningAccount });
   }
 
@@ -61,7 +69,7 @@ export function createSessionManager(services: Services) {
   async function signIn(session: Session): Promise<void> {
     await saveSession(services, session);
     services.changeChannel.publish({ type: 'session', senderId });
-    await openSession(session);
+    await openSession(session, { isNew: true });
   }
 
   /** Removes the account's data from this device. It works offline; the server's session then expires unused. */

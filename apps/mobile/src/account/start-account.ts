@@ -2,6 +2,7 @@ import type { Session } from '@planner/core/api/auth-endpoints';
 import { startCalendarSync } from '../features/calendar/start-calendar-sync';
 import { startPushRegistration } from '../features/reminders/start-push-registration';
 import { startReminders } from '../features/reminders/start-reminders';
+import { startSubscriptionUpdates } from '../features/subscription/start-subscription-updates';
 import { startSync } from '../features/sync/start-sync';
 import { readTimeState, startTimeUpdates } from '../features/time/start-time-updates';
 import type { Services } from '../platform/services';
@@ -13,6 +14,7 @@ import { openAccount, type Account } from './open-account';
 const ACCOUNT_PROCESSES: AccountProcess[] = [
   startQueryInvalidation,
   startTimeUpdates,
+  startSubscriptionUpdates,
   startSync,
   startCalendarSync,
   startReminders,

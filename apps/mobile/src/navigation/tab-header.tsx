@@ -4,6 +4,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReconnectBanner } from '../features/calendar-accounts/reconnect-banner';
+import { ReadOnlyBanner } from '../features/subscription/read-only-banner';
 import { SyncBanner } from '../features/sync/sync-banner';
 import { SyncIndicator } from '../features/sync/sync-indicator';
 import { IconButton } from '../ui/icon-button';
@@ -19,26 +20,29 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
   return (
-    <View style={styles.header}>
-      <View style={styles.row}>
-        <Text variant="caption" color="secondaryText" style={styles.subtitle}>
-          {subtitle}
-        </Text>
-        <SyncIndicator />
-        <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
-        <IconButton icon={Settings2} label="Settings" onPress={() => router.push('/settings')} />
+    <>
+      <View style={styles.header}>
+        <View style={styles.row}>
+          <Text variant="caption" color="secondaryText" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+          <SyncIndicator />
+          <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
+          <IconButton icon={Settings2} label="Settings" onPress={() => router.push('/settings')} />
+        </View>
+        <View style={[styles.row, styles.titleRow]}>
+          <Text variant="largeTitle" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <View style={styles.row}>{children}</View>
+        </View>
+        <View style={styles.banners}>
+          <SyncBanner />
+          <ReconnectBanner />
+        </View>
       </View>
-      <View style={[styles.row, styles.titleRow]}>
-        <Text variant="largeTitle" role="heading" style={styles.title}>
-          {title}
-        </Text>
-        <View style={styles.row}>{children}</View>
-      </View>
-      <View style={styles.banners}>
-        <SyncBanner />
-        <ReconnectBanner />
-      </View>
-    </View>
+      <ReadOnlyBanner />
+    </>
   );
 }
 

@@ -15,6 +15,7 @@ import { createNotifications } from './notifications/create-notifications';
 import { createSecureStore } from './secure-store/create-secure-store';
 import type { Services } from './services';
 import { openSocket } from './socket/open-socket';
+import { createPurchaseStore } from './store/create-purchase-store';
 
 /** Creates the production adapters. It does not depend on React, so background tasks can use the result. */
 export function createServices(apiUrl: string): Services {
@@ -38,6 +39,7 @@ export function createServices(apiUrl: string): Services {
     filePicker: createFilePicker(),
     haptics: createHaptics(reportError),
     notifications: createNotifications(reportError),
+    purchaseStore: createPurchaseStore(),
     requestAppleCredential: Platform.OS === 'ios' ? requestAppleCredential : null,
     secureStore: createSecureStore(),
   };

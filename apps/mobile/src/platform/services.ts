@@ -12,6 +12,7 @@ import type { Haptics } from './haptics/haptics';
 import type { RequestAppleCredential } from './apple-sign-in/request-apple-credential';
 import type { Notifications } from './notifications/notifications';
 import type { SecureStore } from './secure-store/secure-store';
+import type { PurchaseStore } from './store/purchase-store';
 
 /** Everything outside the app's own code. An entry point creates it and passes it to Root. */
 export interface Services {
@@ -33,6 +34,8 @@ export interface Services {
   filePicker: FilePicker;
   haptics: Haptics;
   notifications: Notifications;
+  /** Null on the web. */
+  purchaseStore: PurchaseStore | null;
   /** Null where Sign in with Apple is not native. */
   requestAppleCredential: RequestAppleCredential | null;
   secureStore: SecureStore;

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -16,10 +17,13 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
+  // A Modal would cover a screen that opens above its own, such as the paywall.
+  const isFocused = useIsFocused();
   return (
     // Without an animation, iOS can present the next sheet or alert as soon as this one is unmounted.
     <Modal
       aria-label={title}
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
