@@ -8,10 +8,10 @@ import type { ImportSource } from './parsed-import.ts';
 import type { ImportItem, ImportPreview } from './preview-import.ts';
 import { storeImportedNotes, storeImportedTasks } from './store-imported-items.ts';
 
-// A commit rewrites most pages of the indexes on random ids, so few large transactions beat many small ones.
+// Other queries and a cancellation wait for the current transaction.
 const TRANSACTION_LIMITS = { itemCount: 1000, textLength: 2 * 1024 * 1024 };
 // The JavaScript thread is busy for one batch at a time, so these bound the longest pause of the UI.
-const BATCH_LIMITS = { itemCount: 100, textLength: 256 * 1024 };
+const BATCH_LIMITS = { itemCount: 500, textLength: 1024 * 1024 };
 
 export interface CommitRequest extends Pick<ImportPreview, 'items' | 'lists'> {
   source: ImportSource;
@@ -23,6 +23,8 @@ export interface ImportSummary {
   addedNoteCount: number;
   addedTaskCount: number;
   duplicateCount: number;
+  /** The added items that have warnings. */
+  incompleteItems: ImportItem[];
   isCancelled: boolean;
 }
 
@@ -42,6 +44,12 @@ function splitItems(items: ImportItem[], limits: typeof BATCH_LIMITS): ImportIte
   return [...batches, batch];
 }
 
+/** Notes precede the tasks that link to them. In id order, a transaction rewrites few pages of each index. */
+function sortForInsertion(items: ImportItem[]): ImportItem[] {
+  const sortedItems = [...items].sort((left, right) => (left.id < right.id ? -1 : 1));
+  return ['note', 'task'].flatMap((type) => sortedItems.filter((item) => item.type === type));
+}
+
 /** Matches duplicates again, because a sync can deliver an item between the preview and its batch. */
 async function storeBatch(transaction: CoreContext, batch: ImportItem[], resolveListId: ListIdResolver) {
   const ids = batch.map(({ id }) => id);
@@ -51,7 +59,7 @@ async function storeBatch(transaction: CoreContext, batch: ImportItem[], resolve
   const tasks = newItems.filter((item) => item.type === 'task').map((item) => item.content);
   await storeImportedNotes(transaction, notes);
   await storeImportedTasks(transaction, tasks, resolveListId);
-  return { noteCount: notes.length, taskCount: tasks.length, duplicateCount: duplicateIds.size };
+  return newItems;
 }
 
 /**
@@ -62,40 +70,49 @@ export async function commitImport(
   context: CoreContext,
   { source, items, lists, signal, onProgress }: CommitRequest,
 ): Promise<ImportSummary> {
-  const summary = { addedNoteCount: 0, addedTaskCount: 0, duplicateCount: 0, isCancelled: false };
+  const addedIds = new Set<string>();
+  let processedCount = 0;
   const yieldToEventLoop = createEventLoopYielder();
   for (const { name, color } of lists) {
     await findOrCreateTaskList(context, { name, color });
     await yieldToEventLoop();
   }
 
-  for (const transactionItems of splitItems(items, TRANSACTION_LIMITS)) {
+  for (const transactionItems of splitItems(sortForInsertion(items), TRANSACTION_LIMITS)) {
     if (signal?.aborted) {
-      summary.isCancelled = true;
       break;
     }
     await runTransaction(context, async (transaction) => {
       const resolveListId = createListIdResolver(transaction);
       for (const batch of splitItems(transactionItems, BATCH_LIMITS)) {
-        const counts = await storeBatch(transaction, batch, resolveListId);
-        summary.addedNoteCount += counts.noteCount;
-        summary.addedTaskCount += counts.taskCount;
-        summary.duplicateCount += counts.duplicateCount;
-        onProgress?.(summary.addedNoteCount + summary.addedTaskCount + summary.duplicateCount);
-        await yieldToEventLoop();
+        for (const { id } of await storeBatch(transaction, batch, resolveListId)) {
+ addedIds.add(id);
+}
+processedCount += batch.length;
+onProgress?.(processedCount);
       }
     });
+    // Timers stop in a background app, so no transaction is left open across one.
+    await yieldToEventLoop();
   }
 
+  const addedItems = items.filter(({ id }) => addedIds.has(id));
+  const duplicateCount = processedCount - addedItems.length;
   await context.database
     .insertInto('importBatches')
     .values({
       id: context.createId(),
       source,
       createdAt: context.clock.getNow().toISOString(),
-      itemsAdded: summary.addedNoteCount + summary.addedTaskCount,
-      itemsSkipped: summary.duplicateCount,
+      itemsAdded: addedItems.length,
+      itemsSkipped: duplicateCount,
     })
     .execute();
-  return summary;
+  return {
+    addedNoteCount: addedItems.filter((item) => item.type === 'note').length,
+    addedTaskCount: addedItems.filter((item) => item.type === 'task').length,
+    duplicateCount,
+    incompleteItems: addedItems.filter((item) => item.content.warnings.length > 0),
+    isCancelled: processedCount < items.length,
+  };
 }

@@ -3,6 +3,7 @@ import { createDeterministicId } from '../sync/create-deterministic-id.ts';
 import type { ImportSource } from './parsed-import.ts';
 
 const MAX_LITERAL_LENGTH = 200;
+const HASHED_KEY_PATTERN = /^\w+:hash:(.*)/;
 
 function createFingerprint(value: string | number): string {
   // Saving a file again can change its Unicode normalization and whitespace, but not what it is.
@@ -17,7 +18,7 @@ function createFingerprint(value: string | number): string {
 
 /** Returns the importKey of an item that has no id in its source, from the values that identify it. */
 export function createImportKey(source: ImportSource, values: (string | number)[]): string {
-  return `${source}:${createDeterministicId('importContent', values.map(createFingerprint).join('\u001F'))}`;
+  return `${source}:hash:${createDeterministicId(source, values.map(createFingerprint).join('\u001F'))}`;
 }
 
 /** Returns a createImportKey that tells items with equal values apart by their occurrence index. */
@@ -33,5 +34,5 @@ export function createImportKeySequence(source: ImportSource): (values: string[]
 
 /** Every device derives the same id from an importKey, so offline imports of one file converge. */
 export function getImportedItemId(importKey: string): string {
-  return createDeterministicId('import', importKey);
+  return HASHED_KEY_PATTERN.exec(importKey)?.[1] ?? createDeterministicId('import', importKey);
 }

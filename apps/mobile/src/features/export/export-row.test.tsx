@@ -1,4 +1,5 @@
 import { createNote } from '@planner/core/notes/create-note';
+import { cacheSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { createTask } from '@planner/core/tasks/create-task';
 import { createTestServices } from '@planner/test/create-test-services';
 import { renderApp } from '@planner/test/render-app';
@@ -23,6 +24,15 @@ test('acceptance 12: the archive has one .md file per note and a tasks file', as
 
   expect(Object.keys(entries).sort()).toEqual(['notes/Plan.md', 'notes/Trip Lisbon.md', 'tasks.json']);
   expect(JSON.parse(strFromU8(entries['tasks.json'])).tasks).toMatchObject([{ title: 'Pay rent' }]);
+});
+
+test('an account with an expired subscription can export', async () => {
+  const entries = await exportFromSettings(async (context) => {
+    await createNote(context, { title: 'Plan' });
+    await cacheSubscription(context, { state: 'expired', expiresAt: '2027-01-01T00:00:00.000Z', isAutoRenewing: false, store: null, plan: null });
+  });
+
+  expect(Object.keys(entries)).toContain('notes/Plan.md');
 });
 
 test('a failed export is shown', async () => {

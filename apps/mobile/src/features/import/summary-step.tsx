@@ -9,11 +9,7 @@ import { ReportList } from './report-list';
 import { StepFooter } from './step-footer';
 
 export function SummaryStep({ selection, summary }: { selection: ImportPreview; summary: ImportSummary }) {
-  const { addedNoteCount, addedTaskCount, duplicateCount, isCancelled } = summary;
-  // Items are committed in order, so a cancelled import has processed a prefix of them.
-  const incompleteItems = selection.items
-    .slice(0, addedNoteCount + addedTaskCount + duplicateCount)
-    .filter((item) => !item.isDuplicate && item.content.warnings.length > 0);
+  const { addedNoteCount, addedTaskCount, duplicateCount, incompleteItems, isCancelled } = summary;
 
   const footer = (
     <StepFooter>

@@ -1,4 +1,5 @@
 import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
+import { toLinkTitle } from '../../notes/markdown/wiki-links.ts';
 import { trimBlankLines } from '../values/text.ts';
 
 type EnmlNode = ReturnType<typeof parseDocument>['children'][number];
@@ -87,7 +88,7 @@ function renderLink(element: EnmlElement): string {
   const label = listNonBlankLines(content).join(' ');
   // An export has no note ids, and Evernote labels a link to a note with that note's title.
   if (href.startsWith('evernote:') && label !== '') {
-    return `[[${label}]]`;
+    return `[[${toLinkTitle(label)}]]`;
   }
   const link = label === '' || label === href ? href : formatLink(label, href);
   return `${content.startsWith(' ') ? ' ' : ''}${link}${content.endsWith(' ') ? ' ' : ''}`;

@@ -38,7 +38,7 @@ export async function addTextBundle(
   } else if (note !== undefined) {
     await collector.addNoteDraft({
       ...note,
-      importKey: metadata.uniqueIdentifier ? `markdown:${metadata.uniqueIdentifier}` : note.importKey,
+      importKey: metadata.uniqueIdentifier ? `markdown:bear:${metadata.uniqueIdentifier}` : note.importKey,
       archived: Boolean(metadata.archived) || note.archived,
       createdAt: readInstant(metadata.creationDate ?? '', collector, note.warnings) ?? note.createdAt,
       editedAt: readInstant(metadata.modificationDate ?? '', collector, note.warnings) ?? note.editedAt,

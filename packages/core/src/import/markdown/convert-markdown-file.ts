@@ -12,6 +12,7 @@ import {
 } from '../values/resolve-timestamp.ts';
 import { joinParagraphs, parseBoolean } from '../values/text.ts';
 import { listAttachmentWarnings } from './list-attachment-warnings.ts';
+import type { Properties } from './parse-properties.ts';
 import type { MarkdownParts } from './split-front-matter.ts';
 import { splitLeadingHeading } from './split-leading-heading.ts';
 
@@ -22,8 +23,6 @@ const NOTE_KEYS = ['title', 'archived', ...TAG_KEYS];
 const JOPLIN_TASK_KEYS = ['completed?', 'due'];
 // Joplin writes these on most notes without the user asking for them.
 const JOPLIN_METADATA_KEYS = ['source', 'author', 'latitude', 'longitude', 'altitude'];
-
-type Properties = MarkdownParts['properties'];
 
 export interface MarkdownFile extends MarkdownParts {
   /** The file name without its extension. */
@@ -58,7 +57,7 @@ function listUnmappedKeys(properties: Properties, mappedKeys: string[]): string[
 
 function convertJoplinTask(note: NoteDraft, properties: Properties, context: DateContext): TaskDraft {
   const task = createTaskDraft({
-    importKey: `${note.importKey}:task`,
+    importKey: createImportKey('markdown', [note.importKey, 'task']),
     title: note.title,
     status: parseBoolean(getScalar(properties, 'completed?')) ? 'done' : 'open',
     sourceNoteId: getImportedItemId(note.importKey),

@@ -103,7 +103,7 @@ test('a Bear note follows its flags and not their dates', async () => {
   });
 
   expect(notes).toMatchObject([
-    { title: 'Plan', archived: true, tags: ['two words'], importKey: 'markdown:A1' },
+    { title: 'Plan', archived: true, tags: ['two words'], importKey: 'markdown:bear:A1' },
   ]);
 });
 

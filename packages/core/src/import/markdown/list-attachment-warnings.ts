@@ -9,6 +9,9 @@ const ATTACHMENT_EXTENSION_PATTERN = /\.(?!md$|markdown$)[a-z][a-z\d]{1,9}$/i;
 
 /** Returns a warning for each local file, other than a note, that `markdown` links to or embeds. */
 export function listAttachmentWarnings(markdown: string): string[] {
+  if (!markdown.includes('](') && !markdown.includes('![[')) {
+    return [];
+  }
   return Array.from(
     markdown.matchAll(FILE_REFERENCE_PATTERN),
     (match) => match[1] ?? match[2] ?? match[3] ?? '',

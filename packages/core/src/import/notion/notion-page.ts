@@ -1,3 +1,4 @@
+import { toLinkTitle } from '../../notes/markdown/wiki-links.ts';
 import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
 import type { Instant } from '../../time/time-zone.ts';
 import { createImportKey } from '../create-import-key.ts';
@@ -56,7 +57,8 @@ export function convertNotionLinks(body: string, noteTitlesById: Map<string | nu
       if (title === undefined) {
         return label;
       }
-      return collapseWhitespace(label) === title ? `[[${title}]]` : `[[${title}|${label}]]`;
+      const hasOwnLabel = !['', title].includes(collapseWhitespace(label));
+      return `[[${toLinkTitle(title)}${hasOwnLabel ? `|${label}` : ''}]]`;
     })
     .replace(DATABASE_LINK_PATTERN, '$1')
     .replace(RELATION_PATH_PATTERN, '');

@@ -1,0 +1,35 @@
+import { updateEntity } from '@planner/core/database/write-entities';
+import { importTestFiles } from '../support/import-files.ts';
+import { listRows, syncClients } from './create-sync-client.ts';
+import { test } from './fixtures.ts';
+
+async function importFiles(client) {
+  await importTestFiles(client, 'markdown', { 'Plan.md': 'Water the plants\nBuy soil' });
+  await importTestFiles(client, 'todoist', { 'Home.csv': 'TYPE,CONTENT,INDENT\ntask,Pay rent,1\ntask,Log in,2' });
+}
+
+test('two offline devices that import the same files end with one copy', async ({ phone, laptop }) => {
+  await importFiles(phone);
+  await importFiles(laptop);
+
+  await syncClients(phone, laptop);
+
+  expect(await listRows(phone, 'notes')).toMatchObject([{ bodyMarkdown: 'Water the plants\nBuy soil' }]);
+  expect(await listRows(phone, 'taskLists')).toMatchObject([{ name: 'Home' }]);
+  expect(await listRows(phone, 'tasks')).toMatchObject([{ title: 'Pay rent' }]);
+  expect(await listRows(phone, 'steps')).toMatchObject([{ title: 'Log in' }]);
+});
+
+test('a later offline import does not undo edits to the first', async ({ phone, laptop }) => {
+  await importFiles(phone);
+  const [[note], [task]] = [await listRows(phone, 'notes'), await listRows(phone, 'tasks')];
+  await updateEntity(phone, 'notes', note.id, { bodyMarkdown: 'Water the ferns\nBuy soil' });
+  await updateEntity(phone, 'tasks', task.id, { status: 'done' });
+  laptop.clock.setNow('2027-03-08T15:00:00Z');
+  await importFiles(laptop);
+
+  await syncClients(phone, laptop);
+
+  expect(await listRows(laptop, 'tasks')).toMatchObject([{ status: 'done' }]);
+  expect(await listRows(laptop, 'notes')).toMatchObject([{ bodyMarkdown: 'Water the ferns\nBuy soil' }]);
+});
