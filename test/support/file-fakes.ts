@@ -17,6 +17,7 @@ export function createFakeArchiveSaver() {
   const savedArchives = [];
   return {
     savedArchives,
+    deleteArchive: () => void savedArchives.splice(0),
     async saveArchive(fileName, writeArchive) {
       const chunks = [];
       await writeArchive(async (bytes) => chunks.push(bytes));

@@ -2,12 +2,19 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { ArchiveSaver } from './archive-saver';
 
-/** On Android the receiving app reads the file after shareAsync resolves, so the next export deletes it. */
-function createExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'export');
+const EXPORT_DIRECTORY_NAME = 'export';
+
+function deleteArchive(): void {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   if (directory.exists) {
     directory.delete();
   }
+}
+
+/** On Android the receiving app reads the file after shareAsync resolves, so the next export deletes it. */
+function createExportFile(fileName: string): File {
+  deleteArchive();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
   const file = new File(directory, fileName);
   file.create();
@@ -26,5 +33,6 @@ export function createArchiveSaver(): ArchiveSaver {
       }
       await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
     },
+    deleteArchive,
   };
 }

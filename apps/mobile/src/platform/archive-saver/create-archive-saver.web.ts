@@ -18,5 +18,6 @@ export function createArchiveSaver(): ArchiveSaver {
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
     },
+    deleteArchive() {},
   };
 }
