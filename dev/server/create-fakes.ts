@@ -2,6 +2,7 @@ import { createDevAuthDependencies } from './auth/create-dev-auth-dependencies.t
 import { createDevCalendarDependencies } from './calendars/create-dev-calendar-dependencies.ts';
 import { createDevOAuthDependencies } from './calendars/create-dev-oauth-dependencies.ts';
 import type { DevEnvironment } from './dev-environment.ts';
+import { createDevNotificationDependencies } from './notifications/create-dev-notification-dependencies.ts';
 import { createDevSubscriptionDependencies } from './subscriptions/create-dev-subscription-dependencies.ts';
 
 /** Returns a stand-in for each external service. Tests reach them through `server.dependencies`. */
@@ -11,5 +12,6 @@ export async function createFakes(environment: DevEnvironment) {
     ...createDevSubscriptionDependencies(environment),
     ...createDevOAuthDependencies(environment),
     ...createDevCalendarDependencies(environment),
+    ...createDevNotificationDependencies(environment),
   };
 }

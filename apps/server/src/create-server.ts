@@ -7,6 +7,7 @@ import { createHttpApp } from './http/create-http-app.ts';
 import { registerErrorHandlers } from './http/register-error-handlers.ts';
 import { registerHealthCheck } from './http/register-health-check.ts';
 import { registerWebClient } from './http/register-web-client.ts';
+import { registerNotifications } from './notifications/register-notifications.ts';
 import { registerOAuth } from './oauth/register-oauth.ts';
 import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
@@ -28,6 +29,7 @@ async function registerFeatures(app: FastifyInstance, context: ServerContext): P
   registerSubscriptions(app, context);
   registerOAuth(app, context);
   registerCalendars(app, context);
+  registerNotifications(app, context);
 }
 
 /** Migrates the control database and starts the job workers. The caller calls `app.listen` and `app.close`. */

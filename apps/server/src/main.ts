@@ -9,6 +9,10 @@ import { createDatabaseDependencies, databaseConfigSchema } from './database/dat
 import { createHttpDependencies, httpConfigSchema } from './http/http-dependencies.ts';
 import { createMonitoring, monitoringConfigSchema } from './monitoring/create-monitoring.ts';
 import { exitOnUncaughtError } from './monitoring/exit-on-uncaught-error.ts';
+import {
+  createNotificationDependencies,
+  notificationConfigSchema,
+} from './notifications/notification-dependencies.ts';
 import { createOAuthDependencies, oauthConfigSchema } from './oauth/oauth-dependencies.ts';
 import {
   createSubscriptionDependencies,
@@ -22,7 +26,8 @@ const configSchema = httpConfigSchema
   .and(authConfigSchema)
   .and(subscriptionConfigSchema)
   .and(oauthConfigSchema)
-  .and(calendarConfigSchema);
+  .and(calendarConfigSchema)
+  .and(notificationConfigSchema);
 
 try {
   const config = readConfig(configSchema, process.env);
@@ -38,6 +43,7 @@ try {
     ...createSubscriptionDependencies(config),
     ...createOAuthDependencies(config),
     ...createCalendarDependencies(config),
+    ...createNotificationDependencies(config),
   });
   await app.listen({ host: config.HOST, port: config.PORT });
   closeOnSignal(app);

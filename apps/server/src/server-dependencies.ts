@@ -7,6 +7,7 @@ import type { DatabaseDependencies } from './database/database-dependencies.ts';
 import type { HttpDependencies } from './http/http-dependencies.ts';
 import type { LogOptions } from './logging/create-logger-options.ts';
 import type { ReportError } from './logging/report-error.ts';
+import type { NotificationDependencies } from './notifications/notification-dependencies.ts';
 import type { OAuthDependencies } from './oauth/oauth-dependencies.ts';
 import type { SubscriptionDependencies } from './subscriptions/subscription-dependencies.ts';
 
@@ -19,7 +20,8 @@ export interface ServerDependencies
     AuthDependencies,
     SubscriptionDependencies,
     OAuthDependencies,
-    CalendarDependencies {
+    CalendarDependencies,
+    NotificationDependencies {
   clock: Clock;
   /** The time and timers of the job queue. Defaults to the system's. */
   jobClock?: JobClock;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { requestAppleCredential } from './apple-sign-in/request-apple-credential';
 import { createArchiveSaver } from './archive-saver/create-archive-saver';
 import { createAuthBrowser } from './auth-browser/create-auth-browser';
+import { registerBackgroundTasks } from './background-tasks/register-background-tasks';
 import { createChangeChannel } from './change-channel/create-change-channel';
 import { createDatabaseStorage } from './database-storage/create-database-storage';
 import { createDeviceCalendarStore } from './device-calendar/create-device-calendar-store';
@@ -40,6 +41,7 @@ export function createServices(apiUrl: string): Services {
     haptics: createHaptics(reportError),
     notifications: createNotifications(reportError),
     purchaseStore: createPurchaseStore(),
+    registerBackgroundTasks,
     requestAppleCredential: Platform.OS === 'ios' ? requestAppleCredential : null,
     secureStore: createSecureStore(),
   };

@@ -4,6 +4,7 @@ import type { OpenSocket } from '@planner/core/sync/connect-signals';
 import type { Clock } from '@planner/core/time/clock';
 import type { ArchiveSaver } from './archive-saver/archive-saver';
 import type { AuthBrowser } from './auth-browser/auth-browser';
+import type { RegisterBackgroundTasks } from './background-tasks/background-tasks';
 import type { ChangeChannel } from './change-channel/change-channel';
 import type { DatabaseStorage } from './database-storage/database-storage';
 import type { Device } from './device/device';
@@ -34,6 +35,7 @@ export interface Services {
   filePicker: FilePicker;
   haptics: Haptics;
   notifications: Notifications;
+  registerBackgroundTasks: RegisterBackgroundTasks;
   /** Null on the web. */
   purchaseStore: PurchaseStore | null;
   /** Null where Sign in with Apple is not native. */

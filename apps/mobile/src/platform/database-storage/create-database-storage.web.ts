@@ -41,6 +41,8 @@ function startWorker(fileName: string) {
 export function createDatabaseStorage(): DatabaseStorage {
   return {
     openDatabase(fileName) {
+      // Otherwise the browser may evict unsent changes. Firefox prompts, so the answer is not awaited.
+      void navigator.storage.persist();
       const { sendRequest, stopWorker } = startWorker(fileName);
       return Promise.resolve({
         execute: (sql, parameters) => sendRequest({ type: 'execute', sql, parameters }),
