@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY, type Block } from '@planner/core/calendar/layout/layou
 import type { GridOffset } from '@planner/core/calendar/layout/shift-start';
 import { useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../platform/use-services';
 import { MINUTE_HEIGHT, SNAP_MINUTES } from './grid-metrics';
@@ -10,6 +10,7 @@ import { hasMouse, useTouchScrollLock } from './pointer-input';
 import type { MoveItem } from './use-move-item';
 
 const LONG_PRESS_MS = 300;
+const STEP_HEIGHT = SNAP_MINUTES * MINUTE_HEIGHT;
 const ZERO_OFFSET: GridOffset = { dayCount: 0, minuteCount: 0 };
 
 export interface BlockProps {
@@ -21,10 +22,16 @@ export interface BlockProps {
   onMove: MoveItem;
 }
 
+function countSteps(distance: number, stepSize: number, maxBackward: number, maxForward: number): number {
+  'worklet';
+  return Math.min(Math.max(Math.round(distance / stepSize), -maxBackward), maxForward);
+}
+
 /** Drags a block in steps of SNAP_MINUTES and whole days. `dragOffset` is null while the block is at rest. */
 export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: BlockProps) {
   const { haptics } = useServices();
-  const { startMinute } = block;
+  const earlierStepCount = Math.floor(block.startMinute / SNAP_MINUTES);
+  const laterStepCount = Math.floor((MINUTES_PER_DAY - 1 - block.startMinute) / SNAP_MINUTES);
   const offset = useSharedValue(ZERO_OFFSET);
   const [dragOffset, setDragOffset] = useState<GridOffset | null>(null);
   useTouchScrollLock(dragOffset !== null);
@@ -50,14 +57,9 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: Bl
       scheduleOnRN(showOffset, ZERO_OFFSET);
     },
     onUpdate: ({ translationX, translationY }) => {
-      const stepCount = clamp(
-        Math.round(translationY / MINUTE_HEIGHT / SNAP_MINUTES),
-        -Math.floor(startMinute / SNAP_MINUTES),
-        Math.floor((MINUTES_PER_DAY - 1 - startMinute) / SNAP_MINUTES),
-      );
       const nextOffset = {
-        dayCount: clamp(Math.round(translationX / dayWidth), -dayIndex, dayCount - 1 - dayIndex),
-        minuteCount: stepCount * SNAP_MINUTES,
+        dayCount: countSteps(translationX, dayWidth, dayIndex, dayCount - 1 - dayIndex),
+        minuteCount: SNAP_MINUTES * countSteps(translationY, STEP_HEIGHT, earlierStepCount, laterStepCount),
       };
       if (
         nextOffset.dayCount !== offset.get().dayCount ||
