@@ -1,5 +1,6 @@
 import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
+import { assertCanEdit } from '../subscriptions/read-only.ts';
 import { UserError } from '../user-error.ts';
 import { getEventId, type CalendarEvent } from './calendar-event.ts';
 import { setConfirmedEvent } from './confirmed-events.ts';
@@ -15,7 +16,8 @@ async function queueChange(
   payload: { change: EventChange; draft: EventDraft },
   prerequisiteId: string | null = null,
 ): Promise<void> {
-  const { database } = transaction;
+  await assertCanEdit(transaction);
+  const { database, clock } = transaction;
   const calendar = await database
     .selectFrom('calendars')
     .select('writable')
@@ -29,9 +31,10 @@ async function queueChange(
     const { calendarName, color, writable, isPending, ...confirmedEvent } = event;
     await setConfirmedEvent(transaction, eventId, confirmedEvent);
   }
+  const change = { ...payload.change, createdAt: clock.getNow().toISOString() };
   await database
     .insertInto('eventChanges')
-    .values({ id: payload.change.id, eventId, prerequisiteId, payload })
+    .values({ id: change.id, eventId, prerequisiteId, payload: { ...payload, change } })
     .execute();
   await rebuildEvent(transaction, eventId);
 }

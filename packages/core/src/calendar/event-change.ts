@@ -22,7 +22,13 @@ export type EventFields = typeof eventFieldsSchema.infer;
 /** A UUID without hyphens, which all providers accept as an idempotency key. */
 export const NEW_EVENT_KEY_PATTERN = /^[0-9a-f]{32}$/;
 
-const changeTargetSchema = type({ id: 'string.uuid', calendarId: 'string.uuid', eventKey: 'string <= 2000' });
+const changeTargetSchema = type({
+  id: 'string.uuid',
+  calendarId: 'string.uuid',
+  eventKey: 'string <= 2000',
+  /** When the change was queued. One from before the subscription expired still uploads. */
+  'createdAt?': instantSchema,
+});
 
 export const eventChangeSchema = type.or(
   changeTargetSchema.merge({ kind: "'create'", eventKey: NEW_EVENT_KEY_PATTERN, fields: eventFieldsSchema }),

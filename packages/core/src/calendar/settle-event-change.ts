@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
 import { updateEntities } from '../database/write-entities.ts';
+import { SubscriptionRequiredError } from '../subscriptions/read-only.ts';
 import type { CalendarEvent } from './calendar-event.ts';
 import type { CalendarTables } from './calendar-tables.ts';
 import { setConfirmedEvent } from './confirmed-events.ts';
@@ -23,19 +24,27 @@ function findDependentDeletion(
 async function relinkNotes(
   transaction: CoreContext,
   previousKeys: string[],
-  eventKey: string,
+  event: CalendarEvent,
 ): Promise<void> {
   const notes = await transaction.database
     .selectFrom('notes')
     .select('id')
     .where('eventKey', 'in', previousKeys)
-    .where('eventKey', '!=', eventKey)
+    .where('deleted', '=', false)
     .execute();
-  await updateEntities(
-    transaction,
-    'notes',
-    notes.map(({ id }) => ({ id, fields: { eventKey } })),
-  );
+  const fields = { eventKey: event.eventKey, eventTitle: event.title, eventStart: event.start };
+  try {
+    await updateEntities(
+      transaction,
+      'notes',
+      notes.map(({ id }) => ({ id, fields })),
+    );
+  } catch (error) {
+    // The provider has applied the change, so it is accepted even when the account has become read-only.
+    if (!(error instanceof SubscriptionRequiredError)) {
+      throw error;
+    }
+  }
 }
 
 /** Dequeues a change that the provider applied. `event` is the result, or null after a deletion. */
@@ -51,7 +60,7 @@ export async function acceptEventChange(
     // The key changes in a move, and when the device store assigns its own identifier.
     const original = (await findDependentDeletion(transaction, queued.id)) ?? queued;
     const previousKeys = [queued, original].map(({ payload }) => payload.change.eventKey);
-    await relinkNotes(transaction, previousKeys, event.eventKey);
+    await relinkNotes(transaction, previousKeys, event);
   }
 }
 

@@ -1,6 +1,7 @@
 import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import type { Calendar, CalendarConnection } from './calendar.ts';
+import { filterChangedRows, listRemovedIds } from './diff-rows.ts';
 import { deleteEventRows } from './event-rows.ts';
 import { listConnections } from './list-connections.ts';
 
@@ -9,18 +10,6 @@ export interface ConnectionSnapshot {
   isDevice: boolean;
   connections: CalendarConnection[];
   calendars: Calendar[];
-}
-
-/** Returns the rows that differ from `storedRows`. Writing the others would re-render every view. */
-function filterChangedRows<Row extends { id: string }>(rows: Row[], storedRows: Row[]): Row[] {
-  return rows.filter((row) => {
-    const storedRow: Record<string, unknown> | undefined = storedRows.find(({ id }) => id === row.id);
-    return Object.entries(row).some(([name, value]) => storedRow?.[name] !== value);
-  });
-}
-
-function listRemovedIds(rows: { id: string }[], storedRows: { id: string }[]): string[] {
-  return storedRows.map(({ id }) => id).filter((id) => !rows.some((row) => row.id === id));
 }
 
 async function deleteCalendar(transaction: CoreContext, calendarId: string): Promise<void> {

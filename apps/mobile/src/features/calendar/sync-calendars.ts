@@ -12,22 +12,32 @@ async function hasServerConnection(account: Account): Promise<boolean> {
   return (await listConnections(account)).some(({ isDevice }) => !isDevice);
 }
 
-/** Writes the queued changes to the server and the device store. */
-export function pushAllCalendars(account: Account): Promise<{ retryDelayMs: number | null }> {
-  const store = account.services.deviceCalendarStore;
-  return pushCalendarChanges(account, {
-    api: account.api,
-    applyDeviceChange: store
-      ? (change, event) => applyDeviceChange(account, store, change, event)
-      : undefined,
-  });
-}
-
 export async function pullDeviceCalendars(account: Account): Promise<void> {
   const store = account.services.deviceCalendarStore;
   if (store !== null) {
     await refreshDeviceCalendars(account, store);
   }
+}
+
+/** Writes the queued changes to the server and the device store. */
+export async function pushAllCalendars(account: Account): Promise<{ retryDelayMs: number | null }> {
+  const store = account.services.deviceCalendarStore;
+  if (store === null) {
+    return pushCalendarChanges(account, { api: account.api });
+  }
+  let hasDeviceChanges = false;
+  const result = await pushCalendarChanges(account, {
+    api: account.api,
+    applyDeviceChange(change, event) {
+      hasDeviceChanges = true;
+      return applyDeviceChange(account, store, change, event);
+    },
+  });
+  // A refresh that overlapped the write can have cached the previous version.
+  if (hasDeviceChanges) {
+    await refreshDeviceCalendars(account, store);
+  }
+  return result;
 }
 
 /** The device store is read last, because the server's calendars determine which of its own are shown. */

@@ -5,6 +5,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { createEvent, deleteEvent, updateEvent } from '../edit-events.ts';
 import { listConnections } from '../list-connections.ts';
 import { listEvents } from '../list-events.ts';
+import { ensureEventNote, findEventNote } from '../notes/event-notes.ts';
 import { pushCalendarChanges } from '../push-calendar-changes.ts';
 import { listRejectedChanges } from '../rejected-changes.ts';
 import { applyDeviceChange } from './apply-device-change.ts';
@@ -131,6 +132,17 @@ test('an edit is written to the device store', async () => {
   await pushChanges();
 
   expect(store.events).toMatchObject([{ title: 'Dentist', location: 'High Street' }]);
+});
+
+test('the note of a renamed event still matches on another device', async () => {
+  const [event] = await listMarchEvents();
+  const noteId = await ensureEventNote(context, event);
+  await updateEvent(context, event.id, { title: 'Check-up' });
+
+  await pushChanges();
+
+  const otherCopy = { eventKey: 'device:other', title: 'Check-up', start: DENTIST.start };
+  expect(await findEventNote(context, otherCopy)).toMatchObject({ id: noteId });
 });
 
 test('a deletion is written to the device store', async () => {
