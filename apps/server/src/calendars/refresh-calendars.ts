@@ -1,6 +1,6 @@
 import { getMonthStart, type DateRange } from '@planner/core/calendar/date-range';
+import { getRefreshRange } from '@planner/core/calendar/refresh-range';
 import { splitIntoBatches } from '@planner/core/collections/split-into-batches';
-import { toLocalDateTime } from '@planner/core/time/time-zone';
 import type { AccountDatabase } from '../database/account-tables.ts';
 import type { ServerContext } from '../server-context.ts';
 import type { ProviderCalendar } from './calendar-provider.ts';
@@ -12,19 +12,8 @@ import { openProvider } from './open-provider.ts';
 import { ProviderError } from './provider-error.ts';
 import { loadCalendarRange, syncCalendar } from './sync-calendar.ts';
 
-const SYNCED_PAST_MONTH_COUNT = 1;
-const SYNCED_FUTURE_MONTH_COUNT = 6;
 // Outlook allows four concurrent requests for a mailbox; one is left for the user's edits.
 const MAX_CONCURRENT_CALENDARS = 3;
-
-function getSyncRange({ clock }: ServerContext, timeZone: string): DateRange {
-  const { date } = toLocalDateTime(clock.getNow(), timeZone);
-  return {
-    startDate: getMonthStart(date, -SYNCED_PAST_MONTH_COUNT),
-    endDate: getMonthStart(date, SYNCED_FUTURE_MONTH_COUNT + 1),
-    timeZone,
-  };
-}
 
 function listConnectionRows(database: AccountDatabase): Promise<ConnectionRow[]> {
   return database.selectFrom('calendarConnections').selectAll().execute();
@@ -78,7 +67,7 @@ async function syncConnection(
   accountId: string,
   connection: ConnectionRow,
 ): Promise<unknown[]> {
-  const range = getSyncRange(context, await getCalendarTimeZone(context, accountId));
+  const range = getRefreshRange(context.clock.getNow(), await getCalendarTimeZone(context, accountId));
   const provider = openProvider(context, accountId, connection);
   const providerCalendars = await provider.listCalendars();
   const calendars = await context.accountDatabases.withDatabase(accountId, (database) =>
