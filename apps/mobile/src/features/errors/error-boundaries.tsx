@@ -1,4 +1,4 @@
-import { router, useNavigation, type ErrorBoundaryProps } from 'expo-router';
+import { router, useSegments, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { useServices } from '../../platform/use-services';
@@ -27,7 +27,7 @@ export function AppErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 /** Replaces one screen that throws. Navigation, sync and reminders keep running. */
 export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps) {
-  const isTab = useNavigation().getState()?.type === 'tab';
+  const isTab = useSegments().some((segment) => segment === '(tabs)');
   // A tab stays mounted, so only a retry renders it again. Any other screen is closed.
   const action = isTab
     ? { label: 'Try again', onPress: () => void retry() }
