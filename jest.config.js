@@ -4,7 +4,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'lucide-react-native',
   // These publish only ES modules, or select them under the react-native export condition.

@@ -1,15 +1,20 @@
+import { deleteAccountEndpoint } from '@planner/core/api/account-endpoints';
 import { signOutEndpoint, type Session } from '@planner/core/api/auth-endpoints';
 import { createEmitter } from '@planner/core/collections/create-emitter';
 import { refreshSubscription } from '@planner/core/subscriptions/cached-subscription';
-import { stopNotifications } from '../features/reminders/stop-notifications';
+import { Mutex } from 'async-mutex';
+import {
+  deleteLocalCopy,
+  deleteOrphanedCopies,
+  trackLocalCopy,
+} from '../features/account-settings/local-copies';
 import type { Services } from '../platform/services';
 import { describeFailure, reportUnexpectedError } from '../store/describe-failure';
-import { getDatabaseFileName } from './open-account';
 import { startAccount, type RunningAccount } from './start-account';
 import { deleteSession, loadSession, saveSession } from './stored-session';
 
 export type SessionState =
-  | { status: 'loading' | 'signedOut' | 'expired' }
+  | { status: 'loading' | 'signedOut' | 'expired' | 'deleted' }
   | { status: 'failed'; message: string }
   | ({ status: 'signedIn' } & RunningAccount);
 
@@ -19,6 +24,8 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 export function createSessionManager(services: Services) {
   const senderId = services.createId();
   const stateChanges = createEmitter<void>();
+  // A deletion makes other requests fail with 401, possibly before its own response arrives.
+  const deletionMutex = new Mutex();
   let state: SessionState = { status: 'loading' };
 
   async function setState(nextState: SessionState): Promise<void> {
@@ -30,18 +37,34 @@ export function createSessionManager(services: Services) {
     }
   }
 
-  async function endSession(status: 'signedOut' | 'expired'): Promise<void> {
+  async function endSession(session: Session, status: 'signedOut' | 'expired' | 'deleted'): Promise<void> {
+    await trackLocalCopy(services, session.accountId);
     await deleteSession(services);
     services.changeChannel.publish({ type: 'session', senderId });
     await setState({ status });
   }
 
-  /** Keeps the database, so its queued changes upload after the next sign-in. */
-  function expireSession(session: Session): void {
-    // A 401 can arrive late, for a session that has already been replaced.
-    if (state.status === 'signedIn' && state.account.session === session) {
-      endSession('expired').catch(services.reportError);
+  async function checkForDeletedAccounts(): Promise<void> {
+    try {
+      if ((await deleteOrphanedCopies(services)) && state.status === 'expired') {
+        await setState({ status: 'deleted' });
+      }
+    } catch (error) {
+      reportUnexpectedError(services, error);
     }
+  }
+
+  /** Keeps the database while the account exists, so its queued changes upload after the next sign-in. */
+  function expireSession(session: Session): void {
+    deletionMutex
+      .runExclusive(async () => {
+        // A 401 can arrive late, for a session that has already been replaced.
+        if (state.status === 'signedIn' && state.account.session === session) {
+          await endSession(session, 'expired');
+          await checkForDeletedAccounts();
+        }
+      })
+      .catch(services.reportError);
   }
 
   async function openSession(session: Session, { isNew = false } = {}): Promise<void> {
@@ -78,15 +101,26 @@ export function createSessionManager(services: Services) {
       return;
     }
     const { api, session } = state.account;
-    await endSession('signedOut');
-    await stopNotifications(services);
+    await endSession(session, 'signedOut');
     api.call(signOutEndpoint, {}).catch((error: unknown) => reportUnexpectedError(services, error));
-    await services.databaseStorage.deleteDatabase(getDatabaseFileName(session.accountId));
+    await deleteLocalCopy(services, session.accountId);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    if (state.status !== 'signedIn') {
+      return;
+    }
+    const { api, session } = state.account;
+    await deletionMutex.runExclusive(async () => {
+      await api.call(deleteAccountEndpoint, { accountId: session.accountId });
+      await endSession(session, 'deleted');
+      await deleteLocalCopy(services, session.accountId);
+    });
   }
 
   /** Restores the stored session, and again when another browser tab changes it. Returns the stop function. */
   function startSession(): () => void {
-    void restoreSession();
+    void restoreSession().then(checkForDeletedAccounts);
     const unsubscribe = services.changeChannel.subscribe((message) => {
       if (message.type === 'session' && message.senderId !== senderId) {
         void restoreSession();
@@ -105,5 +139,6 @@ export function createSessionManager(services: Services) {
     restoreSession,
     signIn,
     signOut,
+    deleteAccount,
   };
 }

@@ -29,17 +29,3 @@ export async function revokeGrant(context: ServerContext, reference: GrantRefere
   }
   await deleteGrant(context, reference);
 }
-
-/**
- * Revokes and deletes every grant of an account, before its database is dropped. It tries all of them and
- * then throws if one failed, so that the calling job retries the remainder.
- */
-export async function revokeAllGrants(context: ServerContext, accountId: string): Promise<void> {
-  const grants = await listGrants(context, accountId);
-  const revocations = grants.map(async ({ id, service, tokens }) => {
-    await context.oauthClients[service].revokeTokens(tokens);
-    await deleteGrant(context, { accountId, grantId: id });
-  });
-  await Promise.allSettled(revocations);
-  await Promise.all(revocations);
-}
