@@ -1,5 +1,7 @@
-import { updateEntity } from '@planner/core/database/write-entities';
+import { ensureEventNote } from '@planner/core/calendar/notes/event-notes';
 import { createNote } from '@planner/core/notes/create-note';
+import { saveNoteBody, saveNoteTitle } from '@planner/core/notes/edit-note';
+import { createLineTask } from '@planner/core/notes/line-tasks';
 import { deleteNote, restoreNote, setNoteArchived } from '@planner/core/notes/note-status';
 import { defineRowOperation, editText } from './operation-helpers.ts';
 
@@ -10,13 +12,32 @@ export const noteOperations = {
       bodyMarkdown: `${model.createWord()}\n${model.createWord()}`,
     }),
   editNote: defineRowOperation('notes', (client, note, input) =>
-    updateEntity(client, 'notes', note.id, { bodyMarkdown: editText(note.bodyMarkdown, input) }),
+    saveNoteBody(client, {
+      id: note.id,
+      baseText: note.bodyMarkdown,
+      text: editText(note.bodyMarkdown, input),
+    }),
   ),
   // Titles are last-write-wins, so the model does not expect the new one to survive.
   renameNote: defineRowOperation('notes', (client, note, { model, lineIndex }) => {
     model.deleteWords(note.title);
-    return updateEntity(client, 'notes', note.id, { title: `Title ${lineIndex}` });
+    return saveNoteTitle(client, { id: note.id, title: `Title ${lineIndex}` });
   }),
+  openEventNote: (client) =>
+    ensureEventNote(client, {
+      eventKey: 'dentist',
+      seriesKey: null,
+      title: 'Dentist',
+      start: '2027-03-08T10:00:00.000Z',
+    }),
+  makeTaskFromLine: defineRowOperation('notes', (client, { id }, { lineIndex }) =>
+    createLineTask(client, {
+      noteId: id,
+      lineId: `line0${lineIndex}`,
+      lineText: 'Call tomorrow',
+      locale: 'en-US',
+    }),
+  ),
   archiveNote: defineRowOperation('notes', (client, { id, archived }) =>
     setNoteArchived(client, { id, archived: !archived }),
   ),

@@ -22,7 +22,9 @@ export async function readSettings(database: AccountDatabase): Promise<Settings>
 /** Returns the open tasks whose dueDate is `date` or earlier, in no particular order. */
 export async function listOpenTasksDueBy(database: AccountDatabase, date: LocalDate): Promise<Task[]> {
   const rows = await selectEntities(database, 'tasks')
-    .where(sql<boolean>`fields @> '{"status": "open", "deleted": false}' and fields ->> 'dueDate' <= ${date}`)
+    .where(sql`fields ->> 'status'`, '=', 'open')
+    .where(sql`fields ->> 'deleted'`, '=', 'false')
+    .where(sql`fields ->> 'dueDate'`, '<=', date)
     .execute();
   return rows.map(({ id, updatedAt, fields }) => ({ ...fields, id, updatedAt }));
 }
