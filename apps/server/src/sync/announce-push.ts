@@ -1,4 +1,5 @@
 import type { ActiveSession } from '../auth/sessions.ts';
+import { enqueueNotificationJobs } from '../notifications/enqueue-notification-jobs.ts';
 import type { ServerContext } from '../server-context.ts';
 import type { AppliedChange } from './applied-change.ts';
 import { schedulePurge } from './purge-trash.ts';
@@ -11,6 +12,7 @@ export async function announcePush(
   changes: AppliedChange[],
 ): Promise<void> {
   await context.signals.publish(session.accountId, 'sync');
+  await enqueueNotificationJobs(context, session, changes);
   if (changes.some(({ fields }) => fields.deleted)) {
     await schedulePurge(context, session.accountId, TRASH_RETENTION_MS);
   }
