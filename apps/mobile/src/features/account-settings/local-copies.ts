@@ -32,6 +32,7 @@ export async function deleteLocalCopy(services: Services, accountId: string): Pr
   // With a stored session, the notifications and the last export belong to that session's account.
   if ((await loadSession(services)) === null) {
     await stopNotifications(services);
+    services.archiveSaver.deleteArchive();
   }
   await services.databaseStorage.deleteDatabase(getDatabaseFileName(accountId));
   await untrackLocalCopy(services, accountId);

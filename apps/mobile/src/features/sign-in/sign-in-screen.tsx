@@ -10,7 +10,7 @@ import { useSignIn } from './use-sign-in';
 
 export function SignInScreen() {
   const { colors } = useTheme();
-  const isExpired = useSession().state.status === 'expired';
+  const { status } = useSession().state;
   const { startSignIn, isPending, errorMessage } = useSignIn();
   return (
     <Screen>
@@ -24,7 +24,8 @@ export function SignInScreen() {
             Calendars, tasks, notes and a timed log. It works offline, with no ads and no AI.
           </Text>
         </View>
-        {isExpired && errorMessage === null && (
+        {status === 'deleted' && errorMessage === null && <Banner message="Your account was deleted." />}
+        {status === 'expired' && errorMessage === null && (
           <Banner message="Please sign in again. Your changes are safe on this device." />
         )}
         {errorMessage !== null && (

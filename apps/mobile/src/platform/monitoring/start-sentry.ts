@@ -30,6 +30,7 @@ export function startSentry(
       { name: 'ScrubException', preprocessEvent: scrubException },
       Sentry.reactNativeErrorHandlersIntegration(),
       Sentry.createReactNativeRewriteFrames(),
+      Sentry.sdkInfoIntegration(),
       Sentry.dedupeIntegration(),
     ],
   });
