@@ -31,11 +31,11 @@ export async function signIn(page, accountName = randomUUID()) {
   await submitSignIn(page, accountName);
   const todayHeading = page.getByRole('heading', { name: 'Today', exact: true });
   const skipButton = page.getByRole('button', { name: 'Skip all' });
-  await expect(todayHeading.or(skipButton)).toBeVisible();
+  await todayHeading.or(skipButton).waitFor();
   if (await skipButton.isVisible()) {
     await skipButton.click();
   }
-  await expect(todayHeading).toBeVisible();
+  await todayHeading.waitFor();
   return accountName;
 }
 

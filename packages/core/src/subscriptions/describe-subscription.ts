@@ -26,7 +26,7 @@ export function describeSubscription(
     const dayCount = Math.min(Math.ceil((Date.parse(expiresAt) - nowMs) / DAY_MS), TRIAL_DAYS);
     return {
       title: `${formatCount(dayCount, 'day')} left in your trial`,
-      detail: `It ends on ${endDate}, and you won’t be charged.`,
+      detail: `It ends on ${endDate} and doesn’t renew.`,
     };
   }
   if (state === 'active') {

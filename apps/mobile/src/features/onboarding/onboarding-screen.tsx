@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form-screen';
@@ -47,23 +47,36 @@ const STEPS = [
   },
 ] as const;
 
-/** Replaces all steps with Today once the trial has started, on this device or another. */
+/** The index is in the URL, so a page load keeps the step. */
+function showStep(stepIndex: number): void {
+  router.setParams({ step: String(stepIndex) });
+}
+
+/** Opens Today once the trial has started, on this device or another. */
 function useExitAfterTrialStart(): void {
   const subscription = useSubscription();
   const shouldExit = useIsFocused() && subscription !== null && subscription.state !== 'none';
   useEffect(() => {
     if (shouldExit) {
-      // The bottom of the stack is Today, or the first step, which then runs this effect too.
-      if (router.canDismiss()) {
-        router.dismissAll();
-      } else {
-        router.replace('/');
-      }
+      router.dismissTo('/');
     }
   }, [shouldExit]);
 }
 
-/** Each step is a stack entry with its index in the URL, so Back works and a page load keeps the step. */
+function useAndroidBackToPreviousStep(stepIndex: number): void {
+  const isEnabled = useIsFocused() && Platform.OS === 'android' && stepIndex > 0;
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      showStep(stepIndex - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [isEnabled, stepIndex]);
+}
+
 export function OnboardingScreen() {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -86,8 +99,9 @@ export function OnboardingScreen() {
       headerRight={<TextButton label="Skip all" onPress={() => void finishOnboarding()} />}
       footer={
         <View style={styles.footer}>
+          {stepIndex > 0 && <TextButton label="Back" onPress={() => showStep(stepIndex - 1)} />}
           {stepIndex < STEPS.length - 1 ? (
-            <Button label="Next" onPress={() => router.push(`/onboarding?step=${stepIndex + 1}`)} />
+            <Button label="Next" onPress={() => showStep(stepIndex + 1)} />
           ) : (
             <Button label="Start free trial" isLoading={isLoading} onPress={() => void finishOnboarding()} />
           )}
