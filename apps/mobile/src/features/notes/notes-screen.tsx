@@ -11,6 +11,7 @@ import { ResultList } from '../search/result-list';
 import { ResultRow } from '../search/result-row';
 import { SearchBar } from '../search/search-bar';
 import { useResultLimit } from '../search/use-result-limit';
+import { useRefreshControl } from '../sync/use-refresh-control';
 import { NewNoteSheet } from './new-note-sheet';
 import { NoteFilterChips } from './note-filter-chips';
 import { openNote } from './note-navigation';
@@ -30,6 +31,7 @@ function getEmptyText(searchText: string, { tag, isArchived }: NoteFilter) {
 
 export function NotesScreen() {
   const formatInstant = useFormatInstant();
+  const refreshControl = useRefreshControl();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<NoteFilter>({ tag: null, isArchived: false });
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
@@ -54,6 +56,7 @@ export function NotesScreen() {
       <ResultList
         listKey={listKey}
         items={notes}
+        refreshControl={refreshControl}
         emptyState={<EmptyState {...getEmptyText(searchText, filter)} />}
         renderRow={({ id, title, snippet, editedAt }) => (
           <ResultRow

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { CardItem, getCardPosition } from '../../ui/card-item';
 import { scrollProps } from '../../ui/scroll-props';
@@ -6,7 +6,7 @@ import { spacing } from '../../ui/theme';
 
 const contentContainerStyle = { ...scrollProps.contentContainerStyle, paddingTop: spacing.small };
 
-interface ResultListProps<Item> {
+interface ResultListProps<Item> extends Pick<FlashListProps<Item>, 'refreshControl'> {
   /** The list scrolls to its top when this changes. */
   listKey?: string;
   /** Undefined until the first read has finished. */
@@ -18,7 +18,7 @@ interface ResultListProps<Item> {
 
 /** A virtualized list that is drawn as one card. */
 export function ResultList<Item extends { id: string }>(props: ResultListProps<Item>) {
-  const { listKey, items, emptyState, renderRow, onEndReached } = props;
+  const { listKey, items, emptyState, refreshControl, renderRow, onEndReached } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
   const itemCount = items?.length ?? 0;
 
@@ -31,6 +31,7 @@ export function ResultList<Item extends { id: string }>(props: ResultListProps<I
       {...scrollProps}
       ref={listRef}
       contentContainerStyle={contentContainerStyle}
+      refreshControl={refreshControl}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

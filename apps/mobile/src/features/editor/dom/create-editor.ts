@@ -48,6 +48,12 @@ const revealCursorOnResize = ViewPlugin.define((view) => {
   return { destroy: () => observer.disconnect() };
 });
 
+const TOAST_HEIGHT = 64;
+
+const keepCursorAboveToast = EditorView.scrollMargins.of((view) => ({
+  bottom: Math.min(TOAST_HEIGHT, view.dom.clientHeight / 3),
+}));
+
 /** `getProps` returns the current props, because Expo replaces the action functions on each render. */
 export function createEditor(
   parent: HTMLElement,
@@ -81,6 +87,7 @@ export function createEditor(
       placeholder('Start writing…'),
       editorTheme,
       revealCursorOnResize,
+      keepCursorAboveToast,
       codeBlocksField,
       taskLineIdsField.init(() => new Set(taskLineIds)),
       formatLive(targetLineId),

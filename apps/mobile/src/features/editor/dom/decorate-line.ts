@@ -67,7 +67,7 @@ function decorateBlock(line: EditorLine, isActive: boolean, isTarget: boolean): 
   };
   const decorations = [Decoration.line({ attributes }).range(from)];
   const markupTo = prefix.kind === 'heading' ? contentFrom : from + prefix.quote.length;
-  if (isRule) {
+  if (isRule || (line.isFence && !isActive)) {
     decorations.push(hiddenMarkup.range(from, contentTo));
   } else if (markupTo > from) {
     decorations.push((isActive && !line.isListItem ? visibleMarkup : hiddenMarkup).range(from, markupTo));

@@ -42,13 +42,14 @@ export interface EditorLine {
   prefix: LinePrefix;
   lineId: string | null;
   isCode: boolean;
+  isFence: boolean;
   isListItem: boolean;
 }
 
 export function parseEditorLine(state: EditorState, { from, to, text, number }: Line): EditorLine {
-  const isCode = state
-    .field(codeBlocksField)
-    .some(({ firstIndex, lastIndex }) => firstIndex < number && number <= lastIndex + 1);
+  const index = number - 1;
+  const block = state.field(codeBlocksField).find(({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex);
+  const isCode = block !== undefined;
   const writtenId = getLineId(text);
   const lineId = writtenId !== null && state.field(taskLineIdsField).has(writtenId) ? writtenId : null;
   const textWithoutId = lineId === null ? text : text.slice(0, text.lastIndexOf(formatLineId(lineId)));
@@ -62,6 +63,7 @@ export function parseEditorLine(state: EditorState, { from, to, text, number }: 
     prefix,
     lineId,
     isCode,
+    isFence: (index === block?.firstIndex || index === block?.lastIndex) && isCodeFence(text),
     isListItem: prefix.kind !== 'text' && prefix.kind !== 'heading',
   };
 }

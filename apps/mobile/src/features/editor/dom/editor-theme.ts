@@ -46,7 +46,7 @@ export const editorTheme = EditorView.theme({
   '&': { height: '100%' },
   '&.cm-focused': { outline: 'none' },
   '.cm-scroller': { fontFamily: 'inherit', lineHeight: '1.5', overflowX: 'hidden', overflowY: 'auto' },
-  '.cm-content': { padding: '4px 16px 64px', caretColor: 'var(--accent)' },
+  '.cm-content': { padding: '4px 16px 80px', caretColor: 'var(--accent)' },
   '.cm-line': { padding: '2px 0' },
   '.cm-placeholder': { color: 'var(--secondaryText)' },
   '.cm-line[aria-current]': {
@@ -121,6 +121,8 @@ export const editorTheme = EditorView.theme({
   '.md-tag': { color: 'var(--accent)' },
   '.md-link': { color: 'var(--accent)' },
   '.md-link[role=link]': { textDecoration: 'underline', cursor: 'pointer' },
+  // CodeMirror surrounds hidden markup with images, at which a line could break before punctuation.
+  '.cm-line > span .cm-widgetBuffer': { display: 'none' },
   '.md-markup': { color: 'var(--secondaryText)', fontWeight: '400' },
 
   '.cm-tooltip.cm-tooltip-autocomplete': {
@@ -128,7 +130,7 @@ export const editorTheme = EditorView.theme({
     border: '1px solid var(--border)',
     borderRadius: '14px',
     backgroundColor: 'var(--surface)',
-    '& > ul': { fontFamily: 'inherit', maxHeight: '12.5em' },
+    '& > ul': { fontFamily: 'inherit', maxWidth: '80vw', maxHeight: '12.5em' },
     '& > ul > li': { padding: '10px 16px', lineHeight: '1.5' },
     '& > ul > li[aria-selected]': { backgroundColor: 'var(--accentSurface)', color: 'var(--accent)' },
   },
