@@ -24,10 +24,16 @@ function commitText(text) {
 }
 
 for (const prefix of ['**Today**\n', '- [ ] ']) {
-  test(`predicted words after ${JSON.stringify(prefix)} are exact and leave the cursor at the end`, async ({ page }) => {
+  test(`predicted words after ${JSON.stringify(prefix)} are exact and leave the cursor at the end`, async ({
+    page,
+  }) => {
     await createNote(page, 'Errands', prefix);
 
-    for (const [typedText, predictedText] of [['cal', 'call '], ['teh', 'the '], ['ba', 'bank']]) {
+    for (const [typedText, predictedText] of [
+      ['cal', 'call '],
+      ['teh', 'the '],
+      ['ba', 'bank'],
+    ]) {
       await composeWord(typedText);
       await commitText(predictedText);
     }
@@ -56,7 +62,10 @@ test('a word that is still being composed is saved on going back', async ({ page
   await expect(page.getByRole('button', { name: /bring keys/ })).toBeVisible();
 });
 
-test('a log entry that arrives during a composition merges without moving the cursor', async ({ page, context }) => {
+test('a log entry that arrives during a composition merges without moving the cursor', async ({
+  page,
+  context,
+}) => {
   const secondPage = await context.newPage();
   await secondPage.goto('/');
   await addLogEntry(page, 'first');

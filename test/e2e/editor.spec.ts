@@ -67,7 +67,8 @@ test('Undo reverts the last edit', async ({ page }) => {
 });
 
 test('HTML and javascript: links stay inert text', async ({ page }) => {
-  const text = '<img src=x onerror=alert(1)> <script>alert(1)</script> [tap](javascript:alert(1)) <javascript:alert(1)>';
+  const text =
+    '<img src=x onerror=alert(1)> <script>alert(1)</script> [tap](javascript:alert(1)) <javascript:alert(1)>';
 
   await pasteText(page, `${text}\n`);
 

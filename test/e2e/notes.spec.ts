@@ -2,7 +2,9 @@ import { expect } from '@playwright/test';
 import { signIn, test } from './fixtures.ts';
 import { copyMarkdown, createNote, getEditor, pasteText, tapButton } from './note-actions.ts';
 
-test('acceptance check 7: a task opens its note at its line, after lines above it changed', async ({ page }) => {
+test('acceptance check 7: a task opens its note at its line, after lines above it changed', async ({
+  page,
+}) => {
   await signIn(page);
   await createNote(page, 'Trip plan', 'Intro\n- [ ] Book the hotel today');
   await tapButton(page, 'Make task');

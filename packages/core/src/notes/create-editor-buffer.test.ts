@@ -84,7 +84,9 @@ test('any order of keystrokes, log entries, saves and bridge messages keeps each
       await deliverEverything();
 
       const words = history.map((name, index) => (name === 'typeWord' ? ` w${index}` : ''));
-      const entries = history.map((name, index) => (name === 'addLogEntry' ? `- 14:00 entry ${index}\n` : ''));
+      const entries = history.map((name, index) =>
+        name === 'addLogEntry' ? `- 14:00 entry ${index}\n` : '',
+      );
       const expected = `typed:${words.join('')}\n${entries.join('')}`;
       expect([editor.text, await getNoteBody(context, id)]).toEqual([expected, expected]);
     }),

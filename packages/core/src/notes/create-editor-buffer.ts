@@ -1,6 +1,13 @@
 import { applyTextChanges, diffText, type TextChange } from './text-changes.ts';
 
-export const SAVE_DELAY_MS = 150;
+const MIN_SAVE_DELAY_MS = 150;
+const MAX_SAVE_DELAY_MS = 1000;
+const CHARACTERS_PER_DELAY_MS = 100;
+
+/** A save rewrites and reindexes the whole note, so a long note is saved less often. */
+function getSaveDelayMs(text: string): number {
+  return Math.min(MIN_SAVE_DELAY_MS + text.length / CHARACTERS_PER_DELAY_MS, MAX_SAVE_DELAY_MS);
+}
 
 /** `revision` increases by one with each edit that the editor reports. */
 export type EditorText = { text: string; revision: number };
@@ -58,7 +65,7 @@ export function createEditorBuffer(options: EditorBufferOptions) {
   }
 
   function scheduleFlush(): void {
-    timer ??= setTimeout(() => void flushText(), SAVE_DELAY_MS);
+    timer ??= setTimeout(() => void flushText(), getSaveDelayMs(text));
   }
 
   /** Returns the text for an editor that has just started, or restarted after its process was terminated. */

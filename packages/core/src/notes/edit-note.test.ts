@@ -22,13 +22,18 @@ test('saveNoteBody stores the text exactly, with the time of the edit', async ()
 
   await saveNoteBody(context, { id, baseText: '', text });
 
-  expect(await getNote(context, id)).toMatchObject({ bodyMarkdown: text, editedAt: '2027-03-08T14:00:00.000Z' });
+  expect(await getNote(context, id)).toMatchObject({
+    bodyMarkdown: text,
+    editedAt: '2027-03-08T14:00:00.000Z',
+  });
 });
 
 test('saveNoteBody keeps a line that was stored after baseText was read', async () => {
   const { id } = await createNote(context, { bodyMarkdown: 'one\ntwo\npulled' });
 
-  expect(await saveNoteBody(context, { id, baseText: 'one\ntwo', text: 'one!\ntwo' })).toBe('one!\ntwo\npulled');
+  expect(await saveNoteBody(context, { id, baseText: 'one\ntwo', text: 'one!\ntwo' })).toBe(
+    'one!\ntwo\npulled',
+  );
 });
 
 test('a character that cannot be stored does not duplicate its line', async () => {

@@ -27,7 +27,10 @@ async function replaceInBody(id, oldText, newText) {
 }
 
 test.each([
-  ['- [ ] Pay **rent** friday at 9am !3', { title: 'Pay rent', dueDate: '2027-03-12', dueTime: '09:00', priority: 3 }],
+  [
+    '- [ ] Pay **rent** friday at 9am !3',
+    { title: 'Pay rent', dueDate: '2027-03-12', dueTime: '09:00', priority: 3 },
+  ],
   ['## Read [[Trip plan|the plan]]', { title: 'Read the plan', dueDate: null }],
   ['> 1. Ask @sam about snake_case_names', { title: 'Ask @sam about snake_case_names', listId: null }],
   ['tomorrow', { title: 'tomorrow' }],
@@ -91,7 +94,19 @@ test("editing a checked line does not complete its repeating task's successor", 
 
   await replaceInBody(noteId, 'Stretch', 'Stretch well');
 
-  expect(await findLineTask(context, { noteId, lineId })).toMatchObject({ status: 'open', dueDate: '2027-03-09' });
+  expect(await findLineTask(context, { noteId, lineId })).toMatchObject({
+    status: 'open',
+    dueDate: '2027-03-09',
+  });
+});
+
+test("cutting and pasting a checked line does not complete its repeating task's successor", async () => {
+  const { noteId } = await makeTask('- [x] Stretch every day');
+
+  await replaceInBody(noteId, /.+/, '');
+  await replaceInBody(noteId, '', '- [x] Stretch every day ^k3x9q2');
+
+  expect(await findLineTask(context, { noteId, lineId })).toMatchObject({ dueDate: '2027-03-09' });
 });
 
 test('completing a task does not edit its note in Trash', async () => {

@@ -91,15 +91,6 @@ function getCheckedStates(markdown: string): Map<string, boolean> {
   return states;
 }
 
-async function setLineTaskDone(transaction: CoreContext, line: NoteLine, isDone: boolean): Promise<void> {
-  const task = await selectLineTasks(transaction, line)
-    .where('status', '=', isDone ? 'open' : 'done')
-    .executeTakeFirst();
-  if (task !== undefined) {
-    await (isDone ? completeTask(transaction, task.id) : reopenTask(transaction, task.id));
-  }
-}
-
 /** Completes or reopens the task of each checkbox that differs between `previousNote` and `bodyMarkdown`. */
 export async function updateLineTasks(
   transaction: CoreContext,
@@ -108,8 +99,15 @@ export async function updateLineTasks(
 ): Promise<void> {
   const previousStates = getCheckedStates(previousNote.bodyMarkdown);
   for (const [lineId, isChecked] of getCheckedStates(bodyMarkdown)) {
-    if (isChecked !== (previousStates.get(lineId) ?? false)) {
-      await setLineTaskDone(transaction, { noteId: previousNote.id, lineId }, isChecked);
+    if (isChecked === (previousStates.get(lineId) ?? false)) {
+      continue;
+    }
+    const task = await selectLineTasks(transaction, { noteId: previousNote.id, lineId })
+      .where('status', '=', isChecked ? 'open' : 'done')
+      .executeTakeFirst();
+    // A checked line that is pasted back must not complete the next occurrence of its repeating task.
+    if (task !== undefined && (task.repeatRule === null || previousStates.has(lineId))) {
+      await (isChecked ? completeTask(transaction, task.id) : reopenTask(transaction, task.id));
     }
   }
 }

@@ -35,9 +35,13 @@ test.each([
 });
 
 test('a preview has no markup', async () => {
-  await createNote(context, { bodyMarkdown: '## Plan\n\n- [ ] Book **the** [hotel](https://example.com) ^k3x9q2' });
+  await createNote(context, {
+    bodyMarkdown: '## Plan\n\n- [ ] Book **the** [hotel](https://example.com) ^k3x9q2',
+  });
 
-  expect(await listNotes(context, DEFAULT_FILTER)).toMatchObject([{ snippet: { text: 'Plan · Book the hotel' } }]);
+  expect(await listNotes(context, DEFAULT_FILTER)).toMatchObject([
+    { snippet: { text: 'Plan · Book the hotel' } },
+  ]);
 });
 
 test('listTags ignores case and puts the most used tag first', async () => {

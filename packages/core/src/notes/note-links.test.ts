@@ -51,7 +51,9 @@ test('renameNoteLinks rewrites links, and keeps labels and code', async () => {
 
   await renameNoteLinks(context, { previousTitle: 'Plan', title: 'Trip' });
 
-  expect(await getNote(context, id)).toMatchObject({ bodyMarkdown: '[[Trip]] [[Trip|it]] `[[Plan]]` [[Plans]]' });
+  expect(await getNote(context, id)).toMatchObject({
+    bodyMarkdown: '[[Trip]] [[Trip|it]] `[[Plan]]` [[Plans]]',
+  });
 });
 
 test('renameNoteLinks leaves links to a title that another note has', async () => {

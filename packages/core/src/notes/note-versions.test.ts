@@ -38,7 +38,9 @@ test('a large deletion keeps a version at once', async () => {
 });
 
 test('a pulled edit keeps the text that it replaces', async () => {
-  await storeEntityRows(context, 'notes', [{ ...note, bodyMarkdown: 'the pulled draft', updatedAt: '2027-03-09T08:00:00.000Z' }]);
+  await storeEntityRows(context, 'notes', [
+    { ...note, bodyMarkdown: 'the pulled draft', updatedAt: '2027-03-09T08:00:00.000Z' },
+  ]);
 
   expect(await listVersionBodies()).toEqual(['the first draft']);
 });
@@ -51,10 +53,13 @@ test('a note keeps its last 50 versions', async () => {
   expect((await listVersionBodies()).at(-1)).toBe('draft number 5');
 });
 
-test.each(['the second draft', 'a much longer draft'.repeat(20)])('a restore keeps the replaced text once', async (text) => {
-  await saveAfterMinutes(10, text);
+test.each(['the second draft', 'a much longer draft'.repeat(20)])(
+  'a restore keeps the replaced text once',
+  async (text) => {
+    await saveAfterMinutes(10, text);
 
-  await restoreNoteVersion(context, { noteId: note.id, text: 'the first draft' });
+    await restoreNoteVersion(context, { noteId: note.id, text: 'the first draft' });
 
-  expect(await listVersionBodies()).toEqual([text, 'the first draft']);
-});
+    expect(await listVersionBodies()).toEqual([text, 'the first draft']);
+  },
+);

@@ -1,7 +1,12 @@
 import { applyTemplate, listBuiltInTemplates } from './templates.ts';
 
 test.each([
-  ['Journal {{date}}', '{{ Time }} {{other}}', '', { title: 'Journal Mar 8', bodyMarkdown: '14:05 {{other}}' }],
+  [
+    'Journal {{date}}',
+    '{{ Time }} {{other}}',
+    '',
+    { title: 'Journal Mar 8', bodyMarkdown: '14:05 {{other}}' },
+  ],
   ['Meeting', '{{title}}', '$& {{date}}', { title: '$& {{date}}', bodyMarkdown: '$& {{date}}' }],
   ['Call with {{title}}', '{{title}} said', 'Ana', { title: 'Call with Ana', bodyMarkdown: 'Ana said' }],
   ['Meeting', '{{title}}', '', { title: 'Meeting', bodyMarkdown: 'Meeting' }],

@@ -1,6 +1,11 @@
 import { isCodeFence } from '../notes/markdown/code-blocks.ts';
 import { toPlainText } from '../notes/markdown/to-plain-text.ts';
-import { findMatches, highlightMatches, type HighlightedText } from './highlight-matches.ts';
+import {
+  findLiteralMatches,
+  findMatches,
+  highlightMatches,
+  type HighlightedText,
+} from './highlight-matches.ts';
 import type { SearchQuery } from './parse-search-query.ts';
 
 /** The number of characters at the start of a body that `createPreview` reads. */
@@ -38,9 +43,19 @@ function cutAroundMatch(line: string, query: SearchQuery): string | null {
   return `…${sliceCharacters(line, wordStart, wordStart + SNIPPET_LENGTH)}`;
 }
 
-/** Returns the text around the first match in `markdown`, or its start when only the title matches. */
+/** Tries a literal match first, because that needs no folding of the text. */
+function findMatchingLine(markdown: string, query: SearchQuery): string {
+  const [match] = findLiteralMatches(markdown, query, 1);
+  if (match === undefined) {
+    return markdown.split('\n').find((line) => findMatches(line, query, 1).length > 0) ?? '';
+  }
+  const lineEnd = markdown.indexOf('\n', match.to);
+  return markdown.slice(markdown.lastIndexOf('\n', match.from) + 1, lineEnd === -1 ? undefined : lineEnd);
+}
+
+/** Returns the text around a match in `markdown`, or its start when only the title matches. */
 export function createSnippet(markdown: string, query: SearchQuery): HighlightedText {
-  const line = markdown.split('\n').find((text) => findMatches(text, query, 1).length > 0) ?? '';
+  const line = findMatchingLine(markdown, query);
   // The plain text has no match when the match is in a link's destination.
   const text = cutAroundMatch(toPlainText(line), query) ?? cutAroundMatch(line, query);
   return text === null ? { text: createPreview(markdown), matches: [] } : highlightMatches(text, query);

@@ -1,6 +1,7 @@
 import { foldText, hasUnspacedCharacter } from './normalize-search-text.ts';
 import type { SearchQuery } from './parse-search-query.ts';
 
+const MAX_HIGHLIGHT_COUNT = 10;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 export interface TextRange {
@@ -14,10 +15,10 @@ export interface HighlightedText {
   matches: TextRange[];
 }
 
-function isTokenStart(foldedText: string, index: number): boolean {
+function isTokenStart(text: string, index: number): boolean {
   return (
-    !WORD_CHARACTER_PATTERN.test(foldedText.charAt(index - 1)) ||
-    hasUnspacedCharacter(foldedText.slice(index - 1, index + 1))
+    !WORD_CHARACTER_PATTERN.test(text.charAt(index - 1)) ||
+    hasUnspacedCharacter(text.slice(index - 1, index + 1))
   );
 }
 
@@ -36,20 +37,30 @@ function toOriginalOffset(text: string, foldedOffset: number): number {
   return low;
 }
 
-/** Returns the first `maxCount` ranges of `text` that match a term, by the rules of the search index. */
-export function findMatches(text: string, { termPattern }: SearchQuery, maxCount: number): TextRange[] {
-  const foldedText = foldText(text);
+/** Returns the first `maxCount` ranges of `text` that differ from a term at most in case. */
+export function findLiteralMatches(
+  text: string,
+  { termPattern }: SearchQuery,
+  maxCount: number,
+): TextRange[] {
   const matches: TextRange[] = [];
   termPattern.lastIndex = 0;
   while (matches.length < maxCount) {
-    const match = termPattern.exec(foldedText);
+    const match = termPattern.exec(text);
     if (match === null) {
       break;
     }
-    if (isTokenStart(foldedText, match.index)) {
+    if (isTokenStart(text, match.index)) {
       matches.push({ from: match.index, to: termPattern.lastIndex });
     }
   }
+  return matches;
+}
+
+/** Returns the first `maxCount` ranges of `text` that match a term, by the rules of the search index. */
+export function findMatches(text: string, query: SearchQuery, maxCount: number): TextRange[] {
+  const foldedText = foldText(text);
+  const matches = findLiteralMatches(foldedText, query, maxCount);
   if (foldedText.length === text.length) {
     return matches;
   }
@@ -58,8 +69,6 @@ export function findMatches(text: string, { termPattern }: SearchQuery, maxCount
     to: toOriginalOffset(text, to),
   }));
 }
-
-const MAX_HIGHLIGHT_COUNT = 10;
 
 export function highlightMatches(text: string, query: SearchQuery): HighlightedText {
   return { text, matches: findMatches(text, query, MAX_HIGHLIGHT_COUNT) };

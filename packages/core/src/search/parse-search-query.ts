@@ -11,7 +11,7 @@ const TOKEN_SEPARATOR = String.raw`[\s!-/:-@[-\x60{-~\u2000-\u206F\u3000-\u3004\
 export interface SearchQuery {
   /** An FTS5 expression in which every term is a prefix phrase. */
   matchExpression: string;
-  /** A global pattern that matches any term in the output of `foldText`. */
+  /** A global pattern that matches any term in text without accents. */
   termPattern: RegExp;
 }
 
@@ -28,6 +28,6 @@ export function parseSearchQuery(text: string): SearchQuery | null {
     .sort((left, right) => right.length - left.length);
   return {
     matchExpression: terms.map((tokens) => `"${tokens.join(' ')}"*`).join(' '),
-    termPattern: new RegExp(alternatives.join('|'), 'g'),
+    termPattern: new RegExp(alternatives.join('|'), 'gi'),
   };
 }

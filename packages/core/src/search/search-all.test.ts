@@ -66,7 +66,9 @@ test('no query is a syntax error', async () => {
   const syntaxUnit = fc.constantFrom(...'"\'*^:(){}[]+-.\\ a会\0\uD800', 'AND', 'NEAR');
   const queries = fc.oneof(fc.string({ unit: syntaxUnit }), fc.string({ unit: 'binary' }));
 
-  await fc.assert(fc.asyncProperty(queries, async (text) => Array.isArray(await searchAll(context, { text }))));
+  await fc.assert(
+    fc.asyncProperty(queries, async (text) => Array.isArray(await searchAll(context, { text }))),
+  );
 });
 
 describe('with a note, a log, a completed task and an event', () => {
@@ -78,7 +80,12 @@ describe('with a note, a log, a completed task and an event', () => {
   });
 
   test('one query finds all of them', async () => {
-    expect((await searchTitles('landlord')).sort()).toEqual(['2027-03-08', 'Lease', 'Pay the landlord', 'Viewing']);
+    expect((await searchTitles('landlord')).sort()).toEqual([
+      '2027-03-08',
+      'Lease',
+      'Pay the landlord',
+      'Viewing',
+    ]);
   });
 
   test('a match in the title ranks first', async () => {
@@ -114,7 +121,14 @@ test.each([
 
 test('a task is found by one of its steps', async () => {
   const task = await createTask(context, { title: 'Pack' });
-  const step = { id: context.createId(), taskId: task.id, title: 'Passport', done: false, order: 0, deleted: false };
+  const step = {
+    id: context.createId(),
+    taskId: task.id,
+    title: 'Passport',
+    done: false,
+    order: 0,
+    deleted: false,
+  };
   await insertEntities(context, 'steps', [step]);
 
   expect(await searchTitles('passport')).toEqual(['Pack']);

@@ -11,50 +11,38 @@ import { selectTopMatches } from './select-top-matches.ts';
 
 const DEFAULT_LIMIT = 50;
 
-async function searchTasks(
-  { database }: CoreContext,
+// The queries are SQL text, because building them with the query builder takes longer than running them.
+
+type ResultRow<Result> = Omit<Result, 'title' | 'snippet'> & { title: string; body: string };
+
+function highlightRow<Row extends { title: string; body: string }>(
+  { title, body, ...fields }: Row,
   query: SearchQuery,
-  limit: number,
-): Promise<TaskResult[]> {
-  const rows = await database
-    .selectFrom(selectTopMatches('task', query, { limit }))
-    .innerJoin('tasks', 'tasks.id', 'entityId')
-    .select(['id', 'title', taskSearchBodyColumn, 'status', 'dueDate', 'score'])
-    .orderBy('status', 'desc')
-    .orderBy('dueDate', 'desc')
-    .execute();
-  return rows.map(({ title, body, ...fields }) => ({
-    ...fields,
-    kind: 'task',
-    title: highlightMatches(title, query),
-    snippet: createSnippet(body, query),
-  }));
+) {
+  return { ...fields, title: highlightMatches(title, query), snippet: createSnippet(body, query) };
+}
+
+async function searchTasks(context: CoreContext, query: SearchQuery, limit: number): Promise<TaskResult[]> {
+  const { rows } = await sql<ResultRow<TaskResult>>`
+    select 'task' as kind, id, title, ${taskSearchBodyColumn}, status, dueDate, score
+    from ${selectTopMatches('task', query, { limit })} join tasks on tasks.id = entityId
+    order by status desc, dueDate desc`.execute(context.database);
+  return rows.map((row) => highlightRow(row, query));
 }
 
 /** A recurring event is one result: its next occurrence or, when none remains, its last. */
 async function searchEvents(context: CoreContext, query: SearchQuery, limit: number): Promise<EventResult[]> {
   const now = context.clock.getNow().toISOString();
-  // Upcoming occurrences have negative values that rise with `start`; past ones have their age in days.
-  const distance = sql`iif("end" > ${now}, -1 / julianday(start), julianday(${now}) - julianday(start))`;
-  const rows = await context.database
-    .selectFrom(selectTopMatches('event', query, {}))
-    .innerJoin('events', 'events.id', 'entityId')
-    .innerJoin('calendars', 'calendars.id', 'calendarId')
-    .select(['events.id', 'title', 'location', 'description', 'start', 'allDay', 'score'])
-    // SQLite takes the other columns of a group from the row that has the minimum.
-    .select(sql`min(${distance})`.as('distance'))
-    .where('visible', '=', true)
-    .groupBy(sql`coalesce(seriesKey, events.id)`)
-    .orderBy('score')
-    .orderBy('distance')
-    .limit(limit)
-    .execute();
-  return rows.map(({ title, location, description, distance, ...fields }) => ({
-    ...fields,
-    kind: 'event',
-    title: highlightMatches(title, query),
-    snippet: createSnippet([location, description].join('\n'), query),
-  }));
+  // Upcoming occurrences have a negative distance that rises with start; past ones have their age in days.
+  // SQLite takes the other columns of a group from the row that has the minimum.
+  const { rows } = await sql<ResultRow<EventResult>>`
+    select 'event' as kind, id, title, concat_ws(char(10), location, description) as body, start, allDay, score,
+      min(iif("end" > ${now}, -1 / julianday(start), julianday(${now}) - julianday(start))) as distance
+    from ${selectTopMatches('event', query, {})} join events on events.id = entityId
+    where (select visible from calendars where calendars.id = calendarId)
+    group by coalesce(seriesKey, id)
+    order by score, distance limit ${limit}`.execute(context.database);
+  return rows.map((row) => highlightRow(row, query));
 }
 
 const SEARCH_FUNCTIONS = { note: searchNotes, task: searchTasks, event: searchEvents };

@@ -9,6 +9,8 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { TextButton } from '../../ui/text-button';
 import type { NewNoteKind } from '../notes/note-navigation';
+import { ReadOnlyBanner } from '../subscription/read-only-banner';
+import { useIsReadOnly } from '../subscription/use-subscription';
 import { Backlinks } from './backlinks';
 import { EditorHost } from './editor-host';
 import { EditorToolbar } from './editor-toolbar';
@@ -29,7 +31,7 @@ interface NoteEditorProps {
 
 export function NoteEditor({ note, isStored, newNoteKind, targetLineId }: NoteEditorProps) {
   const { createId } = useAccount();
-  const isReadOnly = note.deleted;
+  const isReadOnly = useIsReadOnly() || note.deleted;
   const { editor, editorRef, editorKey } = useEditorHandle();
   const { buffer, hasSaveFailed } = useEditorBuffer(note.id, newNoteKind, editor.applyExternalEdit);
   const actions = useEditorActions(note.id);
@@ -77,6 +79,7 @@ export function NoteEditor({ note, isStored, newNoteKind, targetLineId }: NoteEd
   return (
     <Screen footer={renderFooter()}>
       <Stack.Screen options={{ headerRight: renderHeaderButtons }} />
+      <ReadOnlyBanner />
       <NoteBanner note={note} hasSaveFailed={hasSaveFailed} onRetry={() => void buffer.flushText()} />
       <NoteTitleInput
         note={note}

@@ -14,7 +14,9 @@ const id = getDailyLogId('2027-03-08');
 const EDITED_AT = '2027-03-01T08:00:00.000Z';
 
 async function openNote() {
-  const app = await renderApp({ seed: (context) => createNote(context, { id, bodyMarkdown: 'Plan\n', editedAt: EDITED_AT }) });
+  const app = await renderApp({
+    seed: (context) => createNote(context, { id, bodyMarkdown: 'Plan\n', editedAt: EDITED_AT }),
+  });
   await act(async () => router.push(`/note/${id}`));
   return { ...app, editor: await connectEditor() };
 }
@@ -75,7 +77,10 @@ test('a log entry merges with text that is not saved yet', async () => {
 
 describe('after the WebView process is terminated', () => {
   async function restartEditor(editor) {
-    await fireEvent(editor.webView, Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone');
+    await fireEvent(
+      editor.webView,
+      Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone',
+    );
     return connectEditor();
   }
 
@@ -103,7 +108,9 @@ describe('when a save fails', () => {
     const app = await openNote();
     context = app.context;
     app.services.reportError.mockImplementation();
-    await sql`create trigger failWrite before update on notes begin select raise(abort, 'disk full'); end`.execute(context.database);
+    await sql`create trigger failWrite before update on notes begin select raise(abort, 'disk full'); end`.execute(
+      context.database,
+    );
     await app.editor.appendText('bring keys');
     await screen.findByText('Your latest changes aren’t saved.');
   });

@@ -12,7 +12,8 @@ const id = '0d3f6c1a-52b7-4e0c-8a19-7c4e2b9d5f60';
 async function openNote(fields = {}, query = '') {
   const { context } = await renderApp({
     url: `/note/${id}${query}`,
-    seed: (seedContext) => createNote(seedContext, { id, title: 'Trip plan', bodyMarkdown: 'Lisbon', ...fields }),
+    seed: (seedContext) =>
+      createNote(seedContext, { id, title: 'Trip plan', bodyMarkdown: 'Lisbon', ...fields }),
   });
   return { context, editor: await connectEditor() };
 }
@@ -20,7 +21,10 @@ async function openNote(fields = {}, query = '') {
 test('the editor receives the system font scale and the line to reveal', async () => {
   const { editor } = await openNote({}, '?line=k3x9q2');
 
-  expect(editor.props).toMatchObject({ fontSize: 16 * Dimensions.get('window').fontScale, targetLineId: 'k3x9q2' });
+  expect(editor.props).toMatchObject({
+    fontSize: 16 * Dimensions.get('window').fontScale,
+    targetLineId: 'k3x9q2',
+  });
 });
 
 test('the props, which are resent on each render, do not contain the text', async () => {

@@ -15,8 +15,16 @@ describe('the list', () => {
     renderApp({
       url: '/notes',
       async seed(context) {
-        await createNote(context, { title: 'Note A', bodyMarkdown: 'Lisbon #travel', editedAt: '2027-03-02T08:00:00.000Z' });
-        await createNote(context, { title: 'Note B', bodyMarkdown: 'leeks', editedAt: '2027-03-01T08:00:00.000Z' });
+        await createNote(context, {
+          title: 'Note A',
+          bodyMarkdown: 'Lisbon #travel',
+          editedAt: '2027-03-02T08:00:00.000Z',
+        });
+        await createNote(context, {
+          title: 'Note B',
+          bodyMarkdown: 'leeks',
+          editedAt: '2027-03-01T08:00:00.000Z',
+        });
         await createNote(context, { title: 'Note C', archived: true, editedAt: '2027-03-01T08:00:00.000Z' });
       },
     }),

@@ -10,7 +10,10 @@ test.each([
   ['task', createTask],
 ])('a restored %s leaves Trash and is searchable again', async (kind, createItem) => {
   const fields = { title: 'Lease', deleted: true, deletedAt: '2027-03-07T08:00:00.000Z' };
-  const { context } = await renderApp({ url: '/trash', seed: (seedContext) => createItem(seedContext, fields) });
+  const { context } = await renderApp({
+    url: '/trash',
+    seed: (seedContext) => createItem(seedContext, fields),
+  });
 
   await pressButton('Restore Lease');
 

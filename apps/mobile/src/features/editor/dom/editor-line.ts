@@ -48,7 +48,9 @@ export interface EditorLine {
 
 export function parseEditorLine(state: EditorState, { from, to, text, number }: Line): EditorLine {
   const index = number - 1;
-  const block = state.field(codeBlocksField).find(({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex);
+  const block = state
+    .field(codeBlocksField)
+    .find(({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex);
   const isCode = block !== undefined;
   const writtenId = getLineId(text);
   const lineId = writtenId !== null && state.field(taskLineIdsField).has(writtenId) ? writtenId : null;
