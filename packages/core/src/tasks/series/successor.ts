@@ -63,7 +63,7 @@ async function restoreSuccessor(
 ): Promise<void> {
   const removedHash = await getDeviceState(transaction, getRemovalKey(successor));
   await setDeviceState(transaction, getRemovalKey(successor), null);
-  const isPurged = successor.deletedAt === null;
+  const isPurged = successor.deletedAt === null && successor.notes === '';
   if (isPurged || removedHash === (await hashTaskText(transaction, successor))) {
     await updateEntity(transaction, 'tasks', successor.id, fields);
     await copySteps(transaction, task);

@@ -11,6 +11,7 @@ import { CardItem, getCardPosition } from '../../../ui/card-item';
 import { IconButton } from '../../../ui/icon-button';
 import { MenuSheet } from '../../../ui/menu-sheet';
 import { getDropIndex, getRowShift, type Drag } from './drag';
+import { DragPressGuard } from './drag-press-guard';
 
 // Below the distance at which the surrounding scroll view takes the touch.
 const ACTIVATION_DISTANCE = 4;
@@ -89,12 +90,14 @@ export function ReorderableRow({
           {menuItems.length > 0 && (
             <GestureDetector gesture={pan}>
               <View collapsable={false}>
-                <IconButton
-                  icon={GripVertical}
-                  label={`Reorder ${label}`}
-                  color="outline"
-                  onPress={() => setIsMenuOpen(true)}
-                />
+                <DragPressGuard>
+                  <IconButton
+                    icon={GripVertical}
+                    label={`Reorder ${label}`}
+                    color="outline"
+                    onPress={() => setIsMenuOpen(true)}
+                  />
+                </DragPressGuard>
               </View>
             </GestureDetector>
           )}

@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../../platform/use-services';
 import type { IconAction } from '../../../ui/icon-button';
 import { spacing, useTheme, type ColorName } from '../../../ui/theme';
+import { DragPressGuard } from './drag-press-guard';
 
 const ACTIVATION_DISTANCE = 16;
 const TRIGGER_DISTANCE = 80;
@@ -110,7 +111,9 @@ export function SwipeRow({
       <View collapsable={false}>
         <SwipeBackground action={rightSwipeAction} direction={1} offset={offset} />
         <SwipeBackground action={leftSwipeAction} direction={-1} offset={offset} />
-        <Animated.View style={[{ backgroundColor: colors.surface }, animatedStyle]}>{children}</Animated.View>
+        <Animated.View style={[{ backgroundColor: colors.surface }, animatedStyle]}>
+          <DragPressGuard>{children}</DragPressGuard>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
