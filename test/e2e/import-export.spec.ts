@@ -53,6 +53,17 @@ test('acceptance 8: a second import of a directory marks every item as a duplica
   await expect(page.getByRole('button', { name: /^Import \d/ })).toHaveCount(0);
 });
 
+test('Done opens the imported notes', async ({ page }) => {
+  await signIn(page);
+  await previewImport(page, 'markdown', 'Choose a folder', writeVault());
+  await confirmImport(page, 'Added 2 notes');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page).toHaveURL('/notes');
+  await expect(page.getByText('Water the plants')).toBeVisible();
+});
+
 test('acceptance 12: the download has one .md file per note and a tasks file', async ({ page }) => {
   await signIn(page);
   await previewImport(page, 'markdown', 'Choose a folder', writeVault());

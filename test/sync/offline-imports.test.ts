@@ -5,7 +5,9 @@ import { test } from './fixtures.ts';
 
 async function importFiles(client) {
   await importTestFiles(client, 'markdown', { 'Plan.md': 'Water the plants\nBuy soil' });
-  await importTestFiles(client, 'todoist', { 'Home.csv': 'TYPE,CONTENT,INDENT\ntask,Pay rent,1\ntask,Log in,2' });
+  await importTestFiles(client, 'todoist', {
+    'Home.csv': 'TYPE,CONTENT,INDENT\ntask,Pay rent,1\ntask,Log in,2',
+  });
 }
 
 test('two offline devices that import the same files end with one copy', async ({ phone, laptop }) => {

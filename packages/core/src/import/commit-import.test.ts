@@ -59,7 +59,12 @@ test('an item that arrives after the preview is skipped', async () => {
 
   const summary = await commitImport(context, { source: 'markdown', ...preview });
 
-  expect(summary).toMatchObject({ addedNoteCount: 1, addedTaskCount: 0, duplicateCount: 1, isCancelled: false });
+  expect(summary).toMatchObject({
+    addedNoteCount: 1,
+    addedTaskCount: 0,
+    duplicateCount: 1,
+    isCancelled: false,
+  });
 });
 
 test('importing again after a cancellation adds only the rest', async () => {
@@ -97,6 +102,15 @@ test.each(['taskLists', 'tasks', 'steps'])('two devices give imported %s the sam
 
   expect(await listIds(first, table)).toHaveLength(1);
   expect(await listIds(second, table)).toEqual(await listIds(first, table));
+});
+
+test('tasks without a creation time keep the order of their file', async () => {
+  const context = await createTestContext();
+
+  await importTestFiles(context, 'todoist', { 'Home.csv': 'TYPE,CONTENT\ntask,D\ntask,A\ntask,C\ntask,B' });
+
+  const tasks = await context.database.selectFrom('tasks').select('title').orderBy('createdAt').execute();
+  expect(tasks.map(({ title }) => title)).toEqual(['D', 'A', 'C', 'B']);
 });
 
 test('list names that differ in case give one list', async () => {

@@ -86,10 +86,10 @@ export async function commitImport(
       const resolveListId = createListIdResolver(transaction);
       for (const batch of splitItems(transactionItems, BATCH_LIMITS)) {
         for (const { id } of await storeBatch(transaction, batch, resolveListId)) {
- addedIds.add(id);
-}
-processedCount += batch.length;
-onProgress?.(processedCount);
+          addedIds.add(id);
+        }
+        processedCount += batch.length;
+        onProgress?.(processedCount);
       }
     });
     // Timers stop in a background app, so no transaction is left open across one.

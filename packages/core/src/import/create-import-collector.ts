@@ -59,7 +59,9 @@ export function createImportCollector({ now, timeZone, signal }: CollectorOption
     addNoteDraft: (draft) => addNote(buildImportedNote(draft, now)),
     async addTaskDrafts(drafts) {
       for (const draft of drafts) {
-        await addTask(buildImportedTask(draft, now));
+        // Lists sort by createdAt, so ascending defaults keep the order of the source.
+        const defaultCreatedAt = new Date(now.getTime() + result.tasks.length).toISOString();
+        await addTask(buildImportedTask(draft, defaultCreatedAt));
       }
     },
   };

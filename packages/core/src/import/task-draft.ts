@@ -71,12 +71,15 @@ function splitTitle(text: string): { title: string; overflow: string } {
   return { title: title.trimEnd(), overflow: fullTitle.slice(title.length) };
 }
 
-export function buildImportedTask({ paragraphs, ...draft }: TaskDraft, now: Date): ImportedTask {
+export function buildImportedTask(
+  { paragraphs, ...draft }: TaskDraft,
+  defaultCreatedAt: Instant,
+): ImportedTask {
   const id = getImportedItemId(draft.importKey);
   const { title, overflow } = splitTitle(draft.title);
   const steps = draft.steps.map((step) => ({ ...splitTitle(step.title), done: step.done }));
   const listName = truncateText(collapseWhitespace(draft.listName ?? ''), MAX_LIST_NAME_LENGTH).trimEnd();
-  const createdAt = draft.createdAt ?? now.toISOString();
+  const createdAt = draft.createdAt ?? defaultCreatedAt;
   const isRepeating = draft.repeatRule !== null;
   return {
     ...draft,

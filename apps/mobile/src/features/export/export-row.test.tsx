@@ -4,6 +4,7 @@ import { createTask } from '@planner/core/tasks/create-task';
 import { createTestServices } from '@planner/test/create-test-services';
 import { renderApp } from '@planner/test/render-app';
 import { pressButton } from '@planner/test/screen-actions';
+import { EXPIRED_TRIAL } from '@planner/test/test-subscriptions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
@@ -29,7 +30,7 @@ test('acceptance 12: the archive has one .md file per note and a tasks file', as
 test('an account with an expired subscription can export', async () => {
   const entries = await exportFromSettings(async (context) => {
     await createNote(context, { title: 'Plan' });
-    await cacheSubscription(context, { state: 'expired', expiresAt: '2027-01-01T00:00:00.000Z', isAutoRenewing: false, store: null, plan: null });
+    await cacheSubscription(context, EXPIRED_TRIAL);
   });
 
   expect(Object.keys(entries)).toContain('notes/Plan.md');

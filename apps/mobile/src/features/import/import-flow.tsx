@@ -1,4 +1,6 @@
 import { usePreventRemove } from 'expo-router';
+import { openPaywall } from '../subscription/open-paywall';
+import { useIsReadOnly } from '../subscription/use-subscription';
 import { ChooseFilesStep } from './choose-files-step';
 import { PreviewStep } from './preview-step';
 import { ProgressStep } from './progress-step';
@@ -8,6 +10,7 @@ import { useImportFlow } from './use-import-flow';
 
 export function ImportFlow({ option }: { option: SourceOption }) {
   const { state, loadPreview, importSelection, cancelImport, resetFlow } = useImportFlow(option.source);
+  const isReadOnly = useIsReadOnly();
   // Going back acts as Cancel, so the user always sees how much was added.
   usePreventRemove(state.status === 'importing', cancelImport);
 
@@ -17,7 +20,7 @@ export function ImportFlow({ option }: { option: SourceOption }) {
         <ChooseFilesStep
           option={option}
           errorMessage={state.errorMessage}
-          onLoad={(load) => void loadPreview(load)}
+          onLoad={(load) => (isReadOnly ? openPaywall() : void loadPreview(load))}
         />
       );
     case 'reading':

@@ -1,6 +1,8 @@
+import { cacheSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { createTestServices } from '@planner/test/create-test-services';
 import { renderApp } from '@planner/test/render-app';
 import { pressButton } from '@planner/test/screen-actions';
+import { EXPIRED_TRIAL } from '@planner/test/test-subscriptions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -106,6 +108,17 @@ test('files past the size limit are refused with the limit named', async () => {
   await pressButton('Choose files');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/up to 2 GB/);
+});
+
+test('a read-only account gets the paywall before it picks files', async () => {
+  await renderApp({
+    url: '/import?source=evernote',
+    seed: (context) => cacheSubscription(context, EXPIRED_TRIAL),
+  });
+
+  await pressButton('Choose files');
+
+  expect(await screen.findByRole('heading', { name: 'Your trial has ended' })).toBeOnTheScreen();
 });
 
 test('a dismissed picker returns to the instructions', async () => {

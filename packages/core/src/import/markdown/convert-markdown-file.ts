@@ -98,6 +98,9 @@ export function convertMarkdownFile(
 
   const leadingHeading = splitLeadingHeading(body);
   const title = getScalar(properties, 'title') || leadingHeading.heading || name;
+  if (title === name && name.includes('\uFFFD')) {
+    warnings.push('The zip doesn’t store this file’s name as UTF-8, so the title lost some letters.');
+  }
   const content = title === leadingHeading.heading ? leadingHeading.body : body;
   const note = {
     importKey: createImportKey('markdown', [name, yaml, body.trim()]),

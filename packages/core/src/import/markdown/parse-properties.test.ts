@@ -3,7 +3,13 @@ import { parseSimpleProperties, parseYamlProperties } from './parse-properties.t
 
 const scalar = fc.string({ unit: fc.constantFrom(...'aaaaab1111  ::-.,/+"#\\\t\'[é'), maxLength: 4 });
 const line = fc
-  .tuple(fc.constantFrom('a: ', 'b: ', 'A: ', 'c?: ', 'd:', 'e:\n  - ', '  - ', '  '), fc.oneof(scalar, scalar.map((text) => `"${text}"`)))
+  .tuple(
+    fc.constantFrom('a: ', 'b: ', 'A: ', 'c?: ', 'd:', 'e:\n  - ', '  - ', '  '),
+    fc.oneof(
+      scalar,
+      scalar.map((text) => `"${text}"`),
+    ),
+  )
   .map(([prefix, value]) => `${prefix}${value}\n`);
 
 test('parseSimpleProperties agrees with the YAML parser on every input that it accepts', () => {

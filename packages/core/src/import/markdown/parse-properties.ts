@@ -21,7 +21,9 @@ export function parseSimpleProperties(yaml: string): Properties | null {
   const properties: Properties = new Map();
   let openList: { key: string; items: string[] } | null = null;
   for (const line of yaml.replace(/\n$/, '').split('\n')) {
-    const item = line.startsWith(LIST_ITEM_PREFIX) ? parseSimpleScalar(line.slice(LIST_ITEM_PREFIX.length)) : null;
+    const item = line.startsWith(LIST_ITEM_PREFIX)
+      ? parseSimpleScalar(line.slice(LIST_ITEM_PREFIX.length))
+      : null;
     if (item !== null && openList !== null) {
       openList.items.push(item);
       properties.set(openList.key, openList.items);

@@ -78,8 +78,8 @@ export function convertTaskDatabase(
       priority: Math.max(priority, 0),
       status: isRowDone(row) ? 'done' : 'open',
       paragraphs: [notes],
-      createdAt: createdAt ?? page?.exportedAt ?? null,
-      completedAt,
+      createdAt,
+      completedAt: completedAt ?? createdAt ?? page?.exportedAt ?? null,
       warnings: listAttachmentWarnings(notes),
     });
     applyDueDate(draft, row.getCell(dueColumn), dateContext);
