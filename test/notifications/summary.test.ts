@@ -16,6 +16,7 @@ const listIds = (device) => device.listSummaries().map(({ id }) => id);
 
 test('a phone and a browser get the counts and the first event in their own clock format', async () => {
   const { client, uploadChanges, addDevice } = await startAccount(server);
+  // The fake calendar has an all-day event, Dentist at 16:30 and a run at 18:30.
   await client.api.call(connectICloudEndpoint, {
     username: 'user@example.com',
     password: 'secret',

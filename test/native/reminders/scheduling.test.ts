@@ -87,6 +87,16 @@ test('an unchanged reminder is not scheduled again', async () => {
   expect(system.scheduleCount).toBe(0);
 });
 
+test('a reminder that the system discards is not rescheduled in a loop', async () => {
+  const { emitForeground } = await startPhone({ tasks: [{ dueTime: '10:15' }] });
+  system.pending.clear();
+  const storeRequest = jest.spyOn(system.pending, 'set').mockImplementationOnce(() => system.pending);
+
+  await emitForeground();
+
+  expect(storeRequest).toHaveBeenCalledTimes(1);
+});
+
 test('a reminder that the system delays is not canceled', async () => {
   const { emitForeground } = await startPhone({ tasks: [{ dueTime: '10:15' }] });
   jest.setSystemTime(new Date(`${TODAY}T10:08:00Z`));

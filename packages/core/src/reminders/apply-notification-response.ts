@@ -1,7 +1,7 @@
 import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { completeTask } from '../tasks/complete-task.ts';
-import { MINUTE_MS } from '../time/durations.ts';
+import { DAY_MS, MINUTE_MS } from '../time/durations.ts';
 import { getReminderTaskId, type NotificationResponse } from './local-notification.ts';
 import { isTaskOpen } from './select-open-tasks.ts';
 
@@ -9,6 +9,14 @@ export const SNOOZE_MINUTES = 10;
 
 /** `obsolete`: the notification is not the reminder of an open task. */
 export type ResponseOutcome = 'applied' | 'duplicate' | 'obsolete';
+
+async function snoozeReminder({ database, clock }: CoreContext, taskId: string): Promise<void> {
+  const nowMs = clock.getNow().getTime();
+  const fireAt = new Date(nowMs + SNOOZE_MINUTES * MINUTE_MS).toISOString();
+  const cutoff = new Date(nowMs - DAY_MS).toISOString();
+  await database.deleteFrom('snoozes').where('fireAt', '<', cutoff).execute();
+  await database.replaceInto('snoozes').values({ taskId, fireAt }).execute();
+}
 
 /** Applies Snooze or Done exactly once, although a background task, a listener and a launch can each deliver it. */
 export function applyNotificationResponse(
@@ -33,8 +41,7 @@ export function applyNotificationResponse(
     if (action === 'done') {
       await completeTask(transaction, taskId);
     } else if (action === 'snooze') {
-      const fireAt = new Date(now.getTime() + SNOOZE_MINUTES * MINUTE_MS).toISOString();
-      await transaction.database.replaceInto('snoozes').values({ taskId, fireAt }).execute();
+      await snoozeReminder(transaction, taskId);
     }
     return 'applied';
   });

@@ -26,7 +26,10 @@ export async function getLocalSummaryDate(context: CoreContext): Promise<LocalDa
   return summary?.id.slice(SUMMARY_ID_PREFIX.length) ?? null;
 }
 
-/** Records changes to the system's pending notifications, and deletes records older than RETENTION_MS. */
+/**
+ * Records changes to the system's pending notifications, and deletes records older than RETENTION_MS.
+ * It must not write a table whose changes start a reconciliation.
+ */
 export function recordScheduleChanges(
   context: CoreContext,
   { scheduled, canceledIds }: { scheduled: LocalNotification[]; canceledIds: string[] },
@@ -37,7 +40,6 @@ export function recordScheduleChanges(
       .deleteFrom('scheduledNotifications')
       .where((eb) => eb('id', 'in', canceledIds).or('fireAt', '<', cutoff))
       .execute();
-    await database.deleteFrom('snoozes').where('fireAt', '<', cutoff).execute();
     await database.deleteFrom('handledNotifications').where('handledAt', '<', cutoff).execute();
     if (scheduled.length > 0) {
       const rows = scheduled.map(({ id, fireAt }) => ({ id, fireAt }));

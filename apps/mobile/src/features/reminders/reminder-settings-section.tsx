@@ -5,13 +5,13 @@ import { MenuSheet } from '../../ui/menu-sheet';
 import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { SwitchRow } from '../../ui/switch-row';
+import { useGetSettingsQuery, useUpdateSettingsMutation } from '../settings/settings-api';
 import { NotificationPermissionRow } from './notification-permission-row';
-import { useGetReminderSettingsQuery, useUpdateReminderSettingsMutation } from './reminders-api';
 import { SummaryTimeRow } from './summary-time-row';
 
 export function ReminderSettingsSection() {
-  const { data: settings } = useGetReminderSettingsQuery();
-  const [updateSettings] = useUpdateReminderSettingsMutation();
+  const { data: settings } = useGetSettingsQuery();
+  const [updateSettings] = useUpdateSettingsMutation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (settings === undefined) {

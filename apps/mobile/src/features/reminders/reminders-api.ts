@@ -1,18 +1,11 @@
-import { getSettings } from '@planner/core/settings/get-settings';
-import { updateSettings } from '@planner/core/settings/update-settings';
 import type { Account } from '../../account/open-account';
 import { createQueryFn } from '../../store/create-query-fn';
-import { getTableTags, localApi } from '../../store/local-api';
+import { localApi } from '../../store/local-api';
 import { remoteApi } from '../../store/remote-api';
 import { handleResponse } from './handle-response';
 
 export const remindersApi = localApi.injectEndpoints({
   endpoints: (build) => ({
-    getReminderSettings: build.query({
-      queryFn: createQueryFn(getSettings),
-      providesTags: getTableTags('settings'),
-    }),
-    updateReminderSettings: build.mutation({ queryFn: createQueryFn(updateSettings) }),
     handleNotificationResponse: build.mutation({ queryFn: createQueryFn(handleResponse) }),
   }),
 });
@@ -31,5 +24,3 @@ export const permissionApi = remoteApi.injectEndpoints({
     requestNotificationPermission: build.mutation({ queryFn: createQueryFn(requestPermission) }),
   }),
 });
-
-export const { useGetReminderSettingsQuery, useUpdateReminderSettingsMutation } = remindersApi;

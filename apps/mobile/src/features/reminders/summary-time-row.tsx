@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Row } from '../../ui/row';
+import { useGetSettingsQuery, useUpdateSettingsMutation } from '../settings/settings-api';
 import { DateTimePicker } from '../time/date-time-picker';
 import { useFormatters } from '../time/time-hooks';
-import { useGetReminderSettingsQuery, useUpdateReminderSettingsMutation } from './reminders-api';
 
 const TITLE = 'Summary time';
 
 export function SummaryTimeRow() {
-  const time = useGetReminderSettingsQuery().data?.morningSummaryTime;
-  const [updateSettings] = useUpdateReminderSettingsMutation();
+  const time = useGetSettingsQuery().data?.morningSummaryTime;
+  const [updateSettings] = useUpdateSettingsMutation();
   const { formatTime } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
