@@ -13,7 +13,7 @@ function renderOnboarding({ subscription = NO_SUBSCRIPTION, trialRoute = () => T
       '/api/subscription': () => subscription,
       '/api/subscription/trial': trialRoute,
     }),
-    notifications: createFakeNotifications('undetermined'),
+    notifications: { ...createFakeNotifications('undetermined'), requestPermission: jest.fn() },
   });
   return renderApp({ url, services });
 }
@@ -61,7 +61,7 @@ test('Skip all starts the trial and says so', async () => {
   expect(await screen.findByText('Your 7-day free trial has started.')).toBeOnTheScreen();
 });
 
-test('the second step requests the notification permission', async () => {
+test('Allow notifications in the second step requests the permission', async () => {
   const { services } = await renderOnboarding();
 
   await pressButton('Next');
