@@ -1,1 +1,10 @@
-export { TabsLayout as default } from '../../../navigation/tabs-layout';
+import { OnboardingGuard } from '../../../features/onboarding/onboarding-guard';
+import { TabsLayout } from '../../../navigation/tabs-layout';
+
+export default function GuardedTabsLayout() {
+  return (
+    <OnboardingGuard>
+      <TabsLayout />
+    </OnboardingGuard>
+  );
+}
