@@ -26,6 +26,7 @@ test('two tabs that write at the same time both show every entry', async ({ page
   await context.route('**/api/**', (route) => route.abort());
   const secondPage = await context.newPage();
   await secondPage.goto('/');
+  await secondPage.getByText('Nothing logged').waitFor();
 
   for (const index of [1, 2, 3]) {
     await Promise.all([addLogEntry(page, `entry a${index}`), addLogEntry(secondPage, `entry b${index}`)]);

@@ -5,6 +5,8 @@ import initializeSqlite from './sqlite/index.mjs';
 const LOCK_NAME = 'sqlite';
 const IDLE_TIMEOUT_MS = 50;
 const MAX_LOCK_DURATION_MS = 1000;
+const MAX_OPEN_ATTEMPTS = 50;
+const OPEN_RETRY_DELAY_MS = 100;
 
 const fileName = `/${self.name}`;
 const sqlitePromise = initializeSqlite();
@@ -20,17 +22,30 @@ function acquireLock() {
   });
 }
 
+async function openPool(sqlite, attemptCount = 1) {
+  try {
+    // Without preserveOnInitFailure, a failed start deletes every database in the pool.
+    const pool = await sqlite.installOpfsSAHPoolVfs({
+      preserveOnInitFailure: true,
+      forceReinitIfPreviouslyFailed: true,
+    });
+    return await pool.unpauseVfs();
+  } catch (error) {
+    // The worker of a closed or reloaded tab can lose its lock before its file handles.
+    if (error.name !== 'NoModificationAllowedError' || attemptCount === MAX_OPEN_ATTEMPTS) {
+      throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, OPEN_RETRY_DELAY_MS));
+    return openPool(sqlite, attemptCount + 1);
+  }
+}
+
 async function acquireLease() {
   const sqlite = await sqlitePromise;
   const releaseLock = await acquireLock();
   let pool;
   try {
-    // Without preserveOnInitFailure, a failed start deletes every database in the pool.
-    pool = await sqlite.installOpfsSAHPoolVfs({
-      preserveOnInitFailure: true,
-      forceReinitIfPreviouslyFailed: true,
-    });
-    await pool.unpauseVfs();
+    pool = await openPool(sqlite);
     // The database, its journal and a temporary file each occupy one slot.
     await pool.reserveMinimumCapacity(pool.getFileCount() + 3);
     const database = new pool.OpfsSAHPoolDb(fileName);
