@@ -1,6 +1,7 @@
 import { updateEntity } from '@planner/core/database/write-entities';
 import { createNote } from '@planner/core/notes/create-note';
 import { getNote } from '@planner/core/notes/get-note';
+import { completeTask, reopenTask } from '@planner/core/tasks/complete-task';
 import { createTask } from '@planner/core/tasks/create-task';
 import { getTask } from '@planner/core/tasks/get-task';
 import { saveAccountBackup } from './account-backup.ts';
@@ -31,3 +32,23 @@ test.for([
     expect(await readSyncedTables(phone)).toEqual(await readSyncedTables(laptop));
   },
 );
+
+test('a recovered row keeps status and completedAt together', async ({ server, user, phone, laptop }) => {
+  const { id } = await createTask(phone, { title: 'Pay rent' });
+  await completeTask(phone, id);
+  await syncClients(phone, laptop);
+  const restoreBackup = await saveAccountBackup(server, user);
+  await reopenTask(laptop, id);
+  phone.clock.setNow('2027-03-08T15:00:00Z');
+  await reopenTask(phone, id);
+  await completeTask(phone, id);
+  await syncClients(phone);
+  await restoreBackup();
+
+  await syncClients(phone, laptop);
+
+  expect(await getTask(laptop, id)).toMatchObject({
+    status: 'done',
+    completedAt: '2027-03-08T15:00:00.000Z',
+  });
+});

@@ -1,3 +1,4 @@
+import { completeFieldGroups } from '@planner/core/sync/complete-field-groups';
 import { TEXT_FIELDS } from '@planner/core/sync/entities';
 import type { Instant } from '@planner/core/time/time-zone';
 import { isDeepStrictEqual } from 'node:util';
@@ -30,9 +31,10 @@ function getRequestedFields(row: SyncRow, { fields, snapshot }: ValidOp['payload
     return canCreateAgain ? getUndeleteFields(row) : {};
   }
   if (snapshot === 'recover') {
-    return Object.fromEntries(
-      Object.entries(fields).filter(([name, value]) => !isDeepStrictEqual(value, row.fields[name])),
+    const changedEntries = Object.entries(fields).filter(
+      ([name, value]) => !isDeepStrictEqual(value, row.fields[name]),
     );
+    return completeFieldGroups(Object.fromEntries(changedEntries), fields);
   }
   if (isWithdrawal(fields) && time < row.lastCreatedAt) {
     return {};

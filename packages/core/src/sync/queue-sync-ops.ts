@@ -1,20 +1,10 @@
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
+import { completeFieldGroups } from './complete-field-groups.ts';
 import { getText, type Entity, type EntityFields, type EntityName } from './entities.ts';
 import type { SyncOp } from './sync-op.ts';
 
 const OPS_PER_STATEMENT = 500;
-
-/** An op that changes one field of a group carries all of them, so a merge takes the group from one device. */
-const FIELD_GROUPS = [
-  ['status', 'completedAt'],
-  ['deleted', 'deletedAt'],
-  ['dueDate', 'dueTime'],
-  ['repeatRule', 'repeatFrom', 'repeatStartDate', 'scheduledDate', 'scheduledTime'],
-  ['sourceNoteId', 'sourceLineId'],
-  ['eventKey', 'eventTitle', 'eventStart'],
-  ['timeZone', 'isTimeZoneFixed'],
-];
 
 export interface EntityChange<Name extends EntityName> {
   /** Null when the change creates the row. */
@@ -31,10 +21,8 @@ function createPayload(
   if (previousRow === null) {
     return { fields, snapshot: 'create' };
   }
-  const groupedNames = FIELD_GROUPS.filter((names) => names.some((name) => name in fields)).flat();
-  const groupedEntries = Object.entries(row).filter(([name]) => groupedNames.includes(name));
   return {
-    fields: { ...Object.fromEntries(groupedEntries), ...fields },
+    fields: completeFieldGroups(fields, row),
     baseText: getText(entity, fields) === undefined ? undefined : getText(entity, previousRow),
   };
 }
