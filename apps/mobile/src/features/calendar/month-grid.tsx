@@ -43,7 +43,7 @@ export function MonthGrid({ navigation }: { navigation: CalendarNavigation }) {
           </GridText>
         ))}
       </View>
-      <GestureDetector gesture={pager.gesture} touchAction="pan-y">
+      <GestureDetector gesture={pager.gesture}>
         <View collapsable={false} style={styles.pages}>
           <PagerView
             pager={pager}

@@ -1,4 +1,4 @@
-/** The style of a ScrollView that leaves horizontal swipes to an enclosing gesture. */
+/** Lets a touch inside a GestureDetector scroll vertically, and leaves horizontal movement to the gesture. */
 export const VERTICAL_SCROLL_STYLE = {};
 
 /** Returns true when the primary pointer is a mouse. */

@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 
-// A scroll container does not inherit the touch-action of its ancestors.
-export const VERTICAL_SCROLL_STYLE = { touchAction: 'pan-y' };
+// GestureDetector resets its touchAction prop to "none" when the gesture's configuration changes.
+// A scroll container ignores the touch-action of its ancestors.
+export const VERTICAL_SCROLL_STYLE = { overflowY: 'auto', touchAction: 'pan-y' };
 
 export function hasMouse(): boolean {
   return window.matchMedia('(pointer: fine)').matches;

@@ -89,7 +89,7 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
   }
 
   return (
-    <GestureDetector gesture={pager.gesture} touchAction="pan-y">
+    <GestureDetector gesture={pager.gesture}>
       <View collapsable={false} style={styles.grid}>
         <View style={[styles.row, styles.pages, styles.header]}>
           <PagerView pager={pager} renderPage={renderHeader} />

@@ -9,7 +9,9 @@ import { MINUTE_HEIGHT, SNAP_MINUTES } from './grid-metrics';
 import { hasMouse, useTouchScrollLock } from './pointer-input';
 import type { MoveItem } from './use-move-item';
 
-const LONG_PRESS_MS = 300;
+const MOUSE_ACTIVATION = { longPressMs: 0, minDistance: 3 };
+// A finger that moves at once scrolls or swipes instead: the long press fails at 10 pt, before minDistance.
+const TOUCH_ACTIVATION = { longPressMs: 300, minDistance: 20 };
 const STEP_HEIGHT = SNAP_MINUTES * MINUTE_HEIGHT;
 const ZERO_OFFSET: GridOffset = { dayCount: 0, minuteCount: 0 };
 
@@ -49,10 +51,11 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: Bl
     setDragOffset(null);
   }
 
+  const activation = hasMouse() ? MOUSE_ACTIVATION : TOUCH_ACTIVATION;
   const gesture = usePanGesture({
     testID: `drag-${block.item.id}`,
-    // A finger that moves at once scrolls or swipes instead.
-    activateAfterLongPress: hasMouse() ? 0 : LONG_PRESS_MS,
+    activateAfterLongPress: activation.longPressMs,
+    minDistance: activation.minDistance,
     onActivate: () => {
       scheduleOnRN(showOffset, ZERO_OFFSET);
     },
