@@ -111,7 +111,7 @@ test('hiding a calendar is sent to the server', async () => {
   });
   await renderApp({ url, services, seed: (context) => insertTestEvent(context, DENTIST) });
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Work' }), 'valueChange', false);
+  await fireEvent(await screen.findByLabelText('Work'), 'valueChange', false);
 
   await waitFor(() => expect(setVisibility).toHaveBeenCalledWith({ calendarId: 'work', visible: false }));
 });
