@@ -81,7 +81,7 @@ export function createLineTask(
 /** Returns the checked state of each checklist line that has a line id. */
 function getCheckedStates(markdown: string): Map<string, boolean> {
   const states = new Map<string, boolean>();
-  for (const line of markdown.includes(' ^') ? markdown.split('\n') : []) {
+  for (const line of markdown.includes('^') ? markdown.split('\n') : []) {
     const lineId = getLineId(line);
     const prefix = lineId === null ? null : parseLinePrefix(line);
     if (lineId !== null && prefix?.kind === 'checklist') {

@@ -21,5 +21,5 @@ export function isLineId(text: string): boolean {
 }
 
 export function removeLineIds(markdown: string): string {
-  return markdown.includes(' ^') ? markdown.replace(ALL_LINE_IDS_PATTERN, '') : markdown;
+  return markdown.includes('^') ? markdown.replace(ALL_LINE_IDS_PATTERN, '') : markdown;
 }
