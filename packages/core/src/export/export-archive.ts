@@ -30,9 +30,7 @@ function writeNoteFiles(context: CoreContext, zip: ZipWriter): Promise<void> {
     zip,
     (afterId) => readNotePage(context, afterId),
     (note) =>
-      zip
-        .addEntry(`notes/${allocateFileName(note.title)}`, new Date(note.editedAt))
-        .end(formatNoteFile(note)),
+      zip.addFile(`notes/${allocateFileName(note.title)}`, new Date(note.editedAt), formatNoteFile(note)),
   );
 }
 
@@ -40,7 +38,7 @@ function writeNoteFiles(context: CoreContext, zip: ZipWriter): Promise<void> {
 async function writeTasksFile(context: CoreContext, zip: ZipWriter): Promise<void> {
   const lists = await readExportedLists(context);
   const listNamesById = new Map(lists.map(({ id, name }) => [id, name]));
-  const entry = zip.addEntry(TASKS_FILE_NAME, context.clock.getNow());
+  const entry = zip.openFile(TASKS_FILE_NAME, context.clock.getNow());
   entry.write(`{"format":"${TASKS_FILE_FORMAT}","version":${TASKS_FILE_VERSION},\n`);
   entry.write(`"lists":${JSON.stringify(lists)},\n"tasks":[`);
   let separator = '\n';
