@@ -26,8 +26,8 @@ test('a note edit and a task made offline reach a second browser after reconnect
   await page.goBack();
   await page.getByRole('tab', { name: 'Today' }).tap();
   await tapButton(page, 'Add task');
-  await page.getByLabel('New task').fill('Water the ferns');
-  await page.getByLabel('New task').press('Enter');
+  await page.getByRole('textbox', { name: 'New task' }).fill('Water the ferns');
+  await page.getByRole('textbox', { name: 'New task' }).press('Enter');
   await expect(page.getByText('Offline').filter({ visible: true }).first()).toBeVisible();
 
   await context.setOffline(false);
