@@ -89,6 +89,8 @@ async function runRequest({ type, sql, parameters }) {
   if (type === 'delete') {
     lease.database.close();
     lease.pool.unlink(fileName);
+    // A tab that closed during a lease leaves its journal, which holds old pages.
+    lease.pool.unlink(`${fileName}-journal`);
   }
   releaseLease();
   return [];
