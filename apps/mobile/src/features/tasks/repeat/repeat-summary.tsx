@@ -5,6 +5,8 @@ import { Text } from '../../../ui/text';
 import { createStyles, radii, spacing } from '../../../ui/theme';
 import { useFormatters, useRegion } from '../../time/time-hooks';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function RepeatSummary({ preview: { repeatRule, dates, errors } }: { preview: RepeatPreview }) {
   const styles = useStyles();
   const { locale } = useRegion();
@@ -19,10 +21,11 @@ export function RepeatSummary({ preview: { repeatRule, dates, errors } }: { prev
   if (repeatRule === null) {
     return null;
   }
+  const dateLabels = dates.map((date) => formatRelativeDate(date).replaceAll(' ', NO_BREAK_SPACE));
   return (
     <View aria-live="polite" style={styles.summary}>
       <Text variant="headline">{describeRepeatRule(repeatRule, locale)}</Text>
-      <Text variant="detail">{dates.map(formatRelativeDate).join(' · ')}</Text>
+      <Text variant="detail">{dateLabels.join(' · ')}</Text>
     </View>
   );
 }
