@@ -1,9 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 
-// GestureDetector resets its touchAction prop to "none" when the gesture's configuration changes.
 // A scroll container ignores the touch-action of its ancestors.
-export const VERTICAL_SCROLL_STYLE = { overflowY: 'auto', touchAction: 'pan-y' };
+export const VERTICAL_SCROLL_STYLE = { touchAction: 'pan-y' };
 
 export function hasMouse(): boolean {
   return window.matchMedia('(pointer: fine)').matches;

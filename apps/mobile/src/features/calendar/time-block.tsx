@@ -9,7 +9,6 @@ import { useFormatters } from '../time/time-hooks';
 import { MINUTE_HEIGHT, SNAP_MINUTES, toPercent } from './grid-metrics';
 import { GRID_LINE_HEIGHT, GridText } from './grid-text';
 import { ItemBox } from './item-box';
-import { VERTICAL_SCROLL_STYLE } from './pointer-input';
 import { useBlockDrag, type BlockProps } from './use-block-drag';
 import { useItemProps } from './use-item-props';
 
@@ -84,18 +83,16 @@ export function DraggableBlock(props: BlockProps) {
   return (
     <Animated.View style={[styles.frame, getFrame(props), isDragging && styles.draggedFrame, dragStyle]}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={[styles.button, VERTICAL_SCROLL_STYLE]}>
-          <Touchable
-            {...itemProps}
-            accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
-            style={styles.button}
-            onAccessibilityAction={runMoveAction}
-            // A browser sends a click at the end of a drag.
-            onPress={isDragging ? undefined : itemProps.onPress}
-          >
-            <BlockContent {...props} />
-          </Touchable>
-        </View>
+        <Touchable
+          {...itemProps}
+          accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
+          style={styles.button}
+          onAccessibilityAction={runMoveAction}
+          // A browser sends a click at the end of a drag.
+          onPress={isDragging ? undefined : itemProps.onPress}
+        >
+          <BlockContent {...props} />
+        </Touchable>
       </GestureDetector>
       {isDragging && (
         <View style={styles.timeBadge}>

@@ -56,6 +56,8 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: Bl
     testID: `drag-${block.item.id}`,
     activateAfterLongPress: activation.longPressMs,
     minDistance: activation.minDistance,
+    // @ts-expect-error Typed only on GestureDetector, which loses it when this configuration changes.
+    touchAction: 'pan-y',
     onActivate: () => {
       scheduleOnRN(showOffset, ZERO_OFFSET);
     },
