@@ -88,11 +88,10 @@ test('an unchanged reminder is not scheduled again', async () => {
 });
 
 test('a reminder that the system discards is not rescheduled in a loop', async () => {
-  const { emitForeground } = await startPhone({ tasks: [{ dueTime: '10:15' }] });
-  system.pending.clear();
+  const { context } = await startPhone();
   const storeRequest = jest.spyOn(system.pending, 'set').mockImplementationOnce(() => system.pending);
 
-  await emitForeground();
+  await runAndSettle(() => createTask(context, { title: 'Pay rent', dueDate: TODAY, dueTime: '10:15' }));
 
   expect(storeRequest).toHaveBeenCalledTimes(1);
 });

@@ -73,7 +73,7 @@ test('the summary time is saved', async () => {
 test('the email switch is saved', async () => {
   const { context } = await openSettings({ settings: { isMorningSummaryEnabled: true } });
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Also send by email' }), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Also send by email'), 'valueChange', true);
 
   expect(await getSettings(context)).toMatchObject({ isSummaryEmailEnabled: true });
 });
