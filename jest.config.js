@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   // These publish only ES modules, or select them under the react-native export condition.
+  '@exodus/bytes',
   '@reduxjs/toolkit',
   'arktype',
   'diff',
