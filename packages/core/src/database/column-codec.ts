@@ -2,7 +2,7 @@ import type { SqliteValue } from './sqlite-connection.ts';
 
 // SQLite has no boolean or array type, so result columns are decoded by name.
 const BOOLEAN_COLUMN_PATTERN = /^(allDay|archived|deleted|done|visible|writable|(is|has)[A-Z]\w*)$/;
-const JSON_COLUMN_PATTERN = /^(payload|tags)$/;
+const JSON_COLUMN_PATTERN = /^(alarmMinutes|payload|tags)$/;
 
 export function encodeParameter(value: unknown): SqliteValue {
   if (value === null || typeof value === 'string' || typeof value === 'number') {
