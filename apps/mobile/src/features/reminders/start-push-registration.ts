@@ -1,6 +1,6 @@
+import { createCoalescingRunner } from '@planner/core/concurrency/create-coalescing-runner';
 import { hasVisibleDeviceCalendar, setSummarySource } from '@planner/core/reminders/summary-source';
 import type { AccountProcess } from '../../account/account-process';
-import { createCoalescingRunner } from './create-coalescing-runner';
 import { REFRESH_INTERVAL_MS } from './refresh-interval';
 import { registerPushDevice } from './register-push-device';
 import { subscribeToPermissionChanges } from './subscribe-to-permission-changes';

@@ -1,9 +1,9 @@
+import { createCoalescingRunner } from '@planner/core/concurrency/create-coalescing-runner';
 import type { TableName } from '@planner/core/database/local-tables';
 import { claimPermissionPrompt } from '@planner/core/reminders/claim-permission-prompt';
 import { Platform } from 'react-native';
 import type { AccountProcess } from '../../account/account-process';
 import type { NotificationPermission } from '../../platform/notifications/notifications';
-import { createCoalescingRunner } from './create-coalescing-runner';
 import { REFRESH_INTERVAL_MS } from './refresh-interval';
 import { permissionApi } from './reminders-api';
 import { subscribeToPermissionChanges } from './subscribe-to-permission-changes';
