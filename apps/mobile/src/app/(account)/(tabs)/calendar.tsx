@@ -1,1 +1,10 @@
-export { CalendarScreen as default } from '../../../features/calendar/calendar-screen';
+import { CalendarScreen } from '../../../features/calendar/calendar-screen';
+import { LazyTab } from '../../../navigation/lazy-tab';
+
+export default function CalendarRoute() {
+  return (
+    <LazyTab>
+      <CalendarScreen />
+    </LazyTab>
+  );
+}

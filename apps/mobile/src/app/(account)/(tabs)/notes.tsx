@@ -1,1 +1,10 @@
-export { NotesScreen as default } from '../../../features/notes/notes-screen';
+import { NotesScreen } from '../../../features/notes/notes-screen';
+import { LazyTab } from '../../../navigation/lazy-tab';
+
+export default function NotesRoute() {
+  return (
+    <LazyTab>
+      <NotesScreen />
+    </LazyTab>
+  );
+}

@@ -1,1 +1,10 @@
-export { TasksScreen as default } from '../../../features/tasks/tasks-screen';
+import { TasksScreen } from '../../../features/tasks/tasks-screen';
+import { LazyTab } from '../../../navigation/lazy-tab';
+
+export default function TasksRoute() {
+  return (
+    <LazyTab>
+      <TasksScreen />
+    </LazyTab>
+  );
+}
