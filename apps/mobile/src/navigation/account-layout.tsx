@@ -4,6 +4,7 @@ import { useSession } from '../account/session-provider';
 import { AccountContext } from '../account/use-account';
 import { useRejectionToasts } from '../features/events/use-rejection-toasts';
 import { useNotificationResponses } from '../features/reminders/use-notification-responses';
+import { KeyboardShortcuts } from '../features/shortcuts/keyboard-shortcuts';
 import { useFailureToasts } from '../store/use-failure-toasts';
 import { spacing } from '../ui/theme';
 
@@ -36,6 +37,7 @@ export function AccountLayout() {
     <AccountContext key={state.account.session.accountId} value={state.account}>
       <Provider store={state.store}>
         <AccountNavigator />
+        <KeyboardShortcuts />
       </Provider>
     </AccountContext>
   );

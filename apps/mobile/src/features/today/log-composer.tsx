@@ -4,11 +4,12 @@ import { useDraft } from '../drafts/use-draft';
 import { useAddLogEntryMutation } from './today-api';
 
 interface LogComposerProps {
+  autoFocus: boolean;
   onAddTask: () => void;
   onEntryAdded: () => void;
 }
 
-export function LogComposer({ onAddTask, onEntryAdded }: LogComposerProps) {
+export function LogComposer({ autoFocus, onAddTask, onEntryAdded }: LogComposerProps) {
   const draft = useDraft('log');
   const [addLogEntry] = useAddLogEntryMutation();
 
@@ -25,6 +26,7 @@ export function LogComposer({ onAddTask, onEntryAdded }: LogComposerProps) {
       label="Log entry"
       placeholder="Log something…"
       submitLabel="Add to log"
+      autoFocus={autoFocus}
       text={draft.text}
       onChangeText={draft.setText}
       onSubmit={() => void draft.submitText(saveEntry)}

@@ -1,27 +1,21 @@
-import type { LocalDate } from '@planner/core/time/local-date';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Chip } from '../../ui/chip';
 import { ChipGroup } from '../../ui/chip-group';
 import { Screen } from '../../ui/screen';
 import { scrollProps } from '../../ui/scroll-props';
 import { useRefreshControl } from '../sync/use-refresh-control';
 import { QuickAddBar } from '../tasks/quick-add-bar';
-import { useToday } from '../time/time-hooks';
 import type { DayItem } from './build-day-items';
 import { DayHeader } from './day-header';
 import { DayListItem } from './day-list-item';
 import { LogComposer } from './log-composer';
 import { useDayItems } from './use-day-items';
+import { useDayState } from './use-day-state';
 import { useScrollToNewEntry } from './use-scroll-to-new-entry';
 
 export function TodayScreen() {
-  const today = useToday();
-  // Null follows the current date across midnight.
-  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const [isAddingTask, setIsAddingTask] = useState(false);
-  const date = selectedDate ?? today;
-  const isToday = date === today;
+  const { date, isToday, isAddingTask, focusRequest, selectDate, setIsAddingTask } = useDayState();
   const items = useDayItems(date);
   const refreshControl = useRefreshControl();
   const listRef = useRef<FlashListRef<DayItem>>(null);
@@ -30,9 +24,15 @@ export function TodayScreen() {
   // A log entry is always stamped with the current time, so other days accept only tasks.
   const footer =
     isToday && !isAddingTask ? (
-      <LogComposer onAddTask={() => setIsAddingTask(true)} onEntryAdded={scrollToNewEntry} />
+      <LogComposer
+        key={focusRequest}
+        autoFocus={focusRequest !== undefined}
+        onAddTask={() => setIsAddingTask(true)}
+        onEntryAdded={scrollToNewEntry}
+      />
     ) : (
       <QuickAddBar
+        key={focusRequest}
         draftName="todayTask"
         defaultDueDate={date}
         onClose={isToday ? () => setIsAddingTask(false) : undefined}
@@ -41,10 +41,7 @@ export function TodayScreen() {
 
   return (
     <Screen footer={footer}>
-      <DayHeader
-        date={date}
-        onChangeDate={(nextDate) => setSelectedDate(nextDate === today ? null : nextDate)}
-      />
+      <DayHeader date={date} onChangeDate={selectDate} />
       {!isToday && (
         <ChipGroup isScrollable>
           <Chip label="Back to today" variant="tinted" onPress={() => setSelectedDate(null)} />

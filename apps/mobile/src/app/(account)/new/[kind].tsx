@@ -1,0 +1,1 @@
+export { NewItemRedirect as default } from '../../../features/shortcuts/new-item-redirect';

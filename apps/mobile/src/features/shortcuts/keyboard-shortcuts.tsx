@@ -1,0 +1,4 @@
+/** Keyboard shortcuts exist only on the web. */
+export function KeyboardShortcuts() {
+  return null;
+}
