@@ -10,6 +10,7 @@ import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { ConnectTodoistSection } from './connect-todoist-section';
 import type { SourceOption } from './source-options';
 import { StepFooter } from './step-footer';
 import type { ImportLoader } from './use-import-flow';
@@ -49,6 +50,7 @@ export function ChooseFilesStep({ option, errorMessage, onLoad }: ChooseFilesSte
           <Banner tone="error" message={errorMessage} />
         </View>
       )}
+      {option.source === 'todoist' && <ConnectTodoistSection onLoad={onLoad} />}
       <SectionHeader title="Get your files" />
       <Card>
         {option.instructions.map((instruction, index) => (

@@ -4,6 +4,7 @@ import { FormScreen } from '../../ui/form-screen';
 import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { AccountSettingsSection } from '../account-settings/account-settings-section';
+import { BackupSettingsSection } from '../backup/backup-settings-section';
 import { CalendarSettingsSection } from '../calendar-accounts/calendar-settings-section';
 import { DataSettingsSection } from '../export/data-settings-section';
 import { ReminderSettingsSection } from '../reminders/reminder-settings-section';
@@ -30,6 +31,7 @@ export function SettingsScreen() {
         />
         <SyncRow />
       </Card>
+      <BackupSettingsSection />
       <DataSettingsSection />
       <AccountSettingsSection />
       <LegalLinks />
