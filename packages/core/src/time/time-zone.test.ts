@@ -3,6 +3,8 @@ import { getStartOfDay, isTimeZone, toInstant, toLocalDateTime } from './time-zo
 test.each([
   ['2027-03-08T14:05:59Z', 'America/New_York', '2027-03-08', '09:05'],
   ['2027-03-08T05:00:00Z', 'America/New_York', '2027-03-08', '00:00'],
+  ['2027-03-14T06:59:00Z', 'America/New_York', '2027-03-14', '01:59'],
+  ['2027-03-14T07:00:00Z', 'America/New_York', '2027-03-14', '03:00'],
   ['2027-03-08T18:30:00Z', 'Asia/Kathmandu', '2027-03-09', '00:15'],
 ])('toLocalDateTime converts %s to %s', (instant, timeZone, date, time) => {
   expect(toLocalDateTime(new Date(instant), timeZone)).toEqual({ date, time });

@@ -1,4 +1,4 @@
-import { DAY_MS } from './durations.ts';
+import { DAY_MS, MINUTE_MS } from './durations.ts';
 import type { LocalDate } from './local-date.ts';
 import type { LocalTime } from './local-time.ts';
 
@@ -12,6 +12,9 @@ export interface LocalDateTime {
 
 // Constructing an Intl.DateTimeFormat costs far more than calling it.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+const MAX_CACHED_OFFSET_COUNT = 4096;
+const offsetCache = new Map<string, number>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   // Zone names are case-insensitive, so lowercase keys bound the cache to the number of zones.
@@ -33,12 +36,36 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** Returns the wall-clock time in `timeZone`, to the minute, encoded as if it were UTC. */
-function getWallClockMs(epochMs: number, timeZone: string): number {
+function readWallClockMs(epochMs: number, timeZone: string): number {
   // formatToParts is heuristic on iOS Hermes, so the numbers are read from the formatted text.
   const text = getFormatter(timeZone).format(epochMs);
   const [month, day, year, hour, minute] = text.match(/\d+/g) ?? [];
   // With hour12: false, some engines format midnight as hour 24.
   return Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour) % 24, Number(minute));
+}
+
+/** Returns the UTC offset of `timeZone` at the start of the UTC day `dayIndex`, counted from the epoch. */
+function getDayOffsetMs(dayIndex: number, timeZone: string): number {
+  const cacheKey = `${timeZone} ${dayIndex}`;
+  let offsetMs = offsetCache.get(cacheKey);
+  if (offsetMs === undefined) {
+    if (offsetCache.size === MAX_CACHED_OFFSET_COUNT) {
+      offsetCache.clear();
+    }
+    offsetMs = readWallClockMs(dayIndex * DAY_MS, timeZone) - dayIndex * DAY_MS;
+    offsetCache.set(cacheKey, offsetMs);
+  }
+  return offsetMs;
+}
+
+/** Equals readWallClockMs, but calls the slow formatter only on a day on which the offset changes. */
+function getWallClockMs(epochMs: number, timeZone: string): number {
+  const dayIndex = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getDayOffsetMs(dayIndex, timeZone);
+  if (offsetMs !== getDayOffsetMs(dayIndex + 1, timeZone)) {
+    return readWallClockMs(epochMs, timeZone);
+  }
+  return Math.floor(epochMs / MINUTE_MS) * MINUTE_MS + offsetMs;
 }
 
 export function isTimeZone(name: string): boolean {
