@@ -44,7 +44,7 @@ export function TodayScreen() {
       <DayHeader date={date} onChangeDate={selectDate} />
       {!isToday && (
         <ChipGroup isScrollable>
-          <Chip label="Back to today" variant="tinted" onPress={() => setSelectedDate(null)} />
+          <Chip label="Back to today" variant="tinted" onPress={() => selectDate(null)} />
         </ChipGroup>
       )}
       <FlashList

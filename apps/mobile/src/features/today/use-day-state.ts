@@ -34,7 +34,7 @@ export function useDayState() {
     isToday: date === today,
     isAddingTask,
     focusRequest,
-    selectDate: (nextDate: LocalDate) =>
+    selectDate: (nextDate: LocalDate | null) =>
       setState({ selectedDate: nextDate === today ? null : nextDate, isAddingTask }),
     setIsAddingTask: (isAdding: boolean) => setState({ selectedDate, isAddingTask: isAdding }),
   };
