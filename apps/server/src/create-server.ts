@@ -2,11 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import { registerAccounts } from './accounts/register-accounts.ts';
 import { registerAuth } from './auth/register-auth.ts';
 import { requireSessions } from './auth/require-sessions.ts';
+import { registerBackup } from './backup/register-backup.ts';
 import { registerCalendars } from './calendars/register-calendars.ts';
 import { createHttpApp } from './http/create-http-app.ts';
 import { registerErrorHandlers } from './http/register-error-handlers.ts';
 import { registerHealthCheck } from './http/register-health-check.ts';
 import { registerWebClient } from './http/register-web-client.ts';
+import { registerImport } from './import/register-import.ts';
 import { registerNotifications } from './notifications/register-notifications.ts';
 import { registerOAuth } from './oauth/register-oauth.ts';
 import { closeServerContext, openServerContext, type ServerContext } from './server-context.ts';
@@ -30,6 +32,8 @@ async function registerFeatures(app: FastifyInstance, context: ServerContext): P
   registerOAuth(app, context);
   registerCalendars(app, context);
   registerNotifications(app, context);
+  registerBackup(app, context);
+  registerImport(app, context);
 }
 
 /** Migrates the control database and starts the job workers. The caller calls `app.listen` and `app.close`. */

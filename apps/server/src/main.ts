@@ -1,5 +1,6 @@
 import { systemClock } from '@planner/core/time/clock';
 import { authConfigSchema, createAuthDependencies } from './auth/auth-dependencies.ts';
+import { createBackupDependencies } from './backup/backup-dependencies.ts';
 import { calendarConfigSchema, createCalendarDependencies } from './calendars/calendar-dependencies.ts';
 import { closeOnSignal } from './close-on-signal.ts';
 import { ConfigError, readConfig } from './config/read-config.ts';
@@ -7,6 +8,7 @@ import { createServer } from './create-server.ts';
 import { createCryptoDependencies, cryptoConfigSchema } from './crypto/crypto-dependencies.ts';
 import { createDatabaseDependencies, databaseConfigSchema } from './database/database-dependencies.ts';
 import { createHttpDependencies, httpConfigSchema } from './http/http-dependencies.ts';
+import { createImportDependencies } from './import/import-dependencies.ts';
 import { createMonitoring, monitoringConfigSchema } from './monitoring/create-monitoring.ts';
 import { exitOnUncaughtError } from './monitoring/exit-on-uncaught-error.ts';
 import {
@@ -44,6 +46,8 @@ try {
     ...createOAuthDependencies(config),
     ...createCalendarDependencies(config),
     ...createNotificationDependencies(config),
+    ...createBackupDependencies(),
+    ...createImportDependencies(),
   });
   await app.listen({ host: config.HOST, port: config.PORT });
   closeOnSignal(app);

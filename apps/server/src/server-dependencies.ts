@@ -1,10 +1,12 @@
 import type { Clock } from '@planner/core/time/clock';
 import type { Clock as JobClock } from 'pg-boss';
 import type { AuthDependencies } from './auth/auth-dependencies.ts';
+import type { BackupDependencies } from './backup/backup-dependencies.ts';
 import type { CalendarDependencies } from './calendars/calendar-dependencies.ts';
 import type { CryptoDependencies } from './crypto/crypto-dependencies.ts';
 import type { DatabaseDependencies } from './database/database-dependencies.ts';
 import type { HttpDependencies } from './http/http-dependencies.ts';
+import type { ImportDependencies } from './import/import-dependencies.ts';
 import type { LogOptions } from './logging/create-logger-options.ts';
 import type { ReportError } from './logging/report-error.ts';
 import type { NotificationDependencies } from './notifications/notification-dependencies.ts';
@@ -21,6 +23,8 @@ export interface ServerDependencies
     SubscriptionDependencies,
     OAuthDependencies,
     CalendarDependencies,
+    BackupDependencies,
+    ImportDependencies,
     NotificationDependencies {
   clock: Clock;
   /** The time and timers of the job queue. Defaults to the system's. */
