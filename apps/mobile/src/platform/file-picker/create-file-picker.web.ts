@@ -24,5 +24,6 @@ export function createFilePicker(): FilePicker {
   return {
     pickFiles: () => openFileDialog('multiple'),
     pickDirectory: () => openFileDialog('webkitdirectory'),
+    deleteCopies() {},
   };
 }
