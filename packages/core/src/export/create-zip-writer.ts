@@ -1,4 +1,5 @@
-import { Zip, ZipDeflate } from 'fflate';
+import crc32 from 'crc-32';
+import { deflateSync, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 import { concatenateBytes } from '../import/files/byte-reader.ts';
 
 // A zip can store only local dates from 1980 to 2099.
@@ -7,7 +8,8 @@ const MAX_MODIFIED_MS = Date.UTC(2099, 11, 30);
 // The default level allocates a 2 MB hash table for each entry, which costs more than compressing a note.
 const MEMORY_LEVEL = 2;
 // Setting up the compressor allocates 200 KB, which is not worth the bytes saved on a shorter text.
-const MIN_COMPRESSED_LENGTH = 4096;
+const MIN_COMPRESSED_BYTES = 4096;
+const DEFLATE_METHOD = 8;
 
 export type ByteSink = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
@@ -25,6 +27,10 @@ export interface ZipWriter {
   end: () => Promise<void>;
 }
 
+function clampModifiedMs(modifiedAt: Date): number {
+  return Math.min(Math.max(modifiedAt.getTime(), MIN_MODIFIED_MS), MAX_MODIFIED_MS);
+}
+
 export function createZipWriter(sink: ByteSink): ZipWriter {
   const encoder = new TextEncoder();
   const pendingChunks: Uint8Array[] = [];
@@ -36,9 +42,24 @@ export function createZipWriter(sink: ByteSink): ZipWriter {
   });
   const flush = () => sink(concatenateBytes(pendingChunks.splice(0)));
 
-  function openFile(path: string, modifiedAt: Date, isCompressed = true): ZipEntryWriter {
-    const entry = new ZipDeflate(path, { level: isCompressed ? 6 : 0, mem: MEMORY_LEVEL });
-    entry.mtime = Math.min(Math.max(modifiedAt.getTime(), MIN_MODIFIED_MS), MAX_MODIFIED_MS);
+  // A ZipDeflate for each note would allocate a 96 KB stream buffer, however short the note is.
+  function addFile(path: string, modifiedAt: Date, text: string): void {
+    const bytes = encoder.encode(text);
+    const level = bytes.length < MIN_COMPRESSED_BYTES ? 0 : 6;
+    const entry: ZipInputFile = {
+      filename: path,
+      mtime: clampModifiedMs(modifiedAt),
+      size: bytes.length,
+      crc: crc32.buf(bytes),
+      compression: DEFLATE_METHOD,
+    };
+    zip.add(entry);
+    entry.ondata?.(null, deflateSync(bytes, { level, mem: MEMORY_LEVEL }), true);
+  }
+
+  function openFile(path: string, modifiedAt: Date): ZipEntryWriter {
+    const entry = new ZipDeflate(path, { mem: MEMORY_LEVEL });
+    entry.mtime = clampModifiedMs(modifiedAt);
     zip.add(entry);
     return {
       write: (text) => entry.push(encoder.encode(text)),
@@ -47,8 +68,7 @@ export function createZipWriter(sink: ByteSink): ZipWriter {
   }
 
   return {
-    addFile: (path, modifiedAt, text) =>
-      openFile(path, modifiedAt, text.length >= MIN_COMPRESSED_LENGTH).end(text),
+    addFile,
     openFile,
     flush,
     end() {

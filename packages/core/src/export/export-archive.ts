@@ -34,7 +34,7 @@ function writeNoteFiles(context: CoreContext, zip: ZipWriter): Promise<void> {
   );
 }
 
-/** Writes one JSON document with one task per line. */
+/** Writes one JSON document with one task per line, starting with its id, which restoreTasksFile relies on. */
 async function writeTasksFile(context: CoreContext, zip: ZipWriter): Promise<void> {
   const lists = await readExportedLists(context);
   const listNamesById = new Map(lists.map(({ id, name }) => [id, name]));

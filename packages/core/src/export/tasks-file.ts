@@ -9,18 +9,19 @@ export const TASKS_FILE_VERSION = 1;
 
 const exportedListSchema = taskListFieldsSchema.omit('deleted').merge({ id: 'string.uuid' });
 const exportedStepSchema = stepFieldsSchema.omit('taskId', 'deleted').merge({ id: 'string.uuid' });
-const exportedTaskSchema = taskFieldsSchema.omit('listId', 'deleted', 'deletedAt').merge({
+export const exportedTaskSchema = taskFieldsSchema.omit('listId', 'deleted', 'deletedAt').merge({
   id: 'string.uuid',
   /** Null is the Inbox. */
   listName: taskListFieldsSchema.get('name').or('null'),
   steps: exportedStepSchema.array(),
 });
 
+/** Each of `tasks` is validated on its own with exportedTaskSchema, so that an import can pause between them. */
 export const tasksFileSchema = type({
   format: type.unit(TASKS_FILE_FORMAT),
   version: type.unit(TASKS_FILE_VERSION),
   lists: exportedListSchema.array(),
-  tasks: exportedTaskSchema.array(),
+  tasks: 'unknown[]',
 });
 
 export type ExportedList = typeof exportedListSchema.infer;

@@ -8,10 +8,10 @@ import type { ImportSource } from './parsed-import.ts';
 import type { ImportItem, ImportPreview } from './preview-import.ts';
 import { storeImportedNotes, storeImportedTasks } from './store-imported-items.ts';
 
-// Other queries and a cancellation wait for the current transaction.
-const TRANSACTION_LIMITS = { itemCount: 1000, textLength: 2 * 1024 * 1024 };
+// Other queries wait for the current transaction, but each commit writes most index pages again.
+const TRANSACTION_LIMITS = { itemCount: 5000, textLength: 8 * 1024 * 1024 };
 // The JavaScript thread is busy for one batch at a time, so these bound the longest pause of the UI.
-const BATCH_LIMITS = { itemCount: 500, textLength: 1024 * 1024 };
+const BATCH_LIMITS = { itemCount: 1000, textLength: 2 * 1024 * 1024 };
 
 export interface CommitRequest extends Pick<ImportPreview, 'items' | 'lists'> {
   source: ImportSource;
@@ -79,12 +79,12 @@ export async function commitImport(
   }
 
   for (const transactionItems of splitItems(sortForInsertion(items), TRANSACTION_LIMITS)) {
-    if (signal?.aborted) {
-      break;
-    }
     await runTransaction(context, async (transaction) => {
       const resolveListId = createListIdResolver(transaction);
       for (const batch of splitItems(transactionItems, BATCH_LIMITS)) {
+        if (signal?.aborted) {
+          return;
+        }
         for (const { id } of await storeBatch(transaction, batch, resolveListId)) {
           addedIds.add(id);
         }

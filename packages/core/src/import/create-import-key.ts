@@ -11,9 +11,7 @@ function createFingerprint(value: string | number): string {
     .normalize('NFC')
     .replace(/\s{2,}|[^\S ]/g, ' ');
   // On Hermes the SHA-1 of a UUID runs in interpreted JavaScript, so a body enters it as its checksum.
-  return text.length <= MAX_LITERAL_LENGTH
-    ? text
-    : `${text.length}:${crc32.buf(new TextEncoder().encode(text))}`;
+  return text.length <= MAX_LITERAL_LENGTH ? text : `${text.length}:${crc32.str(text)}`;
 }
 
 /** Returns the importKey of an item that has no id in its source, from the values that identify it. */

@@ -118,3 +118,14 @@ test.each(REPEATED_FRAGMENTS)('a megabyte of %j is parsed in every text position
 
   expect(results.flatMap((result) => result.errors)).toEqual([]);
 });
+
+const TEXT_FILES = SEED_FILES.filter(([, , content]) => typeof content === 'string');
+
+test.each(TEXT_FILES)('a %s file %s gives the same result in UTF-16', async (source, path, text) => {
+  const expected = await parseTestFiles(source, { [path]: text });
+  const littleEndian = Buffer.from(`\uFEFF${text}`, 'utf16le');
+  const bigEndian = Buffer.from(littleEndian).swap16();
+
+  expect(await parseTestFiles(source, { [path]: littleEndian })).toEqual(expected);
+  expect(await parseTestFiles(source, { [path]: bigEndian })).toEqual(expected);
+});

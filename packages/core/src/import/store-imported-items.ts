@@ -18,7 +18,7 @@ async function insertOrReviveEntities<Name extends 'notes' | 'tasks' | 'steps'>(
   const purgedIds = new Set((await readEntityRows(transaction, entity, ids)).map(({ id }) => id));
   const newEntities = entries
     .filter(({ id }) => !purgedIds.has(id))
-    .map(({ id, fields }): NewEntity<Name> => ({ ...fields, id }));
+    .map(({ id, fields }): NewEntity<Name> => ({ id, ...fields }));
   const updates = entries.filter(({ id }) => purgedIds.has(id));
   await insertEntities(transaction, entity, newEntities);
   await updateEntities(transaction, entity, updates);
@@ -28,7 +28,7 @@ export function storeImportedNotes(transaction: CoreContext, notes: ImportedNote
   const entries = notes.map(({ id, bodyTags, warnings, ...note }) => {
     const bodyTagSet = new Set(bodyTags);
     const tags = note.tags.filter((tag) => !bodyTagSet.has(tag));
-    return { id, fields: { ...note, tags, deleted: false, deletedAt: null } };
+    return { id, fields: { deleted: false, deletedAt: null, ...note, tags } };
   });
   return insertOrReviveEntities(transaction, 'notes', entries);
 }
@@ -41,10 +41,10 @@ export async function storeImportedTasks(
   const taskEntries = [];
   for (const { id, listName, steps, warnings, ...task } of tasks) {
     const listId = await resolveListId(listName);
-    taskEntries.push({ id, fields: { ...task, listId, deleted: false, deletedAt: null } });
+    taskEntries.push({ id, fields: { listId, deleted: false, deletedAt: null, ...task } });
   }
   const stepEntries = tasks.flatMap((task) =>
-    task.steps.map(({ id, ...step }) => ({ id, fields: { ...step, taskId: task.id, deleted: false } })),
+    task.steps.map(({ id, ...step }) => ({ id, fields: { taskId: task.id, deleted: false, ...step } })),
   );
   await insertOrReviveEntities(transaction, 'tasks', taskEntries);
   await insertOrReviveEntities(transaction, 'steps', stepEntries);

@@ -107,3 +107,17 @@ test.each([
 ])('a task gets %s', async (_, elements, expected) => {
   expect(await parseTask(elements)).toMatchObject(expected);
 });
+
+test('a web clip keeps the address of its page', async () => {
+  const attributes = '<note-attributes><source-url>https://example.com/a</source-url></note-attributes>';
+
+  const { notes } = await parseEnex(formatNote(attributes));
+
+  expect(notes[0].bodyMarkdown).toBe('Pack bags\n\nSource: https://example.com/a');
+});
+
+test('a recurrence can start with a DTSTART line', async () => {
+  const task = await parseTask('<recurrence>DTSTART:20270308T090000Z\nRRULE:FREQ=WEEKLY</recurrence>');
+
+  expect(task.repeatRule).toBe('FREQ=WEEKLY');
+});

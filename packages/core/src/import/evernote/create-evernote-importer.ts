@@ -22,9 +22,18 @@ function hasOpenReminder(note: EnexElement): boolean {
   );
 }
 
+/** A web clip has the address of its page only as an attribute. */
+function listSourceLines(note: EnexElement, markdown: string): string[] {
+  return listChildren(note, 'note-attributes')
+    .map((attributes) => getChildText(attributes, 'source-url'))
+    .filter((url) => /^https?:/i.test(url) && !markdown.includes(url))
+    .map((url) => `Source: ${url}`);
+}
+
 function convertEnexNote(note: EnexElement): NoteDraft {
   const title = getChildText(note, 'title');
   const enml = normalizeLineBreaks(getChildText(note, 'content'));
+  const markdown = convertEnml(enml);
   const attachmentLines = listChildren(note, 'resource')
     .map(getAttachmentName)
     .map(describeOmittedAttachment);
@@ -38,7 +47,7 @@ function convertEnexNote(note: EnexElement): NoteDraft {
   return {
     importKey: createImportKey('evernote', [getChildText(note, 'created'), title, enml]),
     title,
-    bodyMarkdown: joinParagraphs([convertEnml(enml), attachmentLines.join('\n')]),
+    bodyMarkdown: joinParagraphs([markdown, ...listSourceLines(note, markdown), attachmentLines.join('\n')]),
     labels: listChildren(note, 'tag').map(({ text }) => text),
     createdAt: readEnexInstant(note, 'created', warnings),
     editedAt: readEnexInstant(note, 'updated', warnings),

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
 import type { Instant } from '../../time/time-zone.ts';
 import type { ImportCollector } from '../create-import-collector.ts';
 import { createImportKey } from '../create-import-key.ts';
-import { MAX_NOTE_FILE_BYTES, readText } from '../files/read-text.ts';
+import { readText } from '../files/read-text.ts';
 import { describeOmittedAttachment } from '../import-warnings.ts';
 import type { Importer } from '../importer.ts';
 import type { NoteDraft } from '../note-draft.ts';
@@ -77,7 +77,7 @@ export function createGoogleKeepImporter(collector: ImportCollector): Importer {
     pathPattern: /\.json$/i,
     noFilesMessage: 'No Google Keep notes were found. Choose the Takeout archive or its .json files.',
     async readFile(file) {
-      const json = parseJson(await readText(file, MAX_NOTE_FILE_BYTES));
+      const json = parseJson(await readText(file));
       if (!noteMarkerSchema.allows(json)) {
         return false;
       }

@@ -1,12 +1,13 @@
 import type { ImportCollector } from '../create-import-collector.ts';
 import type { SourceFile } from '../files/byte-reader.ts';
 import { getFileStem } from '../files/file-path.ts';
-import { MAX_NOTE_FILE_BYTES, MAX_TABLE_FILE_BYTES, readText } from '../files/read-text.ts';
+import { readText } from '../files/read-text.ts';
 import type { Importer } from '../importer.ts';
 import { normalizeLineBreaks } from '../values/text.ts';
 import { addTextBundle, parseBundleMetadata, type TextBundle } from './add-text-bundle.ts';
 import { convertMarkdownFile } from './convert-markdown-file.ts';
-import { isExportedNote, restoreNote, restoreTasksFile } from './restore-export.ts';
+import { isExportedNote, restoreNote } from './restore-note.ts';
+import { restoreTasksFile } from './restore-tasks-file.ts';
 import { splitFrontMatter } from './split-front-matter.ts';
 
 const BUNDLE_PATH_PATTERN = /^(.*\.(?:textbundle|textpack|bearnote))\/(.*)$/i;
@@ -20,18 +21,18 @@ export function createMarkdownImporter(collector: ImportCollector): Importer {
     }
     const bundle = bundlesByPath.get(bundlePath) ?? { name: getFileStem(bundlePath) };
     bundlesByPath.set(bundlePath, bundle);
-    const text = normalizeLineBreaks(await readText(file, MAX_NOTE_FILE_BYTES));
+    const text = normalizeLineBreaks(await readText(file));
     if (memberPath === 'info.json') {
       bundle.metadata = parseBundleMetadata(text);
     } else {
-      const markdownFile = { ...splitFrontMatter(text), name: bundle.name, modifiedAt: file.modifiedAt };
+      const markdownFile = { name: bundle.name, modifiedAt: file.modifiedAt, ...splitFrontMatter(text) };
       bundle.note = convertMarkdownFile(markdownFile, collector.timeZone).note;
     }
     return true;
   }
 
   async function readNoteFile(file: SourceFile): Promise<void> {
-    const text = await readText(file, MAX_NOTE_FILE_BYTES);
+    const text = await readText(file);
     const parts = splitFrontMatter(normalizeLineBreaks(text));
     if (isExportedNote(parts)) {
       // An export starts with an LF line, so a CR after one is the note's own and not a converted line break.
@@ -39,7 +40,7 @@ export function createMarkdownImporter(collector: ImportCollector): Importer {
       await collector.addNote(restoreNote(hasOwnCarriageReturns ? splitFrontMatter(text) : parts));
       return;
     }
-    const markdownFile = { ...parts, name: getFileStem(file.path), modifiedAt: file.modifiedAt };
+    const markdownFile = { name: getFileStem(file.path), modifiedAt: file.modifiedAt, ...parts };
     const { note, tasks } = convertMarkdownFile(markdownFile, collector.timeZone);
     await collector.addNoteDraft(note);
     await collector.addTaskDrafts(tasks);
@@ -54,7 +55,7 @@ export function createMarkdownImporter(collector: ImportCollector): Importer {
         return readBundleFile(file, bundlePath, memberPath);
       }
       if (/\.json$/i.test(file.path)) {
-        return restoreTasksFile(await readText(file, MAX_TABLE_FILE_BYTES), collector);
+        return restoreTasksFile(file, collector);
       }
       await readNoteFile(file);
       return true;

@@ -1,5 +1,6 @@
+import type { EventLoopYielder } from '../create-event-loop-yielder.ts';
 import { createImportKeySequence } from '../create-import-key.ts';
-import { foldSubtasks } from '../fold-subtasks.ts';
+import { foldSubtasks, type TaskNode } from '../fold-subtasks.ts';
 import { listAttachmentWarnings } from '../markdown/list-attachment-warnings.ts';
 import { createTaskDraft, type TaskDraft } from '../task-draft.ts';
 import { detectDateOrder, parseTimestamp } from '../values/parse-timestamp.ts';
@@ -20,6 +21,7 @@ interface ConversionContext {
   pagesByRow: Map<CsvRow, NotionPage>;
   noteTitlesById: Map<string | null, string>;
   timeZone: string;
+  yieldToEventLoop: EventLoopYielder;
 }
 
 function isRowDone(row: CsvRow): boolean {
@@ -51,14 +53,15 @@ function applyDueDate(draft: TaskDraft, text: string, { timeZone, dateOrder }: D
   }
 }
 
-export function convertTaskDatabase(
+export async function convertTaskDatabase(
   database: TaskDatabase,
-  { pagesByRow, noteTitlesById, timeZone }: ConversionContext,
-): TaskDraft[] {
+  { pagesByRow, noteTitlesById, timeZone, yieldToEventLoop }: ConversionContext,
+): Promise<TaskDraft[]> {
   const { rows, dueColumn } = database;
   const dateContext = { timeZone, dateOrder: detectDateOrder(rows.map((row) => row.getCell(dueColumn))) };
   const createNextImportKey = createImportKeySequence('notion');
-  const nodes = rows.map((row) => {
+  const nodes: TaskNode[] = [];
+  for (const row of rows) {
     const page = pagesByRow.get(row);
     const title = getRowTitle(database, row);
     const body = page?.body ?? formatProperties(database, row);
@@ -85,7 +88,8 @@ export function convertTaskDatabase(
     applyDueDate(draft, row.getCell(dueColumn), dateContext);
     // The path of the parent's page ends with its id, after the ids of the directories.
     const parentId = /([0-9a-f]{32})(?:\.md|[?)]|$)/.exec(PARENT_COLUMNS.map(row.getCell).join(''))?.[1];
-    return { sourceId: page?.id ?? null, parentId: parentId ?? null, draft };
-  });
+    nodes.push({ sourceId: page?.id ?? null, parentId: parentId ?? null, draft });
+    await yieldToEventLoop();
+  }
   return foldSubtasks(nodes);
 }

@@ -1,13 +1,14 @@
 import type { ImportCollector } from '../create-import-collector.ts';
 import type { Importer } from '../importer.ts';
 import { listAttachmentWarnings } from '../markdown/list-attachment-warnings.ts';
+import type { CsvRow } from '../values/read-csv-table.ts';
 import { convertTaskDatabase } from './convert-task-database.ts';
 import { convertNotionLinks, readNotionPage, type NotionPage } from './notion-page.ts';
 import { readPageDates } from './page-properties.ts';
 import { matchRowPages, readTaskDatabase, type TaskDatabase } from './task-database.ts';
 
 export function createNotionImporter(collector: ImportCollector): Importer {
-  const { timeZone } = collector;
+  const { timeZone, yieldToEventLoop } = collector;
   const pagesByDirectory = new Map<string, NotionPage[]>();
   const databases: TaskDatabase[] = [];
 
@@ -16,15 +17,18 @@ export function createNotionImporter(collector: ImportCollector): Importer {
   }
 
   async function finish(): Promise<void> {
-    const pagesByRow = new Map(
-      databases.flatMap((database) => [...matchRowPages(database, listRowPages(database))]),
-    );
+    const pagesByRow = new Map<CsvRow, NotionPage>();
+    for (const database of databases) {
+      const matches = await matchRowPages(database, listRowPages(database), yieldToEventLoop);
+      matches.forEach((page, row) => pagesByRow.set(row, page));
+    }
     const taskPages = new Set(pagesByRow.values());
     const notePages = [...pagesByDirectory.values()].flat().filter((page) => !taskPages.has(page));
     const noteTitlesById = new Map(notePages.map(({ id, title }) => [id, title]));
 
     for (const database of databases) {
-      await collector.addTaskDrafts(convertTaskDatabase(database, { pagesByRow, noteTitlesById, timeZone }));
+      const context = { pagesByRow, noteTitlesById, timeZone, yieldToEventLoop };
+      await collector.addTaskDrafts(await convertTaskDatabase(database, context));
     }
     for (const { importKey, title, body, exportedAt } of notePages) {
       const bodyMarkdown = convertNotionLinks(body, noteTitlesById);

@@ -4,7 +4,7 @@ import type { Instant } from '../../time/time-zone.ts';
 import { createImportKey } from '../create-import-key.ts';
 import type { SourceFile } from '../files/byte-reader.ts';
 import { getDirectoryPath, getFileStem } from '../files/file-path.ts';
-import { MAX_NOTE_FILE_BYTES, readText } from '../files/read-text.ts';
+import { readText } from '../files/read-text.ts';
 import { splitLeadingHeading } from '../markdown/split-leading-heading.ts';
 import { convertToInstant } from '../values/resolve-timestamp.ts';
 import { normalizeLineBreaks } from '../values/text.ts';
@@ -36,7 +36,7 @@ export function getExportDirectoryPath(path: string): string {
 }
 
 export async function readNotionPage(file: SourceFile): Promise<NotionPage> {
-  const text = normalizeLineBreaks(await readText(file, MAX_NOTE_FILE_BYTES));
+  const text = normalizeLineBreaks(await readText(file));
   const { title: fileTitle, id } = splitNotionName(getFileStem(file.path));
   const { heading, body } = splitLeadingHeading(text);
   return {

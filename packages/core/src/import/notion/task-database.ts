@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../../text/collapse-whitespace.ts';
+import type { EventLoopYielder } from '../create-event-loop-yielder.ts';
 import type { ImportCollector } from '../create-import-collector.ts';
 import type { SourceFile } from '../files/byte-reader.ts';
 import { getFileStem } from '../files/file-path.ts';
@@ -60,7 +61,11 @@ export function getRowTitle({ titleColumn }: TaskDatabase, row: CsvRow): string 
 }
 
 /** Pairs rows with their pages. A row has no id and titles repeat, so equal due dates and statuses go first. */
-export function matchRowPages(database: TaskDatabase, rowPages: NotionPage[]): Map<CsvRow, NotionPage> {
+export async function matchRowPages(
+  database: TaskDatabase,
+  rowPages: NotionPage[],
+  yieldToEventLoop: EventLoopYielder,
+): Promise<Map<CsvRow, NotionPage>> {
   const pagesByRow = new Map<CsvRow, NotionPage>();
   const unmatchedPages = new Set(rowPages);
   for (const columns of [[database.dueColumn, ...STATUS_COLUMNS], []]) {
@@ -73,6 +78,7 @@ export function matchRowPages(database: TaskDatabase, rowPages: NotionPage[]): M
       const pages = pagesByKey.get(key) ?? [];
       pages.push(page);
       pagesByKey.set(key, pages);
+      await yieldToEventLoop();
     }
     for (const row of database.rows.filter((candidate) => !pagesByRow.has(candidate))) {
       const key = JSON.stringify([getRowTitle(database, row), ...columns.map(row.getCell)]);
@@ -81,6 +87,7 @@ export function matchRowPages(database: TaskDatabase, rowPages: NotionPage[]): M
         pagesByRow.set(row, page);
         unmatchedPages.delete(page);
       }
+      await yieldToEventLoop();
     }
   }
   return pagesByRow;

@@ -1,4 +1,5 @@
 import { parseQuickAdd } from '../../tasks/quick-add/parse-quick-add.ts';
+import { DAY_MS } from '../../time/durations.ts';
 import { addDays } from '../../time/local-date.ts';
 import { toLocalDateTime } from '../../time/time-zone.ts';
 import type { CollectorOptions } from '../create-import-collector.ts';
@@ -13,24 +14,57 @@ import {
 import { translateDateText } from './translate-date-text.ts';
 
 const MAX_TEXT_LENGTH = 200;
-const EVERY_PATTERN = /^(ev(ery)?!?|after)(?= )/i;
-const AFTER_COMPLETION_PATTERN = /^(ev(ery)?!|after) /i;
+const EVERY_PATTERN = /^(ev(ery)?(! ?| )|after )/i;
+const AFTER_COMPLETION_PATTERN = /^(ev(ery)?!|after )/i;
 const START_DATE_PATTERN = /^(\d{4}-\d\d-\d\d) (.*)/;
 // The export does not record whether the account writes the day or the month first.
 const AMBIGUOUS_DATE_PATTERN = /(^| )(0?\d|1[0-2])[-/](0?\d|1[0-2])\b/;
 
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+const FIRST_DATE_PATTERN = new RegExp(
+  String.raw`(^|starting (on )?|from )(\d\d?\w* ${MONTH}|${MONTH}\w* \d)`,
+  'i',
+);
+// A date without a year that passed this recently is overdue, not due next year.
+const MAX_OVERDUE_DAYS = 90;
+const DAY_NUMBERS_PATTERN = /^every \d\d?(, ?\d\d?)*(?=$| at )/;
+// The times that Todoist documents for "every morning" and the like.
+const TIMES_BY_DAY_PART = new Map([
+  ['morning', '09:00'],
+  ['afternoon', '12:00'],
+  ['evening', '19:00'],
+  ['night', '22:00'],
+]);
+
 type Schedule = Pick<TaskDraft, 'dueDate' | 'dueTime' | 'repeatRule' | 'repeatFrom'>;
+
+/** Rewrites the forms that Todoist has and quick add lacks. */
+function convertToQuickAddText(phrase: string, { now, timeZone }: CollectorOptions): string {
+  return phrase
+    .toLowerCase()
+    .replace(EVERY_PATTERN, 'every ')
+    .replace(/ @ ?/, ' at ')
+    .replace(/^tod\b/, 'today')
+    .replace(/^tom\b/, 'tomorrow')
+    .replace(/^yesterday/, () => addDays(toLocalDateTime(now, timeZone).date, -1))
+    .replace(/^(?:today )?\+ ?(\d+)(?: days?)?$/, 'in $1 days')
+    .replace(DAY_NUMBERS_PATTERN, (days) => days.replace(/\d+/g, '$&th'))
+    .replace(
+      /^every (morning|afternoon|evening|night)$/,
+      (_, dayPart: string) => `every day at ${TIMES_BY_DAY_PART.get(dayPart)}`,
+    );
+}
 
 function parseEnglishSchedule(text: string, { now, timeZone }: CollectorOptions): Schedule | null {
   const [, startText = '', remainder = ''] = START_DATE_PATTERN.exec(text) ?? [];
   const start = parseTimestamp(startText);
   const phrase = start === null ? text : remainder;
-  const input = phrase
-    .replace(EVERY_PATTERN, 'every')
-    .replace(/ @ ?/, ' at ')
-    .replace(/^yesterday/i, () => addDays(toLocalDateTime(now, timeZone).date, -1));
+  const input = convertToQuickAddText(phrase, { now, timeZone });
+  const earliestDate = FIRST_DATE_PATTERN.test(input)
+    ? new Date(now.getTime() - MAX_OVERDUE_DAYS * DAY_MS)
+    : now;
   const { title, dueDate, dueTime, repeatRule } = parseQuickAdd(input, {
-    now: start === null ? now : convertToDate(start, timeZone),
+    now: start === null ? earliestDate : convertToDate(start, timeZone),
     timeZone,
     locale: /(^| )(1[3-9]|[23]\d)\/\d/.test(input) ? 'en-GB' : 'en-US',
   });

@@ -12,7 +12,8 @@ export function applyRepeatRule(draft: TaskDraft, text: string, { now, timeZone 
   if (text === '') {
     return;
   }
-  const repeatRule = text.toUpperCase().replace(/^RRULE:|;$/g, '');
+  // A DTSTART line can precede the rule. The draft's dueDate takes its role.
+  const repeatRule = text.toUpperCase().replace(/^(DTSTART\S*\s*)?RRULE:|;$/g, '');
   if (repeatRuleSchema.allows(repeatRule) && parseRepeatRule(repeatRule) !== null) {
     draft.dueDate ??= getFirstOccurrence({ repeatRule, startDate: toLocalDateTime(now, timeZone).date });
     draft.repeatRule = draft.dueDate === null ? null : repeatRule;
