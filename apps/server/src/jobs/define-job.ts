@@ -7,6 +7,11 @@ export interface JobDefinition<Data extends object = object> {
   data: Schema<unknown, Data>;
   /** A cron expression in UTC. One process runs the job at those times, with empty data. */
   cron?: string;
+  /**
+   * The number of workers in each process, 1 by default. A worker runs a batch of 10 jobs concurrently and
+   * waits for the slowest, so a frequent job that calls a vendor needs several.
+   */
+  workerCount?: number;
   /** Overrides the default retry, expiry and deduplication policy. */
   queueOptions?: Omit<Queue, 'name' | 'partition'>;
 }

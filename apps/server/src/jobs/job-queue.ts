@@ -18,6 +18,8 @@ const DEFAULT_QUEUE_OPTIONS = {
   retryBackoff: true,
   retryDelayMax: 3600,
   deleteAfterSeconds: 3600,
+  // Without heartbeats, the jobs of a killed process stay claimed for 15 minutes.
+  heartbeatSeconds: 60,
 };
 
 export interface EnqueueOptions {
@@ -35,6 +37,11 @@ export interface JobQueue {
     job: JobDefinition<Data>,
     data: NoInfer<Data>,
     options?: EnqueueOptions,
+  ) => Promise<void>;
+  /** Enqueues one job per item in one statement, each with its `accountId` as the key. */
+  enqueueForAccounts: <Data extends { accountId: string }>(
+    job: JobDefinition<Data>,
+    items: NoInfer<Data>[],
   ) => Promise<void>;
   /** Deletes every job, in any state, whose data has this `accountId`. */
   deleteAccountJobs: (accountId: string) => Promise<void>;
@@ -101,6 +108,12 @@ export function createJobQueue({
         ...(transaction && { db: fromKysely(transaction) }),
       });
     },
+    async enqueueForAccounts({ name }, items) {
+      await boss.insert(
+        name,
+        items.map((data) => ({ data, singletonKey: data.accountId })),
+      );
+    },
     async deleteAccountJobs(accountId) {
       for (const { definition } of workers) {
         const jobIds = (await boss.findJobs(definition.name, { data: { accountId } })).map((job) => job.id);
@@ -119,7 +132,8 @@ export function createJobQueue({
         await createQueue(definition);
       }
       for (const worker of workers) {
-        await boss.work(worker.definition.name, WORK_OPTIONS, (jobs) =>
+        const { name, workerCount = 1 } = worker.definition;
+        await boss.work(name, { ...WORK_OPTIONS, localConcurrency: workerCount }, (jobs) =>
           Promise.all(jobs.map((job) => runJob(worker, job))),
         );
       }
