@@ -1,4 +1,5 @@
 import type { ActiveSession } from '../auth/sessions.ts';
+import { scheduleBackupAfterPush } from '../backup/backup-jobs.ts';
 import { enqueueNotificationJobs } from '../notifications/enqueue-notification-jobs.ts';
 import type { ServerContext } from '../server-context.ts';
 import type { AppliedChange } from './applied-change.ts';
@@ -13,6 +14,7 @@ export async function announcePush(
 ): Promise<void> {
   await context.signals.publish(session.accountId, 'sync');
   await enqueueNotificationJobs(context, session, changes);
+  await scheduleBackupAfterPush(context, session.accountId, changes);
   if (changes.some(({ fields }) => fields.deleted)) {
     await schedulePurge(context, session.accountId, TRASH_RETENTION_MS);
   }
