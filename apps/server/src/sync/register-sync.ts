@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { getSession } from '../auth/require-sessions.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
+import { createPushLimiter } from './create-push-limiter.ts';
 import { forwardSignals } from './forward-signals.ts';
 import { handlePush } from './handle-push.ts';
 import { purgeTrash, purgeTrashJob } from './purge-trash.ts';
@@ -22,10 +23,21 @@ function limitRate(requestsPerMinute: number) {
 export async function registerSync(app: FastifyInstance, context: ServerContext): Promise<void> {
   context.jobs.register(purgeTrashJob, ({ accountId }) => purgeTrash(context, accountId));
 
-  registerEndpoint(app, pushEndpoint, ({ session, input }) => handlePush(context, session, input), {
-    ...limitRate(600),
-    bodyLimit: MAX_PUSH_BYTES,
-  });
+  const pushLimiter = createPushLimiter();
+  registerEndpoint(
+    app,
+    pushEndpoint,
+    ({ session, input, request }) => pushLimiter.runPush(request, () => handlePush(context, session, input)),
+    {
+      ...limitRate(600),
+      bodyLimit: MAX_PUSH_BYTES,
+      // A refusal at this stage saves parsing the body.
+      preParsing(request, _reply, payload, done) {
+        pushLimiter.assertCapacity(request);
+        done(null, payload);
+      },
+    },
+  );
   registerEndpoint(
     app,
     pullEndpoint,
