@@ -98,6 +98,17 @@ test('a line keeps its task link through typing, Enter and a join', async ({ pag
   expect(await copyMarkdown(page)).toMatch(/^Book the hotel \^[a-z0-9]{6}\nnext$/);
 });
 
+test('a copy of a line does not share its task link', async ({ page }) => {
+  await page.keyboard.type('Book');
+  await tapButton(page, 'Make task');
+  const line = await copyMarkdown(page);
+
+  await pasteText(page, `${line}\n`);
+  await pasteText(page, line);
+
+  expect(await copyMarkdown(page)).toMatch(/^Book \^[a-z0-9]{6}\nBook$/);
+});
+
 test('Make task on an empty line leaves no link glyph', async ({ page }) => {
   await page.keyboard.type('- ');
 

@@ -106,3 +106,15 @@ test('after a failed save, a restarted editor receives the unsaved text', async 
 
   expect(await buffer.loadText()).toMatchObject({ text: 'stored typed' });
 });
+
+test('continuous typing is saved twice a second, not on each keystroke', async () => {
+  const saveBody = vi.fn(async (_baseText, text) => text);
+  const buffer = createEditorBuffer({ saveBody });
+
+  for (let offset = 0; offset < 20; offset++) {
+    buffer.applyEdit({ changes: [{ from: offset, to: offset, insert: 'a' }], isExternal: false });
+    await vi.advanceTimersByTimeAsync(100);
+  }
+
+  expect(saveBody).toHaveBeenCalledTimes(4);
+});

@@ -1,10 +1,10 @@
 import { applyTextChanges, diffText, type TextChange } from './text-changes.ts';
 
-const MIN_SAVE_DELAY_MS = 150;
+const MIN_SAVE_DELAY_MS = 500;
 const MAX_SAVE_DELAY_MS = 1000;
 const CHARACTERS_PER_DELAY_MS = 100;
 
-/** A save rewrites and reindexes the whole note, so a long note is saved less often. */
+/** A save rewrites and reindexes the whole note, so it covers several keystrokes, and more in a long note. */
 function getSaveDelayMs(text: string): number {
   return Math.min(MIN_SAVE_DELAY_MS + text.length / CHARACTERS_PER_DELAY_MS, MAX_SAVE_DELAY_MS);
 }

@@ -27,6 +27,14 @@ test('a link to a missing note creates that note', async () => {
   expect(await getNote(context, id)).toMatchObject({ title: 'Packing list' });
 });
 
+test('a number sign after a space does not name a section', async () => {
+  await createNote(context, { title: 'Issue' });
+
+  const id = await resolveNoteLink(context, 'Issue #12');
+
+  expect(await getNote(context, id)).toMatchObject({ title: 'Issue #12' });
+});
+
 test('suggestLinkTitles matches any word of a title, and no body', async () => {
   await createNote(context, { title: 'Lisbon cafés' });
   await createNote(context, { title: 'Other', bodyMarkdown: 'cafe' });
@@ -36,6 +44,7 @@ test('suggestLinkTitles matches any word of a title, and no body', async () => {
 
 test.each([
   [{ bodyMarkdown: 'see [[plan]]' }, 1],
+  [{ bodyMarkdown: '[[Plan#Goals]]' }, 1],
   [{ bodyMarkdown: '[[Plan|this]] and [[Plan]]' }, 1],
   [{ bodyMarkdown: '`[[Plan]]`\n```\n[[Plan]]\n```' }, 0],
   [{ bodyMarkdown: '[[Plan]]', deleted: true }, 0],
@@ -46,13 +55,15 @@ test.each([
   expect(await listBacklinks(context, note)).toHaveLength(expectedCount);
 });
 
-test('renameNoteLinks rewrites links, and keeps labels and code', async () => {
-  const { id } = await createNote(context, { bodyMarkdown: '[[plan]] [[Plan|it]] `[[Plan]]` [[Plans]]' });
+test('renameNoteLinks rewrites links, and keeps labels, sections and code', async () => {
+  const { id } = await createNote(context, {
+    bodyMarkdown: '[[plan]] [[Plan|it]] [[Plan#Goals]] `[[Plan]]` [[Plans]]',
+  });
 
   await renameNoteLinks(context, { previousTitle: 'Plan', title: 'Trip' });
 
   expect(await getNote(context, id)).toMatchObject({
-    bodyMarkdown: '[[Trip]] [[Trip|it]] `[[Plan]]` [[Plans]]',
+    bodyMarkdown: '[[Trip]] [[Trip|it]] [[Trip#Goals]] `[[Plan]]` [[Plans]]',
   });
 });
 

@@ -5,7 +5,7 @@ import { parseSearchQuery } from '../search/parse-search-query.ts';
 import { selectTopMatches } from '../search/select-top-matches.ts';
 import { createNote } from './create-note.ts';
 import { isListedCondition } from './list-notes.ts';
-import { renameWikiLinks, toLinkKey, toLinkTitle } from './markdown/wiki-links.ts';
+import { removeSection, renameWikiLinks, toLinkKey, toLinkTitle } from './markdown/wiki-links.ts';
 import type { Note } from './note.ts';
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -41,13 +41,11 @@ export async function suggestLinkTitles(context: CoreContext, text: string): Pro
 
 /** Returns the id of the note that `[[title]]` refers to, and creates that note when there is none. */
 export function resolveNoteLink(context: CoreContext, title: string): Promise<string> {
-  // Imported links can name a section, as in [[Plan#Goals]].
-  const titleWithoutSection = title.replace(/(?<=.)#.+/, '');
   return runTransaction(
     context,
     async (transaction) =>
       (await findNoteIdByTitle(transaction, title)) ??
-      (await findNoteIdByTitle(transaction, titleWithoutSection)) ??
+      (await findNoteIdByTitle(transaction, removeSection(title))) ??
       (await createNote(transaction, { title: toLinkTitle(title) })).id,
   );
 }

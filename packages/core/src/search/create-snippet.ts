@@ -1,5 +1,6 @@
 import { isCodeFence } from '../notes/markdown/code-blocks.ts';
 import { toPlainText } from '../notes/markdown/to-plain-text.ts';
+import { findMatchingLine } from './find-matching-line.ts';
 import {
   findLiteralMatches,
   findMatches,
@@ -30,33 +31,27 @@ export function createPreview(markdown: string): string {
     .join(' · ');
 }
 
-function cutAroundMatch(line: string, query: SearchQuery): string | null {
-  const [match] = findMatches(line, query, 1);
+function prependEllipsis({ text, matches }: HighlightedText): HighlightedText {
+  return { text: `…${text}`, matches: matches.map(({ from, to }) => ({ from: from + 1, to: to + 1 })) };
+}
+
+function cutAroundMatch(line: string, query: SearchQuery): HighlightedText | null {
+  const match = findLiteralMatches(line, query, 1)[0] ?? findMatches(line, query, 1)[0];
   if (match === undefined) {
     return null;
   }
-  if (match.from <= LEADING_CONTEXT_LENGTH) {
-    return sliceCharacters(line, 0, SNIPPET_LENGTH);
-  }
   const contextStart = match.from - LEADING_CONTEXT_LENGTH;
-  const wordStart = contextStart + line.slice(contextStart, match.from).indexOf(' ') + 1;
-  return `…${sliceCharacters(line, wordStart, wordStart + SNIPPET_LENGTH)}`;
-}
-
-/** Tries a literal match first, because that needs no folding of the text. */
-function findMatchingLine(markdown: string, query: SearchQuery): string {
-  const [match] = findLiteralMatches(markdown, query, 1);
-  if (match === undefined) {
-    return markdown.split('\n').find((line) => findMatches(line, query, 1).length > 0) ?? '';
-  }
-  const lineEnd = markdown.indexOf('\n', match.to);
-  return markdown.slice(markdown.lastIndexOf('\n', match.from) + 1, lineEnd === -1 ? undefined : lineEnd);
+  const from = contextStart <= 0 ? 0 : contextStart + line.slice(contextStart, match.from).indexOf(' ') + 1;
+  // An ellipsis folds to three periods, so matching with it would have to map every offset back.
+  const snippet = highlightMatches(sliceCharacters(line, from, from + SNIPPET_LENGTH), query);
+  return from === 0 ? snippet : prependEllipsis(snippet);
 }
 
 /** Returns the text around a match in `markdown`, or its start when only the title matches. */
 export function createSnippet(markdown: string, query: SearchQuery): HighlightedText {
-  const line = findMatchingLine(markdown, query);
+  const range = findMatchingLine(markdown, query);
+  const line = range === null ? '' : markdown.slice(range.from, range.to);
   // The plain text has no match when the match is in a link's destination.
-  const text = cutAroundMatch(toPlainText(line), query) ?? cutAroundMatch(line, query);
-  return text === null ? { text: createPreview(markdown), matches: [] } : highlightMatches(text, query);
+  const snippet = cutAroundMatch(toPlainText(line), query) ?? cutAroundMatch(line, query);
+  return snippet ?? { text: createPreview(markdown), matches: [] };
 }

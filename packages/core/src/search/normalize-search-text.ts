@@ -16,9 +16,13 @@ const FOLDED_LETTERS: Record<string, string> = {
 };
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_LETTERS).join('')}]`, 'g');
 
+export function isAscii(text: string): boolean {
+  return !NON_ASCII_PATTERN.test(text);
+}
+
 /** Returns `text` in lowercase and without accents. The length can change. */
 export function foldText(text: string): string {
-  if (!NON_ASCII_PATTERN.test(text)) {
+  if (isAscii(text)) {
     return text.toLowerCase();
   }
   return text
@@ -36,7 +40,7 @@ export function hasUnspacedCharacter(text: string): boolean {
 
 /** Normalizes indexed text and queries alike, so FTS5 matches across case, accents and unspaced CJK. */
 export function normalizeSearchText(text: string): string {
-  if (!NON_ASCII_PATTERN.test(text)) {
+  if (isAscii(text)) {
     return text.toLowerCase();
   }
   return foldText(text).replace(UNSPACED_CHARACTER_PATTERN, ' $& ');

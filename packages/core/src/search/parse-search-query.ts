@@ -13,6 +13,7 @@ export interface SearchQuery {
   matchExpression: string;
   /** A global pattern that matches any term in text without accents. */
   termPattern: RegExp;
+  termCount: number;
 }
 
 /** Returns null when `text` has no letter or digit. No other character reaches FTS5, so none is syntax. */
@@ -29,5 +30,6 @@ export function parseSearchQuery(text: string): SearchQuery | null {
   return {
     matchExpression: terms.map((tokens) => `"${tokens.join(' ')}"*`).join(' '),
     termPattern: new RegExp(alternatives.join('|'), 'gi'),
+    termCount: terms.length,
   };
 }

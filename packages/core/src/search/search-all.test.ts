@@ -50,6 +50,8 @@ test.each([
   ['ana@example.com', 'mail ana@example.com', 'mail <ana@example.com>'],
   ['NOT OR', 'not this or that', '<not> this <or> that'],
   ['“red car”', 'car red\nthe red car', 'the <red car>'],
+  ['the landlord', 'the rent\nask my landlord', 'ask my <landlord>'],
+  ['call bank', 'call Ana\nbank holiday\ncall the bank', '<call> the <bank>'],
   ['hotel', '- [ ] Book **the hotel** ^k3x9q2', 'Book the <hotel>'],
   ['example', '[site](https://example.com)', '[site](https://<example>.com)'],
   ['target', `${'word '.repeat(100)}target end`, '…word word word word <target> end'],

@@ -28,9 +28,14 @@ export interface EditorHandle {
 
 export type LinkKind = 'url' | 'note' | 'task';
 
+export interface InitialText extends EditorText {
+  /** An offset in the line to scroll to and highlight. */
+  targetOffset: number | null;
+}
+
 /** What the editor can ask of the app. */
 export interface EditorActions {
-  loadText: () => Promise<EditorText>;
+  loadText: () => Promise<InitialText>;
   /** Returns false when no task was created. */
   createTask: (lineId: string, lineText: string) => Promise<boolean>;
   suggestTitles: (text: string) => Promise<string[]>;

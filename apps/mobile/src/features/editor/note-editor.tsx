@@ -1,3 +1,4 @@
+import { findTargetOffset, type LineTarget } from '@planner/core/notes/find-target-offset';
 import type { NoteDetail } from '@planner/core/notes/get-note-detail';
 import { createLineId } from '@planner/core/notes/markdown/line-id';
 import { Stack, useFocusEffect } from 'expo-router';
@@ -13,6 +14,7 @@ import { ReadOnlyBanner } from '../subscription/read-only-banner';
 import { useIsReadOnly } from '../subscription/use-subscription';
 import { Backlinks } from './backlinks';
 import { EditorHost } from './editor-host';
+import type { InitialText } from './editor-protocol';
 import { EditorToolbar } from './editor-toolbar';
 import { NoteBanner } from './note-banner';
 import { NoteMenu } from './note-menu';
@@ -26,10 +28,10 @@ interface NoteEditorProps {
   /** False for a new note before its first edit. */
   isStored: boolean;
   newNoteKind: NewNoteKind | undefined;
-  targetLineId: string | null;
+  target: LineTarget;
 }
 
-export function NoteEditor({ note, isStored, newNoteKind, targetLineId }: NoteEditorProps) {
+export function NoteEditor({ note, isStored, newNoteKind, target }: NoteEditorProps) {
   const { createId } = useAccount();
   const isReadOnly = useIsReadOnly() || note.deleted;
   const { editor, editorRef, editorKey } = useEditorHandle();
@@ -45,6 +47,11 @@ export function NoteEditor({ note, isStored, newNoteKind, targetLineId }: NoteEd
 
   // Navigation dismisses the keyboard of a native input, but not that of a WebView.
   useFocusEffect(useCallback(() => stopEditing, [stopEditing]));
+
+  async function loadText(): Promise<InitialText> {
+    const { text, revision } = await buffer.loadText();
+    return { text, revision, targetOffset: findTargetOffset(text, target) };
+  }
 
   function openMenu(): void {
     stopEditing();
@@ -78,7 +85,9 @@ export function NoteEditor({ note, isStored, newNoteKind, targetLineId }: NoteEd
 
   return (
     <Screen footer={renderFooter()}>
-      <Stack.Screen options={{ headerRight: renderHeaderButtons }} />
+      <Stack.Screen
+        options={{ title: note.kind === 'template' ? 'Template' : 'Note', headerRight: renderHeaderButtons }}
+      />
       <ReadOnlyBanner />
       <NoteBanner note={note} hasSaveFailed={hasSaveFailed} onRetry={() => void buffer.flushText()} />
       <NoteTitleInput
@@ -94,8 +103,7 @@ export function NoteEditor({ note, isStored, newNoteKind, targetLineId }: NoteEd
         ref={editorRef}
         isReadOnly={isReadOnly}
         taskLineIds={note.taskLineIds}
-        targetLineId={targetLineId}
-        loadText={buffer.loadText}
+        loadText={loadText}
         onEdit={buffer.applyEdit}
         onFocus={() => setIsEditing(true)}
         onProcessTerminated={editor.restartEditor}

@@ -47,6 +47,20 @@ test('text typed just before going back is present on reopening and queued for s
   expect(JSON.stringify(syncOps)).toContain('bring keys');
 });
 
+test('a keystroke and its save send only an empty reply to the WebView', async () => {
+  const { editor } = await openNote();
+  await advanceTime(1000);
+  const dispatchEvent = jest.spyOn(editor.webView.props.pageWindow, 'dispatchEvent');
+
+  await editor.appendText('a');
+  await advanceTime(1000);
+  await advanceTime(1000);
+
+  expect(dispatchEvent.mock.calls.map(([{ detail }]) => detail.data)).toEqual([
+    { actionId: 'onEdit', uid: expect.any(String) },
+  ]);
+});
+
 test('backgrounding saves at once', async () => {
   const { context, services, editor } = await openNote();
 
@@ -121,6 +135,14 @@ describe('when a save fails', () => {
     await pressButton('Retry');
 
     expect(await findNote(context, id)).toMatchObject({ bodyMarkdown: 'Plan\nbring keys' });
+  });
+
+  test('a typed title stays in its field', async () => {
+    await typeText('Title', 'Trip');
+
+    await fireEvent(screen.getByLabelText('Title'), 'blur');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Trip');
   });
 
   test('going back asks first', async () => {

@@ -18,13 +18,19 @@ async function openNote(fields = {}, query = '') {
   return { context, editor: await connectEditor() };
 }
 
-test('the editor receives the system font scale and the line to reveal', async () => {
-  const { editor } = await openNote({}, '?line=k3x9q2');
+test('the editor receives the system font scale', async () => {
+  const { editor } = await openNote();
 
-  expect(editor.props).toMatchObject({
-    fontSize: 16 * Dimensions.get('window').fontScale,
-    targetLineId: 'k3x9q2',
-  });
+  expect(editor.props.fontSize).toBe(16 * Dimensions.get('window').fontScale);
+});
+
+test.each([
+  ['?line=k3x9q2', 9],
+  ['?search=pay', 6],
+])('with %s, the editor opens at offset %i', async (query, expected) => {
+  const { editor } = await openNote({ bodyMarkdown: 'Intro\nPay ^k3x9q2' }, query);
+
+  expect(editor.targetOffset).toBe(expected);
 });
 
 test('the props, which are resent on each render, do not contain the text', async () => {

@@ -1,7 +1,6 @@
 import type { NoteDetail } from '@planner/core/notes/get-note-detail';
-import { isLineId } from '@planner/core/notes/markdown/line-id';
 import { type } from 'arktype';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import type { NewNoteKind } from '../notes/note-navigation';
@@ -14,12 +13,18 @@ function buildEmptyNote(id: string, kind: NewNoteKind): NoteDetail {
   return { id, kind, title: '', archived: false, deleted: false, taskLineIds: [], backlinks: [] };
 }
 
-/** `line` is a task's sourceLineId, and `new` is the kind of a note that its first edit will create. */
+/**
+ * `line` is a task's sourceLineId, `search` is the query that found the note, and `new` is the kind of a note
+ * that its first edit will create.
+ */
 export function NoteScreen() {
-  const params = useLocalSearchParams<{ id: string; line?: string; new?: string }>();
-  const { id, line = '' } = params;
+  const params = useLocalSearchParams<{ id: string; line?: string; search?: string; new?: string }>();
+  const { id, line, search } = params;
   const newNoteKind = newNoteParamsSchema.allows(params) ? params.new : undefined;
-  const { currentData: storedNote } = editorApi.useGetNoteDetailQuery(id);
+  // Each save refetches this query. Selecting its status too would render, and resend the WebView's props.
+  const { storedNote } = editorApi.useGetNoteDetailQuery(id, {
+    selectFromResult: ({ currentData }) => ({ storedNote: currentData }),
+  });
   if (storedNote === undefined) {
     return <Screen />;
   }
@@ -27,6 +32,7 @@ export function NoteScreen() {
   if (note === undefined) {
     return (
       <Screen>
+        <Stack.Screen options={{ title: 'Note' }} />
         <EmptyState
           title="Note not found"
           message="It was deleted, or it hasn’t synced to this device yet."
@@ -41,7 +47,7 @@ export function NoteScreen() {
       note={note}
       isStored={storedNote !== null}
       newNoteKind={newNoteKind}
-      targetLineId={isLineId(line) ? line : null}
+      target={{ lineId: line, searchText: search }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { NoteDetail } from '@planner/core/notes/get-note-detail';
+import { collapseWhitespace } from '@planner/core/text/collapse-whitespace';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from '../../ui/text-input';
@@ -18,24 +19,36 @@ interface NoteTitleInputProps extends Pick<
 export function NoteTitleInput({ note, ...inputProps }: NoteTitleInputProps) {
   const [saveNoteTitle] = editorApi.useSaveNoteTitleMutation();
   const [renameNoteLinks] = editorApi.useRenameNoteLinksMutation();
-  const [typedTitle, setTypedTitle] = useState<string | null>(null);
+  const [typedTitle, setTypedTitle] = useState<{ text: string; isSaved: boolean } | null>(null);
   const renameRef = useRef<{ previousTitle: string; title: string }>(null);
+  const { id, kind } = note;
 
-  const finishRename = useCallback(() => {
-    if (renameRef.current !== null) {
-      void renameNoteLinks(renameRef.current);
-      renameRef.current = null;
-    }
+  // The stored title is read back some time after the save, and the field must not show the old one meanwhile.
+  if (typedTitle?.isSaved && collapseWhitespace(typedTitle.text) === note.title) {
     setTypedTitle(null);
-  }, [renameNoteLinks]);
+  }
+
+  // Saves once more, in case the last keystroke's save failed.
+  const finishRename = useCallback(async () => {
+    const rename = renameRef.current;
+    if (rename === null) {
+      return;
+    }
+    const { error } = await saveNoteTitle({ id, kind, title: rename.title });
+    if (error === undefined && renameRef.current === rename) {
+      renameRef.current = null;
+      setTypedTitle({ text: rename.title, isSaved: true });
+      await renameNoteLinks(rename);
+    }
+  }, [id, kind, renameNoteLinks, saveNoteTitle]);
 
   // Going back unmounts the input without a blur event.
-  useEffect(() => finishRename, [finishRename]);
+  useEffect(() => () => void finishRename(), [finishRename]);
 
   function changeTitle(title: string): void {
     renameRef.current = { previousTitle: renameRef.current?.previousTitle ?? note.title, title };
-    setTypedTitle(title);
-    void saveNoteTitle({ id: note.id, kind: note.kind, title });
+    setTypedTitle({ text: title, isSaved: false });
+    void saveNoteTitle({ id, kind, title });
   }
 
   return (
@@ -43,7 +56,7 @@ export function NoteTitleInput({ note, ...inputProps }: NoteTitleInputProps) {
       {...inputProps}
       label="Title"
       placeholder="Title"
-      value={typedTitle ?? note.title}
+      value={typedTitle?.text ?? note.title}
       multiline
       submitBehavior="submit"
       // react-native-web has no submitBehavior.
@@ -52,7 +65,7 @@ export function NoteTitleInput({ note, ...inputProps }: NoteTitleInputProps) {
       maxFontSizeMultiplier={1.5}
       style={styles.input}
       onChangeText={changeTitle}
-      onBlur={finishRename}
+      onBlur={() => void finishRename()}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { createNote } from '@planner/core/notes/create-note';
+import { cacheSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { connectEditor } from '@planner/test/connect-editor';
 import { advanceTime, renderApp } from '@planner/test/render-app';
 import { pressButton, submitText, typeText } from '@planner/test/screen-actions';
+import { EXPIRED_TRIAL } from '@planner/test/test-subscriptions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -98,4 +100,13 @@ describe('a new note', () => {
 
     expect((await connectEditor()).text).toBe('Sets on Mar 8, 2027');
   });
+});
+
+test('New note shows a read-only account the paywall', async () => {
+  await renderApp({ url: '/notes', seed: (context) => cacheSubscription(context, EXPIRED_TRIAL) });
+  await advanceTime(1000);
+
+  await pressButton('New note');
+
+  expect(await screen.findByRole('heading', { name: 'Your trial has ended' })).toBeOnTheScreen();
 });

@@ -11,10 +11,12 @@ import { ResultList } from '../search/result-list';
 import { ResultRow } from '../search/result-row';
 import { SearchBar } from '../search/search-bar';
 import { useResultLimit } from '../search/use-result-limit';
+import { openPaywall } from '../subscription/open-paywall';
+import { useIsReadOnly } from '../subscription/use-subscription';
 import { useRefreshControl } from '../sync/use-refresh-control';
 import { NewNoteSheet } from './new-note-sheet';
 import { NoteFilterChips } from './note-filter-chips';
-import { openNote } from './note-navigation';
+import { openNoteAtMatch } from './note-navigation';
 import { useCountNotesQuery, useListNotesQuery } from './notes-api';
 import { NotesMenu } from './notes-menu';
 import { useFormatInstant } from './use-format-instant';
@@ -32,6 +34,7 @@ function getEmptyText(searchText: string, { tag, isArchived }: NoteFilter) {
 export function NotesScreen() {
   const formatInstant = useFormatInstant();
   const refreshControl = useRefreshControl();
+  const isReadOnly = useIsReadOnly();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<NoteFilter>({ tag: null, isArchived: false });
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
@@ -44,7 +47,12 @@ export function NotesScreen() {
 
   const footer = (
     <SearchBar label="Search notes" text={searchText} onChangeText={setSearchText}>
-      <IconButton icon={Plus} label="New note" isFilled onPress={() => setIsChoosingTemplate(true)} />
+      <IconButton
+        icon={Plus}
+        label="New note"
+        isFilled
+        onPress={isReadOnly ? openPaywall : () => setIsChoosingTemplate(true)}
+      />
     </SearchBar>
   );
   return (
@@ -63,7 +71,7 @@ export function NotesScreen() {
             title={title}
             snippet={snippet}
             detail={formatInstant(editedAt)}
-            onPress={() => openNote(id)}
+            onPress={() => openNoteAtMatch(id, searchText)}
           />
         )}
         onEndReached={raiseLimit}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import { openNoteAtMatch } from '../notes/note-navigation';
 import { useFormatInstant } from '../notes/use-format-instant';
 import { useFormatters } from '../time/time-hooks';
 import { ResultRow } from './result-row';
@@ -27,7 +28,7 @@ function useResultDetails(result: SearchResult): (string | null)[] {
   }
 }
 
-export function SearchResultRow({ result }: { result: SearchResult }) {
+export function SearchResultRow({ result, searchText }: { result: SearchResult; searchText: string }) {
   const { kind, id, title, snippet } = result;
   const details = useResultDetails(result);
   return (
@@ -36,7 +37,11 @@ export function SearchResultRow({ result }: { result: SearchResult }) {
       title={title}
       snippet={snippet}
       detail={details.filter(Boolean).join(' · ')}
-      onPress={() => router.push({ pathname: `/${kind}/[id]`, params: { id } })}
+      onPress={() =>
+        kind === 'note'
+          ? openNoteAtMatch(id, searchText)
+          : router.push({ pathname: `/${kind}/[id]`, params: { id } })
+      }
     />
   );
 }

@@ -48,7 +48,7 @@ export function SearchScreen() {
         listKey={listKey}
         items={results}
         emptyState={<EmptyState {...(text.trim() === '' ? INTRODUCTION : NO_RESULTS)} />}
-        renderRow={(result) => <SearchResultRow result={result} />}
+        renderRow={(result) => <SearchResultRow result={result} searchText={text} />}
         onEndReached={raiseLimit}
       />
     </Screen>

@@ -2,7 +2,7 @@ import type { TrashItem } from '@planner/core/trash/list-trash';
 import { Stack } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/row';
@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { useToast } from '../../ui/toast-provider';
+import { openNote } from '../notes/note-navigation';
 import { useFormatInstant } from '../notes/use-format-instant';
 import { ResultList } from '../search/result-list';
 import { useListTrashQuery, useRestoreTrashItemMutation } from './trash-api';
@@ -31,19 +32,22 @@ function TrashRow({ item }: { item: TrashItem }) {
   }
 
   return (
-    <Row
-      icon={isNote ? FileText : CircleCheck}
-      title={title}
-      subtitle={formatInstant(item.deletedAt)}
-      trailing={
-        <Chip
-          label="Restore"
-          accessibilityLabel={`Restore ${title}`}
-          variant="tinted"
-          onPress={() => void restoreItem()}
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <Row
+          icon={isNote ? FileText : CircleCheck}
+          title={title}
+          subtitle={formatInstant(item.deletedAt)}
+          onPress={isNote ? () => openNote(item.id) : undefined}
         />
-      }
-    />
+      </View>
+      <Chip
+        label="Restore"
+        accessibilityLabel={`Restore ${title}`}
+        variant="tinted"
+        onPress={() => void restoreItem()}
+      />
+    </View>
   );
 }
 
@@ -67,5 +71,7 @@ export function TrashScreen() {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.large },
+  summary: { flex: 1 },
   notice: { paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
 });

@@ -22,9 +22,15 @@ export function findWikiLinks(line: string): WikiLink[] {
   }).filter(({ title }) => title.trim() !== '');
 }
 
+/** Imported links can name a section, as in [[Plan#Goals]]. The # of "C# notes" or "Issue #12" starts none. */
+export function removeSection(title: string): string {
+  return title.replace(/(?<=\S)#\S.*/, '');
+}
+
+/** Returns each title that a link in `markdown` can refer to. */
 export function extractLinkedTitles(markdown: string): string[] {
   const links = markdown.includes('[[') ? listProseLines(markdown).flatMap(findWikiLinks) : [];
-  return links.map(({ title }) => title);
+  return [...new Set(links.flatMap(({ title }) => [title, removeSection(title)]))];
 }
 
 /** Returns `title` without the characters that a link cannot contain. */
@@ -48,6 +54,9 @@ export function renameWikiLinks(markdown: string, previousTitle: string, title: 
   const previousKey = toLinkKey(previousTitle);
   const lines = markdown.split('\n').map((line, index) =>
     findWikiLinks(proseLines[index] ?? '')
+      .map((link) =>
+        toLinkKey(link.title) === previousKey ? link : { ...link, title: removeSection(link.title) },
+      )
       .filter((link) => toLinkKey(link.title) === previousKey)
       .reduceRight((text, link) => replaceLinkTitle(text, link, title), line),
   );

@@ -1,19 +1,18 @@
 import { history, historyKeymap, standardKeymap } from '@codemirror/commands';
 import { Compartment, EditorState } from '@codemirror/state';
 import { EditorView, keymap, placeholder, ViewPlugin } from '@codemirror/view';
-import type { EditorText } from '@planner/core/notes/create-editor-buffer';
-import { formatLineId } from '@planner/core/notes/markdown/line-id';
-import type { EditorActions } from '../editor-protocol';
+import type { EditorActions, InitialText } from '../editor-protocol';
 import { completeLinksAndTags } from './complete-links-and-tags';
 import { keepCursorInContent } from './keep-cursor-in-content';
 import { addTaskLineIds, codeBlocksField, taskLineIdsField } from './editor-line';
 import { editorTheme } from './editor-theme';
 import { formatKeymap } from './format-commands';
 import { handleTaps } from './handle-taps';
+import { highlightLine } from './highlight-line';
 import { limitSize } from './limit-size';
 import { listKeymap } from './list-commands';
 import { formatLive } from './format-live';
-import { keepLineIds } from './task-lines';
+import { keepLineIds, removeDuplicateLineIds } from './task-lines';
 import { reportEdits } from './report-edits';
 
 // With the EditContext API, Android keyboards lose the cursor and duplicate predicted words.
@@ -23,8 +22,6 @@ export interface EditorSettings {
   isReadOnly: boolean;
   maxBytes: number;
   taskLineIds: string[];
-  /** The line to scroll to and highlight. */
-  targetLineId: string | null;
 }
 
 const readOnlyCompartment = new Compartment();
@@ -48,7 +45,7 @@ const revealCursorOnResize = ViewPlugin.define((view) => {
   return { destroy: () => observer.disconnect() };
 });
 
-const TOAST_HEIGHT = 64;
+const TOAST_HEIGHT = 88;
 
 const keepCursorAboveToast = EditorView.scrollMargins.of((view) => ({
   bottom: Math.min(TOAST_HEIGHT, view.dom.clientHeight / 3),
@@ -57,20 +54,20 @@ const keepCursorAboveToast = EditorView.scrollMargins.of((view) => ({
 /** `getProps` returns the current props, because Expo replaces the action functions on each render. */
 export function createEditor(
   parent: HTMLElement,
-  { text, revision }: EditorText,
+  { text, revision, targetOffset }: InitialText,
   getProps: () => EditorActions & EditorSettings,
 ): EditorView {
-  const { isReadOnly, maxBytes, taskLineIds, targetLineId } = getProps();
-  const targetOffset = targetLineId === null ? -1 : text.indexOf(formatLineId(targetLineId));
+  const { isReadOnly, maxBytes, taskLineIds } = getProps();
   return new EditorView({
     parent,
     doc: text,
-    selection: { anchor: targetOffset === -1 ? 0 : targetOffset },
-    scrollTo: targetOffset === -1 ? undefined : EditorView.scrollIntoView(targetOffset, { y: 'center' }),
+    selection: { anchor: targetOffset ?? 0 },
+    scrollTo: targetOffset === null ? undefined : EditorView.scrollIntoView(targetOffset, { y: 'center' }),
     extensions: [
       // Keeps any carriage return, so that offsets here are offsets in the stored text.
       EditorState.lineSeparator.of('\n'),
       EditorView.clipboardInputFilter.of((pastedText) => pastedText.replace(/\r\n?/g, '\n')),
+      EditorView.clipboardInputFilter.of(removeDuplicateLineIds),
       EditorView.lineWrapping,
       EditorView.perLineTextDirection.of(true),
       EditorView.contentAttributes.of({
@@ -90,7 +87,8 @@ export function createEditor(
       keepCursorAboveToast,
       codeBlocksField,
       taskLineIdsField.init(() => new Set(taskLineIds)),
-      formatLive(targetLineId),
+      formatLive,
+      highlightLine(targetOffset),
       // Transaction filters run from last to first.
       limitSize(maxBytes, () => getProps().onOversizedEdit()),
       keepCursorInContent,

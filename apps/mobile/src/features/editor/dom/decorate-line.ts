@@ -47,7 +47,7 @@ export function listLineWidgets(line: EditorLine): Range<Decoration>[] {
   return widgets;
 }
 
-function decorateBlock(line: EditorLine, isActive: boolean, isTarget: boolean): Range<Decoration>[] {
+function decorateBlock(line: EditorLine, isActive: boolean): Range<Decoration>[] {
   const { from, contentFrom, contentTo, prefix } = line;
   const isRule = !line.isCode && !isActive && prefix.length === 0 && RULE_PATTERN.test(line.content);
   const classNames = [
@@ -63,7 +63,6 @@ function decorateBlock(line: EditorLine, isActive: boolean, isTarget: boolean): 
     class: classNames.filter(Boolean).join(' '),
     dir: 'auto',
     ...(line.isListItem && { style: `--indent-columns: ${countColumn(prefix.indent, TAB_SIZE)}` }),
-    ...(isTarget && { 'aria-current': 'location' }),
   };
   const decorations = [Decoration.line({ attributes }).range(from)];
   const markupTo = prefix.kind === 'heading' ? contentFrom : from + prefix.quote.length;
@@ -88,13 +87,9 @@ function decorateContent(line: EditorLine, isRangeActive: IsRangeActive): Range<
   });
 }
 
-export function decorateLine(
-  line: EditorLine,
-  isRangeActive: IsRangeActive,
-  isTarget: boolean,
-): Range<Decoration>[] {
+export function decorateLine(line: EditorLine, isRangeActive: IsRangeActive): Range<Decoration>[] {
   return [
-    ...decorateBlock(line, isRangeActive(line), isTarget),
+    ...decorateBlock(line, isRangeActive(line)),
     ...listLineWidgets(line),
     ...(line.isCode ? [] : decorateContent(line, isRangeActive)),
   ];

@@ -46,7 +46,7 @@ export const editorTheme = EditorView.theme({
   '&': { height: '100%' },
   '&.cm-focused': { outline: 'none' },
   '.cm-scroller': { fontFamily: 'inherit', lineHeight: '1.5', overflowX: 'hidden', overflowY: 'auto' },
-  '.cm-content': { padding: '4px 16px 80px', caretColor: 'var(--accent)' },
+  '.cm-content': { padding: '4px 16px 96px', caretColor: 'var(--accent)' },
   '.cm-line': { padding: '2px 0' },
   '.cm-placeholder': { color: 'var(--secondaryText)' },
   '.cm-line[aria-current]': {

@@ -22,45 +22,45 @@ function findOnlyAffectedLine({ changes, startState, state, viewportMoved }: Vie
   return isOnlyLine ? line : null;
 }
 
+function decorateLines(view: EditorView, range: LineRange): Range<Decoration>[] {
+  const selection = view.hasFocus && !view.state.readOnly ? view.state.selection.main : null;
+  const isRangeActive: IsRangeActive = ({ from, to }) =>
+    selection !== null && selection.from <= to && selection.to >= from;
+  return listEditorLines(view.state, range.from, range.to).flatMap((line) =>
+    decorateLine(line, isRangeActive),
+  );
+}
+
+const decorationPlugin = ViewPlugin.define(
+  (view) => ({
+    decorations: Decoration.set(decorateLines(view, view.viewport), true),
+    update(update: ViewUpdate) {
+      if (update.transactions.length === 0 && !update.viewportChanged && !update.focusChanged) {
+        return;
+      }
+      const line = findOnlyAffectedLine(update);
+      if (line === null) {
+        this.decorations = Decoration.set(decorateLines(view, view.viewport), true);
+        return;
+      }
+      this.decorations = this.decorations.map(update.changes).update({
+        filterFrom: line.from,
+        filterTo: line.to,
+        filter: () => false,
+        add: decorateLines(view, line),
+        sort: true,
+      });
+    },
+  }),
+  { decorations: ({ decorations }) => decorations },
+);
+
+const atomicWidgets = EditorView.atomicRanges.of(({ state, viewport }) =>
+  Decoration.set(listEditorLines(state, viewport.from, viewport.to).flatMap(listLineWidgets)),
+);
+
 /**
  * Draws the Markdown as formatted text without changing it. Each line is parsed on its own, and only lines in
  * the viewport are parsed, so the cost of a keystroke does not depend on the length of the note.
  */
-export function formatLive(targetLineId: string | null): Extension {
-  function decorateLines(view: EditorView, range: LineRange): Range<Decoration>[] {
-    const selection = view.hasFocus && !view.state.readOnly ? view.state.selection.main : null;
-    const isRangeActive: IsRangeActive = ({ from, to }) =>
-      selection !== null && selection.from <= to && selection.to >= from;
-    return listEditorLines(view.state, range.from, range.to).flatMap((line) =>
-      decorateLine(line, isRangeActive, line.lineId !== null && line.lineId === targetLineId),
-    );
-  }
-
-  const plugin = ViewPlugin.define(
-    (view) => ({
-      decorations: Decoration.set(decorateLines(view, view.viewport), true),
-      update(update: ViewUpdate) {
-        if (update.transactions.length === 0 && !update.viewportChanged && !update.focusChanged) {
-          return;
-        }
-        const line = findOnlyAffectedLine(update);
-        if (line === null) {
-          this.decorations = Decoration.set(decorateLines(view, view.viewport), true);
-          return;
-        }
-        this.decorations = this.decorations.map(update.changes).update({
-          filterFrom: line.from,
-          filterTo: line.to,
-          filter: () => false,
-          add: decorateLines(view, line),
-          sort: true,
-        });
-      },
-    }),
-    { decorations: ({ decorations }) => decorations },
-  );
-  const atomicWidgets = EditorView.atomicRanges.of(({ state, viewport }) =>
-    Decoration.set(listEditorLines(state, viewport.from, viewport.to).flatMap(listLineWidgets)),
-  );
-  return [plugin, atomicWidgets];
-}
+export const formatLive: Extension = [decorationPlugin, atomicWidgets];

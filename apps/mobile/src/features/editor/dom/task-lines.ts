@@ -1,8 +1,8 @@
 import { EditorState, Transaction, type ChangeSpec } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
-import { formatLineId } from '@planner/core/notes/markdown/line-id';
+import { formatLineId, getLineId, removeLineIds } from '@planner/core/notes/markdown/line-id';
 import type { EditorActions } from '../editor-protocol';
-import { addTaskLineIds, getEditorLineAt, type EditorLine } from './editor-line';
+import { addTaskLineIds, getEditorLineAt, taskLineIdsField, type EditorLine } from './editor-line';
 
 /** Returns the changes that put the id of `line` back at the end of the line on which its content starts. */
 function moveLineId({ changes, newDoc, startState }: Transaction, line: EditorLine): ChangeSpec[] {
@@ -30,6 +30,20 @@ export const keepLineIds = EditorState.transactionFilter.of((transaction) => {
   return changes.length === 0 ? transaction : [transaction, { changes, sequential: true }];
 });
 
+/** A task has one line, so a pasted line keeps its link when it was cut, and not when it was copied. */
+export function removeDuplicateLineIds(pastedText: string, state: EditorState): string {
+  const { from, to } = state.selection.main;
+  const remainingText = state.sliceDoc(0, from) + state.sliceDoc(to);
+  const isDuplicate = (lineId: string | null) =>
+    lineId !== null &&
+    state.field(taskLineIdsField).has(lineId) &&
+    remainingText.includes(formatLineId(lineId));
+  return pastedText
+    .split('\n')
+    .map((line) => (isDuplicate(getLineId(line)) ? removeLineIds(line) : line))
+    .join('\n');
+}
+
 // Undo does not delete the task, so it must not remove the link.
 const annotations = Transaction.addToHistory.of(false);
 
@@ -47,6 +61,7 @@ export async function makeTask(
     view.dispatch({
       changes: { from: line.to, insert },
       effects: addTaskLineIds.of([newLineId]),
+      scrollIntoView: true,
       annotations,
     });
   }
