@@ -1,6 +1,6 @@
 import { expectNoViolations } from './expect-no-violations.ts';
 import { signIn, test } from './fixtures.ts';
-import { createNote, tapButton } from './note-actions.ts';
+import { createNote, getEditor, tapButton } from './note-actions.ts';
 
 const BODY = '## Plan #travel\n> See [[Cafés]]\n```\ncode\n```\n- [x] Tickets\n- [ ] Book the **hotel**';
 
@@ -28,7 +28,7 @@ test('the Notes page with a search result', async ({ page }) => {
 test('an earlier version of a note', async ({ page }) => {
   await page.goBack();
   await page.getByRole('button', { name: /Trip plan.*Tickets/ }).tap();
-  await page.getByRole('textbox', { name: 'Note text' }).press('ControlOrMeta+a');
+  await getEditor(page).press('ControlOrMeta+a');
   await page.keyboard.press('Backspace');
   await tapButton(page, 'Note actions');
   await tapButton(page, 'Version history');

@@ -16,13 +16,21 @@ type NoteName = Pick<Note, 'id' | 'title'>;
 /** Selects the notes whose title matches `text`, best first, or all notes when `text` has no word. */
 function selectTitleMatches({ database }: CoreContext, text: string) {
   const query = parseSearchQuery(text);
-  const notes = database.selectFrom('notes').select(['id', 'title']).where('title', '!=', '');
   if (query === null) {
-    return notes.where(isListedCondition).orderBy('editedAt', 'desc');
+    return database
+      .selectFrom('notes')
+      .select(['id', 'title'])
+      .where('title', '!=', '')
+      .where(isListedCondition)
+      .orderBy('editedAt', 'desc');
   }
   const titleQuery = { ...query, matchExpression: `title : (${query.matchExpression})` };
-  return notes
-    .innerJoin(selectTopMatches('note', titleQuery, {}), (join) => join.onRef('entityId', '=', 'notes.id'))
+  // With an inner join, SQLite scans all notes once for each match.
+  return database
+    .selectFrom(selectTopMatches('note', titleQuery, {}))
+    .crossJoin('notes')
+    .select(['id', 'title'])
+    .whereRef('entityId', '=', 'notes.id')
     .orderBy((eb) => eb.fn('length', ['title']))
     .orderBy('editedAt', 'desc');
 }

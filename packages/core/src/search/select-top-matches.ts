@@ -21,9 +21,13 @@ export function selectTopMatches(
   { limit = -1, entityIds }: MatchOptions,
 ) {
   const table = sql.table(SEARCH_INDEX_TABLES[kind]);
-  // Without the unary plus, SQLite would repeat the full-text query for each rowid.
+  // A correlated subquery costs one lookup per match, whereas "in" would first list every candidate.
   const filter =
-    entityIds && sql`and +rowid in (select id from searchEntries where entityId in ${entityIds})`;
+    entityIds &&
+    sql`and (
+      select true from searchEntries cross join ${entityIds} as candidates on candidates.id = entityId
+      where searchEntries.id = ${table}.rowid
+    )`;
   return sql<{ entityId: string; score: number }>`(
     select entityId, score from (
       select rowid as entryId, bm25(${table}, ${sql.lit(TITLE_WEIGHT)}) as score from ${table}

@@ -22,11 +22,14 @@ export const notesMigration = [
     bodyMarkdown text not null
   ) strict`,
   `create index notesByEditedAt on notes (editedAt)`,
-  `create index listedNotes on notes (archived, editedAt) where not deleted and kind != 'template'`,
+  // The trailing columns let a count or a tag filter run without reading the table.
+  `create index listedNotes on notes (archived, editedAt, id, deleted, kind)
+    where not deleted and kind != 'template'`,
+  `create index trashedNotes on notes (deletedAt) where deletedAt is not null`,
   `create index templateNotes on notes (title) where kind = 'template'`,
   `create index notesByTitle on notes (title)`,
   `create index notesByEventKey on notes (eventKey) where eventKey is not null`,
-  `create index notesByEventStart on notes (eventStart) where eventStart is not null`,
+  `create index notesByEventStart on notes (eventStart, eventTitle, eventKey) where eventStart is not null`,
   `create table noteTags (
     noteId text not null references notes on delete cascade,
     tag text not null,
