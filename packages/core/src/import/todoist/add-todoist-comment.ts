@@ -10,7 +10,22 @@ const attachmentSchema = type('string.json.parse').to({
   'url?': 'string | null',
 });
 
-/** Appends a comment to the notes of `draft`. It can end with `[[file {JSON}]]`: a file or a link preview. */
+/** Appends a comment to the notes of `draft`, with the name of its file or the address of its link preview. */
+export function addParsedComment(
+  draft: TaskDraft,
+  { content, fileName, url }: { content: string; fileName?: string | null; url?: string | null },
+): void {
+  draft.paragraphs.push(content);
+  if (fileName) {
+    const warning = describeOmittedAttachment(fileName);
+    draft.paragraphs.push(warning);
+    draft.warnings.push(warning);
+  } else if (url && !content.includes(url)) {
+    draft.paragraphs.push(url);
+  }
+}
+
+/** Appends a CSV comment to the notes of `draft`. It can end with `[[file {JSON}]]`: a file or a link preview. */
 export function addTodoistComment(draft: TaskDraft, comment: string): void {
   const index = comment.endsWith(ATTACHMENT_END) ? comment.indexOf(ATTACHMENT_START) : -1;
   const attachment =
@@ -21,13 +36,9 @@ export function addTodoistComment(draft: TaskDraft, comment: string): void {
     draft.paragraphs.push(comment);
     return;
   }
-  const text = comment.slice(0, index);
-  draft.paragraphs.push(text);
-  if (attachment.file_name) {
-    const warning = describeOmittedAttachment(attachment.file_name);
-    draft.paragraphs.push(warning);
-    draft.warnings.push(warning);
-  } else if (attachment.url && !text.includes(attachment.url)) {
-    draft.paragraphs.push(attachment.url);
-  }
+  addParsedComment(draft, {
+    content: comment.slice(0, index),
+    fileName: attachment.file_name,
+    url: attachment.url,
+  });
 }
