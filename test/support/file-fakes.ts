@@ -6,6 +6,7 @@ export function createFakeFilePicker() {
   return {
     pickFiles: async () => files,
     pickDirectory: async () => files,
+    deleteCopies() {},
     setFiles(contentsByPath) {
       files = createImportFiles(contentsByPath);
     },
