@@ -4,7 +4,7 @@ import type { Account } from '../../account/open-account';
 import { createQueryFn } from '../../store/create-query-fn';
 import { remoteApi } from '../../store/remote-api';
 
-async function saveExport(account: Account): Promise<void> {
+export async function saveExport(account: Account): Promise<void> {
   const { date } = await getLocalNow(account);
   await account.services.archiveSaver.saveArchive(`daily-planner-${date}.zip`, (sink) =>
     exportArchive(account, sink),
