@@ -54,6 +54,34 @@ test.each(['Customized Time Zone', 'BST'])('a VTIMEZONE defines the zone %s', (t
 });
 
 test.each([
+  ['starts after the event', 'DTSTART:20280101T000000'],
+  ['is malformed', 'DTSTART:1601'],
+])('a zone keeps its offset when its VTIMEZONE %s', (_name, startLine) => {
+  const tzid = 'Arabian Standard Time';
+  const icsText = addZone(formatIcs([`DTSTART;TZID=${tzid}:20270310T090000`]), tzid, '+0400');
+
+  expect(listStarts(icsText.replace('DTSTART:16010101T000000', startLine))).toEqual(['03-10T05:00']);
+});
+
+test('an unquoted TZID can contain a colon', () => {
+  const icsText = formatIcs(['DTSTART;TZID=(UTC+09:00) Osaka, Sapporo, Tokyo:20270310T100000']);
+
+  expect(listStarts(icsText)).toEqual(['03-10T01:00']);
+});
+
+test('the UNTIL of an all-day series is read in the defined zone where it is midnight', () => {
+  const icsText = formatIcs(['DTSTART;VALUE=DATE:20270301', 'RRULE:FREQ=DAILY;UNTIL=20270301T200000Z']);
+
+  expect(listStarts(addZone(addZone(icsText, 'West', '-0500'), 'East', '+0400'))).toEqual(['03-01', '03-02']);
+});
+
+test('a yearly series can follow the Chinese calendar', () => {
+  const icsText = formatIcs(['DTSTART;VALUE=DATE:20250129', 'RRULE:RSCALE=CHINESE;FREQ=YEARLY']);
+
+  expect(listStarts(icsText, { startDate: '2026-01-01', endDate: '2027-01-01' })).toEqual(['02-17']);
+});
+
+test.each([
   ['a UTC UNTIL', ['RRULE:FREQ=DAILY;UNTIL=20270302T140000Z'], ['03-01T14:00', '03-02T14:00']],
   ['a date UNTIL', ['RRULE:FREQ=DAILY;UNTIL=20270302'], ['03-01T14:00', '03-02T14:00']],
   ['an UNTIL before DTSTART', ['RRULE:FREQ=DAILY;UNTIL=20270228T000000Z'], []],
@@ -68,6 +96,12 @@ test.each([
   ['an RDATE', ['RDATE:20270305T100000Z'], ['03-01T14:00', '03-05T10:00']],
   ['an RDATE period', ['RDATE;VALUE=PERIOD:20270305T100000Z/PT1H'], ['03-01T14:00', '03-05T10:00']],
   ['BYSETPOS', ['RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=1,-1'], ['03-01T14:00', '03-31T13:00']],
+  ['COUNT=-1', ['RRULE:FREQ=DAILY;UNTIL=20270302;COUNT=-1'], ['03-01T14:00', '03-02T14:00']],
+  ['a lowercase rule', ['RRULE:freq=daily;count=2'], ['03-01T14:00', '03-02T14:00']],
+  ['a space in BYDAY', ['RRULE:FREQ=WEEKLY;COUNT=2;BYDAY=MO, TU'], ['03-01T14:00', '03-02T14:00']],
+  ['an empty UNTIL', ['RRULE:FREQ=DAILY;COUNT=2;UNTIL='], ['03-01T14:00', '03-02T14:00']],
+  ['WKST', ['RRULE:FREQ=WEEKLY;INTERVAL=2;COUNT=2;BYDAY=MO,SU;WKST=SU'], ['03-01T14:00', '03-14T13:00']],
+  ['an EXRULE', ['RRULE:FREQ=DAILY;COUNT=2', 'EXRULE:FREQ=WEEKLY;BYDAY=TU'], ['03-01T14:00']],
   ['an empty rule', ['RRULE:'], ['03-01T14:00']],
   ['an invalid rule', ['RRULE:FREQ=WEEKLY;BYDAY=XX'], ['03-01T14:00']],
   ['an unsatisfiable rule', ['RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'], ['03-01T14:00']],
@@ -82,6 +116,8 @@ test.each([
 test.each([
   ['an UNTIL at local midnight in UTC', ['RRULE:FREQ=DAILY;UNTIL=20270301T230000Z'], ['03-01', '03-02']],
   ['an UNTIL at the end of a UTC day', ['RRULE:FREQ=DAILY;UNTIL=20270302T235959Z'], ['03-01', '03-02']],
+  ['an UNTIL at the end of a day in California', ['RRULE:FREQ=DAILY;UNTIL=20270302T075959Z'], ['03-01']],
+  ['an EXDATE at midnight in Sydney', ['RRULE:FREQ=DAILY;COUNT=2', 'EXDATE:20270301T130000Z'], ['03-01']],
   [
     'a date-time EXDATE',
     ['RRULE:FREQ=DAILY;COUNT=2', 'EXDATE;TZID=Tokyo Standard Time:20270302T000000'],
@@ -167,6 +203,7 @@ test.each([
   ['a byte order mark', (text) => `\uFEFF${text}`],
   ['LF line ends', (text) => text.replaceAll('\r\n', '\n')],
   ['CR line ends', (text) => text.replaceAll('\r\n', '\r')],
+  ['trailing spaces', (text) => text.replaceAll('\r\n', ' \r\n')],
   ['blank lines', (text) => text.replaceAll('\r\n', '\r\n\r\n')],
   ['a folded line', (text) => text.replace('SUMMARY:Den', 'SUMMARY:Den\r\n ')],
 ])('a file with %s equals the clean file', (_name, transformText) => {

@@ -1,7 +1,7 @@
 import { filterEventsInRange, type DateRange } from '@planner/core/calendar/date-range';
 import { listOccurrences, type Occurrence } from './icalendar/list-occurrences.ts';
+import { normalizeLines } from './icalendar/normalize-lines.ts';
 import { getParameter, parseCalendars } from './icalendar/parse-calendars.ts';
-import { removeInvalidLines } from './icalendar/remove-invalid-lines.ts';
 import { toExpandedEvent, type ExpandedEvent } from './icalendar/to-expanded-event.ts';
 
 function normalizeAddress(address: string): string {
@@ -28,7 +28,7 @@ export function expandCalendarEvents(
   range: DateRange,
   ownAddresses: string[] = [],
 ): ExpandedEvent[] {
-  const occurrences = parseCalendars(removeInvalidLines(icsText), range.timeZone).flatMap((calendar) =>
+  const occurrences = parseCalendars(normalizeLines(icsText), range.timeZone).flatMap((calendar) =>
     listOccurrences(calendar, range),
   );
   return filterEventsInRange(occurrences, range)

@@ -1,4 +1,4 @@
-import type ICAL from 'ical.js';
+import ICAL from 'ical.js';
 import { getParameter, type IcsCalendar } from './parse-calendars.ts';
 import { UTC_ZONE, type Zone } from './resolve-zone.ts';
 
@@ -11,6 +11,13 @@ export interface IcsTime {
 }
 
 const JCAL_TIME_PATTERN = /^(\d{4}-\d{2}-\d{2})(?:T(\d{2}:\d{2}(?::\d{2})?):?(Z)?)?/;
+
+// The digit limits keep an event's end within the range of Date.
+const DURATION_PATTERN = /^[+-]?P(\d{1,5}[WD]|T?\d{1,7}[HMS]){1,5}$/;
+
+export function parseDuration(text: string): ICAL.Duration | null {
+  return DURATION_PATTERN.test(text) ? ICAL.Duration.fromString(text) : null;
+}
 
 /** Parses a jCal value such as "2027-03-08T09:00:00". Returns null when it is not a date. */
 export function parseTime(value: unknown, localZone: Zone): IcsTime | null {

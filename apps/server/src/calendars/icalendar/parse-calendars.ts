@@ -9,8 +9,8 @@ export interface IcsCalendar {
   component: ICAL.Component;
   /** Returns the account's zone for a floating time and for a `tzid` that cannot be resolved. */
   getZone: (tzid: string | null) => Zone;
-  /** The zone in which the producer expresses the dates of all-day series as UTC times. */
-  defaultZone: Zone;
+  /** The calendar's X-WR-TIMEZONE and the zones that it defines, except UTC. */
+  declaredTzids: string[];
 }
 
 export function getText(component: ICAL.Component, name: string): string | null {
@@ -33,9 +33,10 @@ function createCalendar(component: ICAL.Component, timeZone: string): IcsCalenda
     return zone;
   }
   const definedTzids = component.getAllSubcomponents('vtimezone').map((zone) => getText(zone, 'tzid'));
-  const defaultTzid =
-    getText(component, 'x-wr-timezone') ?? definedTzids.find((tzid) => tzid !== 'UTC') ?? null;
-  return { component, getZone, defaultZone: getZone(defaultTzid) };
+  const declaredTzids = [getText(component, 'x-wr-timezone'), ...definedTzids]
+    .filter((tzid) => tzid !== null)
+    .filter((tzid) => tzid !== 'UTC');
+  return { component, getZone, declaredTzids };
 }
 
 function parseComponents(icsText: string): ICAL.Component[] {

@@ -1,7 +1,14 @@
 import type { EventTime } from '@planner/core/calendar/calendar-event';
 import { DAY_MS, SECOND_MS } from '@planner/core/time/durations';
-import ICAL from 'ical.js';
-import { formatInstant, formatLocalDate, getEpochMs, readTimes, type IcsTime } from './ics-time.ts';
+import type ICAL from 'ical.js';
+import {
+  formatInstant,
+  formatLocalDate,
+  getEpochMs,
+  parseDuration,
+  readTimes,
+  type IcsTime,
+} from './ics-time.ts';
 import { getText, type IcsCalendar } from './parse-calendars.ts';
 
 /** A VEVENT: a single event, the master of a series, or an override of one occurrence. */
@@ -25,12 +32,10 @@ function readDuration(
       ? { dayCount: Math.ceil((end.wallClockMs - start.wallClockMs) / DAY_MS), exactMs: 0 }
       : { dayCount: 0, exactMs: Math.max(getEpochMs(end) - getEpochMs(start), 0) };
   }
-  const text = String(component.getFirstProperty('duration')?.jCal[3]);
-  // The digit limits keep the end within the range of Date.
-  if (!/^\+?P(\d{1,5}[WD]|T?\d{1,7}[HMS]){1,5}$/.test(text)) {
+  const duration = parseDuration(String(component.getFirstProperty('duration')?.jCal[3]));
+  if (duration === null || duration.isNegative) {
     return { dayCount: 0, exactMs: 0 };
   }
-  const duration = ICAL.Duration.fromString(text);
   const dayCount = duration.weeks * 7 + duration.days;
   return { dayCount, exactMs: duration.toSeconds() * SECOND_MS - dayCount * DAY_MS };
 }

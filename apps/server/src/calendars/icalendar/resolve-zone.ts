@@ -39,14 +39,39 @@ export function createIanaZone(timeZone: string): Zone {
   };
 }
 
+/** Returns the observance that starts first. Throws when one has no valid DTSTART or TZOFFSETFROM. */
+function getFirstObservance(definition: ICAL.Component) {
+  const observances = definition.getAllSubcomponents().map((observance) => ({
+    start: ICAL.Time.fromDateTimeString(String(observance.getFirstProperty('dtstart')?.jCal[3])),
+    previousOffset: ICAL.UtcOffset.fromString(String(observance.getFirstProperty('tzoffsetfrom')?.jCal[3])),
+  }));
+  return observances.reduce((first, other) => (other.start.compare(first.start) < 0 ? other : first));
+}
+
 function createDefinedZone(definition: ICAL.Component): Zone {
   const timezone = new ICAL.Timezone(definition);
-  const getOffsetMs = (wallClockMs: number) =>
-    timezone.utcOffset(ICAL.Time.fromJSDate(new Date(wallClockMs), true)) * SECOND_MS;
+  const { start, previousOffset } = getFirstObservance(definition);
+  function getOffsetMs(wallClockMs: number): number {
+    const time = ICAL.Time.fromJSDate(new Date(wallClockMs), true);
+    // ical.js assumes UTC before the first observance.
+    return (time.compare(start) < 0 ? previousOffset.toSeconds() : timezone.utcOffset(time)) * SECOND_MS;
+  }
   return {
     toEpochMs: (wallClockMs) => wallClockMs - getOffsetMs(wallClockMs),
     toWallClockMs: (epochMs) => epochMs + getOffsetMs(epochMs + getOffsetMs(epochMs)),
   };
+}
+
+/** Returns null when the VTIMEZONE of `tzid` is absent, empty or malformed, so that its name is tried. */
+function findDefinedZone(tzid: string, calendar: ICAL.Component): Zone | null {
+  const definition = calendar
+    .getAllSubcomponents('vtimezone')
+    .find((zone) => zone.getFirstPropertyValue('tzid') === tzid);
+  try {
+    return definition === undefined ? null : createDefinedZone(definition);
+  } catch {
+    return null;
+  }
 }
 
 function findWindowsZone(windowsName: string): string | undefined {
@@ -92,12 +117,10 @@ function findIanaName(tzid: string): string | undefined {
 /** Resolves `tzid` as an IANA name, a VTIMEZONE of `calendar`, a Windows name or a display name. */
 export function resolveZone(tzid: string, calendar: ICAL.Component): Zone | null {
   const ianaName = findIanaName(tzid);
-  const definition = calendar
-    .getAllSubcomponents('vtimezone')
-    .find((zone) => zone.getFirstPropertyValue('tzid') === tzid && zone.getAllSubcomponents().length > 0);
   // Intl also accepts ambiguous abbreviations such as "BST", for which a definition is more reliable.
-  if (definition !== undefined && !ianaName?.includes('/')) {
-    return createDefinedZone(definition);
+  const definedZone = ianaName?.includes('/') ? null : findDefinedZone(tzid, calendar);
+  if (definedZone !== null) {
+    return definedZone;
   }
   const timeZone = ianaName ?? findWindowsZone(tzid);
   return timeZone === undefined ? resolveDisplayName(tzid) : createIanaZone(timeZone);
