@@ -260,6 +260,11 @@ describe('a move to another calendar', () => {
     calendarId = connection.calendars[1].id;
   });
 
+  async function addProviderLines(...lines) {
+    objects.dentist = objects.dentist.replace('END:VEVENT', [...lines, 'END:VEVENT'].join('\r\n'));
+    await refreshCalendars(device, device.api);
+  }
+
   test('leaves one event', async () => {
     await updateEvent(device, event.id, { calendarId });
 
@@ -268,6 +273,28 @@ describe('a move to another calendar', () => {
 
     expect(await listDay(device)).toMatchObject([{ title: 'Dentist', calendarId, isPending: false }]);
     expect(objects).toEqual({});
+  });
+
+  test('keeps the alarms', async () => {
+    await addProviderLines(
+      ...['BEGIN:VALARM', 'ACTION:DISPLAY', 'TRIGGER:-PT30M', 'END:VALARM'],
+      ...['BEGIN:VALARM', 'ACTION:AUDIO', 'TRIGGER;VALUE=DATE-TIME:20270308T080000Z', 'END:VALARM'],
+      ...['BEGIN:VALARM', 'ACTION:NONE', 'TRIGGER;VALUE=DATE-TIME:19760401T005545Z', 'END:VALARM'],
+    );
+    const { eventKey } = await updateEvent(device, event.id, { calendarId });
+
+    await pushChanges();
+
+    expect(readOnlyFakeCalendar.objects[eventKey].match(/TRIGGER.*/g)).toEqual([
+      'TRIGGER:-PT30M',
+      'TRIGGER:-PT2H',
+    ]);
+  });
+
+  test.each(['ATTACH:https://example.com/form.pdf', 'CLASS:PRIVATE'])('is refused with %s', async (line) => {
+    await addProviderLines(line);
+
+    await expect(updateEvent(device, event.id, { calendarId })).rejects.toThrow('can’t move');
   });
 
   test('keeps the event note linked', async () => {

@@ -102,3 +102,29 @@ test('a description that Google would truncate is refused', async () => {
     'up to 8192 characters',
   );
 });
+
+test('an event that uses the default reminders lists them', async () => {
+  google.saveEvent({ ...ALL_DAY_EVENT, reminders: { useDefault: true } });
+
+  expect(await provider.listEvents(calendarId, MARCH)).toMatchObject([{ alarmMinutes: [10] }]);
+});
+
+test.each([[[1, 2, 3, 4, 5, 6]], [[-540]], [[40_321]]])('the alarms %j are refused', async (alarmMinutes) => {
+  const creation = provider.createEvent(
+    calendarId,
+    createEventKey(),
+    { ...DENTIST, alarmMinutes },
+    TIME_ZONE,
+  );
+
+  await expect(creation).rejects.toThrow('up to five alerts');
+});
+
+test.each([{ attachments: [{ title: 'Form' }] }, { visibility: 'private' }])(
+  'an event with %j has provider-only data',
+  async (fields) => {
+    google.saveEvent({ ...ALL_DAY_EVENT, ...fields });
+
+    expect(await provider.listEvents(calendarId, MARCH)).toMatchObject([{ hasProviderOnlyData: true }]);
+  },
+);

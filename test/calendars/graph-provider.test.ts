@@ -1,5 +1,12 @@
 import { createGraphProvider } from '@planner/server/calendars/providers/create-graph-provider';
-import { describeProviderContract, MARCH, SERIES_OCCURRENCES, TIME_ZONE } from './provider-contract.ts';
+import {
+  createEventKey,
+  DENTIST,
+  describeProviderContract,
+  MARCH,
+  SERIES_OCCURRENCES,
+  TIME_ZONE,
+} from './provider-contract.ts';
 import { formatGraphTime, GRAPH_CALENDARS, startFakeGraph } from './start-fake-graph.ts';
 
 const [calendarId, readOnlyCalendarId] = GRAPH_CALENDARS.map(({ id }) => id);
@@ -87,3 +94,23 @@ test('a description edit is refused when the joining details cannot be preserved
     'in Outlook',
   );
 });
+
+test.each([[[10, 60]], [[-540]]])('the alarms %j are refused', async (alarmMinutes) => {
+  const creation = provider.createEvent(
+    calendarId,
+    createEventKey(),
+    { ...DENTIST, alarmMinutes },
+    TIME_ZONE,
+  );
+
+  await expect(creation).rejects.toThrow('only one alert');
+});
+
+test.each([{ hasAttachments: true }, { sensitivity: 'private' }])(
+  'an event with %j has provider-only data',
+  async (fields) => {
+    graph.saveEvent({ ...EVENT, ...fields });
+
+    expect(await provider.listEvents(calendarId, MARCH)).toMatchObject([{ hasProviderOnlyData: true }]);
+  },
+);

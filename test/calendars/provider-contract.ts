@@ -118,6 +118,12 @@ export function describeProviderContract(createAccount) {
       expect(await listEvents()).toMatchObject([{ title, description }]);
     });
 
+    test.each([[[]], [[0]], [[1500]]])('a created event has the alarms %j', async (alarmMinutes) => {
+      await createEvent({ alarmMinutes });
+
+      expect(await listEvents()).toMatchObject([{ alarmMinutes }]);
+    });
+
     test('creating twice with one key yields one event', async () => {
       const event = await createEvent();
 

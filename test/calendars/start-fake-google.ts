@@ -3,6 +3,7 @@ import { startFakeApi } from './start-fake-api.ts';
 const PAGE_SIZE = 2;
 const EVENTS_PATH = '/calendar/v3/calendars/:calendarId/events';
 const PARAMETERS_FORBIDDEN_WITH_SYNC_TOKEN = ['timeMin', 'timeMax', 'updatedMin', 'orderBy', 'q', 'iCalUID'];
+const DEFAULT_REMINDERS = [{ method: 'popup', minutes: 10 }];
 
 export const GOOGLE_CALENDARS = [
   {
@@ -73,7 +74,7 @@ export async function startFakeGoogle() {
       const items = [...events.values()].filter(
         (event) => event.status !== 'cancelled' && isInBounds(event, query),
       );
-      return createPage(items, query.pageToken, lastPageFields);
+      return { ...createPage(items, query.pageToken, lastPageFields), defaultReminders: DEFAULT_REMINDERS };
     }
     if (PARAMETERS_FORBIDDEN_WITH_SYNC_TOKEN.some((name) => name in query)) {
       return sendError(reply, 400, 'invalid');

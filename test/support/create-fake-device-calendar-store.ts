@@ -11,21 +11,33 @@ export function createFakeDeviceCalendarStore() {
     hasPermission: async () => store.isPermitted,
     requestPermission: async () => store.isPermitted,
     listCalendars: async () => store.calendars,
-    listEvents: async (_calendarId, range) => filterEventsInRange(store.events, range),
+    listEvents: async (calendarId, range) =>
+      filterEventsInRange(store.events, range).filter((event) => event.calendarId === calendarId),
     addEvent(fields) {
       const externalId = randomUUID();
-      const defaults = { seriesKey: null, location: null, description: null, meetingUrl: null };
+      const defaults = {
+        calendarId: 'home',
+        seriesKey: null,
+        location: null,
+        description: null,
+        meetingUrl: null,
+      };
       const eventKey = DEVICE_KEY_PREFIX + externalId;
       store.events.push({ ...defaults, externalId, eventKey, allDay: false, hasAttendees: false, ...fields });
       return store.events.at(-1);
     },
-    createEvent: async (_calendarId, { time, ...fields }) => store.addEvent({ ...fields, ...time }),
+    createEvent: async (calendarId, { time, ...fields }) =>
+      store.addEvent({ calendarId, ...fields, ...time }),
+    moveEvent: (calendarId, event, targetCalendarId) =>
+      store.updateEvent(calendarId, event, { calendarId: targetCalendarId }),
     async updateEvent(_calendarId, { eventKey }, { time, ...fields }) {
       const event = store.events.find((candidate) => candidate.eventKey === eventKey);
       return event ? Object.assign(event, fields, time) : null;
     },
-    async deleteEvent(_calendarId, { eventKey }) {
-      store.events = store.events.filter((event) => event.eventKey !== eventKey);
+    async deleteEvent(calendarId, { eventKey }) {
+      store.events = store.events.filter(
+        (event) => event.calendarId !== calendarId || event.eventKey !== eventKey,
+      );
     },
   };
   return store;

@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '@planner/core/calendar/calendar-event';
 import type { Calendar } from '@planner/core/calendar/calendar';
 import type { DateRange } from '@planner/core/calendar/date-range';
-import type { EventFields } from '@planner/core/calendar/event-change';
+import type { EventFields, NewEventFields } from '@planner/core/calendar/event-change';
 import type { Clock } from '@planner/core/time/clock';
 import type { ReportError } from '../logging/report-error.ts';
 
@@ -32,7 +32,7 @@ export interface CalendarProvider {
   createEvent: (
     calendarId: string,
     eventKey: string,
-    fields: EventFields,
+    fields: NewEventFields,
     timeZone: string,
   ) => Promise<ProviderEvent>;
   /** Changes only `fields`, and only in this occurrence. */

@@ -22,6 +22,10 @@ export const calendarEventSchema = type({
   /** Plain text. */
   description: 'string | null',
   hasAttendees: 'boolean',
+  /** Minutes from each alarm to the start. Null when the provider does not list them. */
+  alarmMinutes: 'number[] | null',
+  /** True when the event has attachments or is private, which a copy would lose. */
+  hasProviderOnlyData: 'boolean',
 });
 export type CalendarEvent = typeof calendarEventSchema.infer;
 export type EventTime = Pick<CalendarEvent, 'start' | 'end' | 'allDay'>;

@@ -8,6 +8,7 @@ import type { EventChange } from './event-change.ts';
 import { getChangedFields, parseEventDraft, toEventDraft, type EventDraft } from './event-draft.ts';
 import { findMeetingUrl } from './find-meeting-url.ts';
 import { getEvent } from './get-event.ts';
+import { isDeviceCalendar } from './is-device-calendar.ts';
 import { rebuildEvent } from './rebuild-event.ts';
 
 async function queueChange(
@@ -51,6 +52,7 @@ async function queueCreation(
   transaction: CoreContext,
   draft: EventDraft,
   changeId: string,
+  alarmMinutes: number[] | null = null,
 ): Promise<CalendarEvent> {
   const { calendarId } = draft;
   const eventKey = changeId.replaceAll('-', '');
@@ -60,7 +62,7 @@ async function queueCreation(
     kind: 'create',
     calendarId,
     eventKey,
-    fields: parseEventDraft(draft),
+    fields: { ...parseEventDraft(draft), ...(alarmMinutes && { alarmMinutes }) },
   };
   await queueChange(transaction, eventId, { change, draft });
   return requireEvent(transaction, eventId);
@@ -76,11 +78,35 @@ function queueDeletion(
   return queueChange(transaction, event.id, { change, draft: toEventDraft(event) }, prerequisiteId);
 }
 
-/** A move recreates the event, which would drop its series, attendees and attached video meeting. */
+export const FIXED_CALENDAR_MESSAGE =
+  'An event that repeats, is private, or has guests, attachments or a video call can’t move to another calendar.';
+
+/** A move recreates the event, so it is refused when the copy would be incomplete. */
 export function canChangeCalendar(event: CalendarEvent): boolean {
   const hasAttachedMeeting =
     event.meetingUrl !== null && findMeetingUrl([event.location, event.description]) !== event.meetingUrl;
-  return event.seriesKey === null && !event.hasAttendees && !hasAttachedMeeting;
+  return event.seriesKey === null && !event.hasAttendees && !event.hasProviderOnlyData && !hasAttachedMeeting;
+}
+
+async function queueMove(
+  transaction: CoreContext,
+  event: CalendarEvent,
+  draft: EventDraft,
+): Promise<CalendarEvent> {
+  if (!canChangeCalendar(event)) {
+    throw new UserError(FIXED_CALENDAR_MESSAGE);
+  }
+  // The device store does not report whether an event has attachments.
+  if (
+    (await isDeviceCalendar(transaction, event.calendarId)) &&
+    !(await isDeviceCalendar(transaction, draft.calendarId))
+  ) {
+    throw new UserError('This event can move only to another iCloud calendar on this device.');
+  }
+  const changeId = transaction.createId();
+  const movedEvent = await queueCreation(transaction, draft, changeId, event.alarmMinutes);
+  await queueDeletion(transaction, event, changeId);
+  return movedEvent;
 }
 
 /** Shows the event at once and queues it for the provider. Throws UserError when `draft` is invalid. */
@@ -101,20 +127,12 @@ export function updateEvent(
     const event = await requireEvent(transaction, id);
     const { calendarId, eventKey } = event;
     const draft = toEventDraft({ ...event, ...edits });
-    const changeId = context.createId();
     if (draft.calendarId !== calendarId) {
-      if (!canChangeCalendar(event)) {
-        throw new UserError(
-          'An event that repeats or has guests or a video call can’t move to another calendar.',
-        );
-      }
-      const movedEvent = await queueCreation(transaction, draft, changeId);
-      await queueDeletion(transaction, event, changeId);
-      return movedEvent;
+      return queueMove(transaction, event, draft);
     }
     const fields = getChangedFields(event, draft);
     if (Object.keys(fields).length > 0) {
-      const change: EventChange = { id: changeId, kind: 'update', calendarId, eventKey, fields };
+      const change: EventChange = { id: context.createId(), kind: 'update', calendarId, eventKey, fields };
       await queueChange(transaction, id, { change, draft });
     }
     return requireEvent(transaction, id);

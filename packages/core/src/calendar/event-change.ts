@@ -19,6 +19,12 @@ const eventFieldsSchema = type({
 });
 export type EventFields = typeof eventFieldsSchema.infer;
 
+/** The copy of an event that moves to another calendar also has the original's alarms. */
+const newEventFieldsSchema = eventFieldsSchema.merge({
+  'alarmMinutes?': type('number.integer & number.safe').array().atMostLength(100),
+});
+export type NewEventFields = typeof newEventFieldsSchema.infer;
+
 /** A UUID without hyphens, which all providers accept as an idempotency key. */
 export const NEW_EVENT_KEY_PATTERN = /^[0-9a-f]{32}$/;
 
@@ -31,7 +37,11 @@ const changeTargetSchema = type({
 });
 
 export const eventChangeSchema = type.or(
-  changeTargetSchema.merge({ kind: "'create'", eventKey: NEW_EVENT_KEY_PATTERN, fields: eventFieldsSchema }),
+  changeTargetSchema.merge({
+    kind: "'create'",
+    eventKey: NEW_EVENT_KEY_PATTERN,
+    fields: newEventFieldsSchema,
+  }),
   changeTargetSchema.merge({ kind: "'update'", fields: eventFieldsSchema.partial() }),
   changeTargetSchema.merge({ kind: "'delete'" }),
 );

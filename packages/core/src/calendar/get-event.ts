@@ -11,6 +11,7 @@ export async function getEvent({ database }: CoreContext, id: string): Promise<E
     .innerJoin('calendars', 'calendars.id', 'events.calendarId')
     .select(['events.id', 'calendarId', 'events.externalId', 'eventKey', 'seriesKey', 'etag', 'title'])
     .select(['start', 'end', 'allDay', 'location', 'meetingUrl', 'description', 'hasAttendees'])
+    .select(['alarmMinutes', 'hasProviderOnlyData'])
     .select(['name as calendarName', 'color', 'writable', isPendingColumn])
     .where('events.id', '=', id)
     .executeTakeFirst();

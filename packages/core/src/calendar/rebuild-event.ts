@@ -14,7 +14,7 @@ function applyChange(event: CalendarEvent | null, change: EventChange): Calendar
     return event && { ...event, ...textFields, ...time };
   }
   const { calendarId, eventKey } = change;
-  const { time, ...textFields } = change.fields;
+  const { time, alarmMinutes = null, ...textFields } = change.fields;
   return {
     id: getEventId(calendarId, eventKey),
     calendarId,
@@ -24,6 +24,8 @@ function applyChange(event: CalendarEvent | null, change: EventChange): Calendar
     etag: null,
     meetingUrl: findMeetingUrl([textFields.location, textFields.description]),
     hasAttendees: false,
+    alarmMinutes,
+    hasProviderOnlyData: false,
     ...textFields,
     ...time,
   };

@@ -10,7 +10,7 @@ import { rebuildEvent } from './rebuild-event.ts';
 export type QueuedChange = Selectable<CalendarTables['eventChanges']>;
 
 /** Returns the deletion of the original, when `changeId` creates the copy in a move between calendars. */
-function findDependentDeletion(
+export function findDependentDeletion(
   { database }: CoreContext,
   changeId: string,
 ): Promise<QueuedChange | undefined> {

@@ -1,3 +1,4 @@
+import { FIXED_CALENDAR_MESSAGE } from '@planner/core/calendar/edit-events';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ColorDot } from '../../ui/color-dot';
@@ -44,7 +45,7 @@ export function EventCalendarField({ calendarId, isLocked, onChange }: EventCale
       <Row
         title="Calendar"
         value={selectedItem?.title ?? 'Choose'}
-        subtitle={isLocked ? 'An event that repeats or has guests stays in its calendar.' : undefined}
+        subtitle={isLocked ? FIXED_CALENDAR_MESSAGE : undefined}
         trailing={selectedItem?.leading}
         hasChevron={!isLocked}
         onPress={isLocked ? undefined : () => setIsMenuOpen(true)}

@@ -1,4 +1,5 @@
 import { ExpoCalendar, getCalendars } from 'expo-calendar';
+import { updateEventAsync } from 'expo-calendar/legacy';
 import { createDeviceCalendarStore } from './create-device-calendar-store';
 
 jest.mock('expo-calendar', () => ({
@@ -6,6 +7,7 @@ jest.mock('expo-calendar', () => ({
   ExpoCalendar: { get: jest.fn() },
   getCalendars: jest.fn(),
 }));
+jest.mock('expo-calendar/legacy', () => ({ updateEventAsync: jest.fn() }));
 
 const timeZone = 'America/Los_Angeles';
 const store = createDeviceCalendarStore({ getRegion: () => ({ timeZone }) });
@@ -80,4 +82,17 @@ test('deleteEvent leaves another event with the same start', async () => {
   await store.deleteEvent('home', secondEvent);
 
   expect(nativeEvents.map((event) => event.delete.mock.calls.length)).toEqual([0, 1]);
+});
+
+test('moveEvent keeps the alarms', async () => {
+  const alarms = [{ relativeOffset: -30 }];
+  stubNativeEvents({ alarms });
+  const [event] = await listMarchEvents();
+
+  await store.moveEvent('home', event, 'family');
+
+  expect(updateEventAsync).toHaveBeenCalledWith(
+    'A1',
+    expect.objectContaining({ calendarId: 'family', alarms }),
+  );
 });

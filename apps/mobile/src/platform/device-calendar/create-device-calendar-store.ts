@@ -1,5 +1,9 @@
 import { filterEventsInRange } from '@planner/core/calendar/date-range';
-import type { DeviceCalendarStore, DeviceEvent } from '@planner/core/calendar/device/device-calendar-store';
+import {
+  DEVICE_KEY_PREFIX,
+  type DeviceCalendarStore,
+  type DeviceEvent,
+} from '@planner/core/calendar/device/device-calendar-store';
 import { DAY_MS } from '@planner/core/time/durations';
 import { UserError } from '@planner/core/user-error';
 import {
@@ -13,6 +17,7 @@ import {
   SourceType,
   type ExpoCalendarEvent,
 } from 'expo-calendar';
+import { updateEventAsync } from 'expo-calendar/legacy';
 import type { Device } from '../device/device';
 import { toDeviceEvent, toNativeFields } from './native-event';
 
@@ -87,6 +92,24 @@ export function createDeviceCalendarStore(device: Device): DeviceCalendarStore {
       const calendar = await ExpoCalendar.get(calendarId);
       const event = await calendar.createEvent(toNativeFields(fields, getTimeZone())).catch(throwRejection);
       return toDeviceEvent(event, getTimeZone());
+    },
+
+    async moveEvent(calendarId, storedEvent, targetCalendarId) {
+      const event = await findOccurrence(calendarId, storedEvent);
+      if (event === undefined) {
+        return null;
+      }
+      // Only the legacy API changes the calendar. It resets these properties unless it receives them.
+      const id = await updateEventAsync(event.id, {
+        calendarId: targetCalendarId,
+        title: event.title,
+        location: event.location ?? '',
+        notes: event.notes ?? '',
+        allDay: event.allDay,
+        availability: event.availability,
+        alarms: event.alarms ?? [],
+      }).catch(throwRejection);
+      return { ...storedEvent, externalId: id, eventKey: DEVICE_KEY_PREFIX + id };
     },
 
     async updateEvent(calendarId, storedEvent, fields) {

@@ -4,7 +4,7 @@ import {
   type EventTime,
 } from '@planner/core/calendar/calendar-event';
 import { DEVICE_KEY_PREFIX, type DeviceEvent } from '@planner/core/calendar/device/device-calendar-store';
-import type { EventFields } from '@planner/core/calendar/event-change';
+import type { NewEventFields } from '@planner/core/calendar/event-change';
 import { findMeetingUrl } from '@planner/core/calendar/find-meeting-url';
 import { collapseWhitespace } from '@planner/core/text/collapse-whitespace';
 import { SECOND_MS } from '@planner/core/time/durations';
@@ -42,6 +42,9 @@ export function toDeviceEvent(event: ExpoCalendarEvent, timeZone: string): Devic
     description: notes || null,
     meetingUrl: findMeetingUrl([location, notes, url]),
     hasAttendees: Boolean(event.organizer),
+    // A device event is moved in the store, never copied.
+    alarmMinutes: null,
+    hasProviderOnlyData: false,
   };
 }
 
@@ -58,7 +61,7 @@ function toNativeTime({ start, end, allDay }: EventTime, timeZone: string) {
 
 /** Returns only the properties that `fields` changes, so alarms and guests are preserved. */
 export function toNativeFields(
-  { title, time, location, description }: Partial<EventFields>,
+  { title, time, location, description, alarmMinutes }: Partial<NewEventFields>,
   timeZone: string,
 ) {
   return {
@@ -66,5 +69,8 @@ export function toNativeFields(
     ...(time !== undefined && toNativeTime(time, timeZone)),
     ...(location !== undefined && { location }),
     ...(description !== undefined && { notes: description ?? '' }),
+    ...(alarmMinutes !== undefined && {
+      alarms: alarmMinutes.map((minutes) => ({ relativeOffset: -minutes })),
+    }),
   };
 }

@@ -1,8 +1,9 @@
-import type { EventFields } from '@planner/core/calendar/event-change';
+import type { EventFields, NewEventFields } from '@planner/core/calendar/event-change';
 import { addDays } from '@planner/core/time/local-date';
 import { UserError } from '@planner/core/user-error';
 import ICAL from 'ical.js';
 import { ProviderError } from '../provider-error.ts';
+import { createAlarm } from './alarms.ts';
 import { formatInstant, formatLocalDate } from './ics-time.ts';
 import { isRangeOverride, listOccurrences, type Occurrence } from './list-occurrences.ts';
 import { getParameter, getText, parseCalendars, type IcsCalendar } from './parse-calendars.ts';
@@ -113,12 +114,13 @@ function detachOccurrence(calendar: IcsCalendar, occurrence: Occurrence): ICAL.C
   return calendar.component.addSubcomponent(override);
 }
 
-export function createCalendarObject(uid: string, fields: EventFields, now: Date): string {
+export function createCalendarObject(uid: string, fields: NewEventFields, now: Date): string {
   const event = new ICAL.Component('vevent');
   event.addPropertyWithValue('uid', uid);
   event.addPropertyWithValue('dtstamp', ICAL.Time.fromJSDate(now, true));
   setTime(event, fields.time, null);
   setText(event, fields);
+  fields.alarmMinutes?.forEach((minutes) => event.addSubcomponent(createAlarm(minutes)));
   const calendar = new ICAL.Component('vcalendar');
   calendar.addPropertyWithValue('version', '2.0');
   calendar.addPropertyWithValue('prodid', '-//Daily Planner Notes//EN');

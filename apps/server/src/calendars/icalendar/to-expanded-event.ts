@@ -1,6 +1,7 @@
 import { findMeetingUrl } from '@planner/core/calendar/find-meeting-url';
 import type { ProviderEvent } from '../calendar-provider.ts';
 import { normalizeEventText } from '../providers/provider-values.ts';
+import { readAlarmMinutes } from './alarms.ts';
 import type { Occurrence } from './list-occurrences.ts';
 import { getText } from './parse-calendars.ts';
 
@@ -36,5 +37,8 @@ export function toExpandedEvent({
     eventKey,
     seriesKey,
     hasAttendees: component.hasProperty('attendee'),
+    alarmMinutes: readAlarmMinutes(component, { start, end, allDay }),
+    hasProviderOnlyData:
+      component.hasProperty('attach') || (getText(component, 'class') ?? 'PUBLIC') !== 'PUBLIC',
   };
 }

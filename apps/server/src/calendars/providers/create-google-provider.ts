@@ -57,7 +57,9 @@ export function createGoogleProvider(authorizedFetch: typeof fetch, rootUrl?: st
       const page = await readData(
         client.events.list({ ...query, singleEvents: true, maxResults: PAGE_SIZE, pageToken }),
       );
-      yield { items: page.items ?? [], syncToken: page.nextSyncToken ?? null };
+      const reminders = { overrides: page.defaultReminders };
+      const items = page.items?.map((item) => (item.reminders?.useDefault ? { ...item, reminders } : item));
+      yield { items: items ?? [], syncToken: page.nextSyncToken ?? null };
       pageToken = page.nextPageToken ?? undefined;
     } while (pageToken !== undefined);
   }

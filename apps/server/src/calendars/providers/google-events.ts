@@ -1,6 +1,6 @@
 import type { calendar_v3 } from '@googleapis/calendar';
 import { getOccurrenceKey } from '@planner/core/calendar/calendar-event';
-import type { EventFields } from '@planner/core/calendar/event-change';
+import type { NewEventFields } from '@planner/core/calendar/event-change';
 import { UserError } from '@planner/core/user-error';
 import type { ProviderEvent } from '../calendar-provider.ts';
 import { formatGoogleDescription, parseGoogleDescription } from './google-description.ts';
@@ -11,9 +11,29 @@ type GoogleTime = calendar_v3.Schema$EventDateTime;
 
 // Google truncates a longer description without an error.
 const MAX_DESCRIPTION_LENGTH = 8192;
+const MAX_ALARM_COUNT = 5;
+const MAX_ALARM_MINUTES = 4 * 7 * 24 * 60;
+const PRIVATE_VISIBILITIES = ['private', 'confidential'];
 
 function parseTime(time: GoogleTime | undefined): string {
   return time?.date ?? new Date(time?.dateTime ?? '').toISOString();
+}
+
+function parseAlarmMinutes({ reminders }: GoogleEvent): number[] | null {
+  return reminders?.useDefault ? null : (reminders?.overrides ?? []).flatMap(({ minutes }) => minutes ?? []);
+}
+
+function formatReminders(alarmMinutes: number[]): GoogleEvent['reminders'] {
+  const overrides = [...new Set(alarmMinutes)].map((minutes) => ({ method: 'popup', minutes }));
+  if (
+    overrides.length > MAX_ALARM_COUNT ||
+    alarmMinutes.some((minutes) => minutes < 0 || minutes > MAX_ALARM_MINUTES)
+  ) {
+    throw new UserError(
+      'Google Calendar can keep up to five alerts, in the four weeks before an event starts.',
+    );
+  }
+  return { useDefault: false, overrides };
 }
 
 export function isGoogleEventVisible(event: GoogleEvent): boolean {
@@ -39,6 +59,9 @@ export function parseGoogleEvent(event: GoogleEvent): ProviderEvent {
     end: parseTime(event.end),
     allDay: Boolean(event.start?.date),
     hasAttendees: Boolean(event.attendees?.length),
+    alarmMinutes: parseAlarmMinutes(event),
+    hasProviderOnlyData:
+      Boolean(event.attachments?.length) || PRIVATE_VISIBILITIES.includes(event.visibility ?? ''),
     ...normalizeEventText({
       title: event.summary,
       location: event.location,
@@ -49,8 +72,8 @@ export function parseGoogleEvent(event: GoogleEvent): ProviderEvent {
 }
 
 /** Returns a request body that holds only `fields`. */
-export function formatGoogleEvent(fields: Partial<EventFields>, timeZone: string): GoogleEvent {
-  const { title, time, location } = fields;
+export function formatGoogleEvent(fields: Partial<NewEventFields>, timeZone: string): GoogleEvent {
+  const { title, time, location, alarmMinutes } = fields;
   const description = fields.description && formatGoogleDescription(fields.description);
   if (description && description.length > MAX_DESCRIPTION_LENGTH) {
     throw new UserError(
@@ -66,6 +89,7 @@ export function formatGoogleEvent(fields: Partial<EventFields>, timeZone: string
     summary: title,
     location,
     description,
+    reminders: alarmMinutes && formatReminders(alarmMinutes),
     ...(time && { start: formatTime(time.start), end: formatTime(time.end) }),
   };
 }

@@ -1,6 +1,6 @@
 import type { DateTimeTimeZone, Event, ItemBody } from '@microsoft/microsoft-graph-types';
 import { getOccurrenceKey } from '@planner/core/calendar/calendar-event';
-import { NEW_EVENT_KEY_PATTERN, type EventFields } from '@planner/core/calendar/event-change';
+import { NEW_EVENT_KEY_PATTERN, type NewEventFields } from '@planner/core/calendar/event-change';
 import { UserError } from '@planner/core/user-error';
 import { findWindows } from 'windows-iana';
 import type { ProviderEvent } from '../calendar-provider.ts';
@@ -12,7 +12,8 @@ export type GraphEvent = Event & { id: string; '@odata.etag'?: string; '@removed
 // Graph returns originalStart only when it is selected.
 export const GRAPH_EVENT_FIELDS =
   'id,type,seriesMasterId,originalStart,transactionId,subject,start,end,isAllDay,isCancelled,' +
-  'responseStatus,location,body,attendees,isOnlineMeeting,onlineMeeting';
+  'responseStatus,location,body,attendees,isOnlineMeeting,onlineMeeting,' +
+  'isReminderOn,reminderMinutesBeforeStart,hasAttachments,sensitivity';
 
 // A line of underscores precedes the joining details in the body of an online meeting.
 const MEETING_SEPARATOR = '_'.repeat(40);
@@ -46,6 +47,8 @@ export function parseGraphEvent(event: GraphEvent): ProviderEvent {
     end: parseTime(event.end, allDay),
     allDay,
     hasAttendees: Boolean(event.attendees?.length),
+    alarmMinutes: event.isReminderOn ? [event.reminderMinutesBeforeStart ?? 0] : [],
+    hasProviderOnlyData: Boolean(event.hasAttachments) || (event.sensitivity ?? 'normal') !== 'normal',
     ...normalizeEventText({
       title: event.subject,
       location: event.location?.displayName,
@@ -55,9 +58,16 @@ export function parseGraphEvent(event: GraphEvent): ProviderEvent {
   };
 }
 
+function formatReminder(alarmMinutes: number[]): Event {
+  if (new Set(alarmMinutes).size > 1 || alarmMinutes.some((minutes) => minutes < 0)) {
+    throw new UserError('Outlook can keep only one alert, before an event starts.');
+  }
+  return { isReminderOn: alarmMinutes.length > 0, reminderMinutesBeforeStart: alarmMinutes[0] };
+}
+
 /** Returns a request body that holds only `fields`. */
 export function formatGraphEvent(
-  { title, time, location, description }: Partial<EventFields>,
+  { title, time, location, description, alarmMinutes }: Partial<NewEventFields>,
   timeZone: string,
 ): Event {
   // Graph accepts every Windows zone name but only some IANA names.
@@ -67,6 +77,7 @@ export function formatGraphEvent(
       : { dateTime: value.slice(0, -1), timeZone: 'UTC' };
   return {
     subject: title,
+    ...(alarmMinutes && formatReminder(alarmMinutes)),
     ...(time && { isAllDay: time.allDay, start: formatTime(time.start), end: formatTime(time.end) }),
     ...(location !== undefined && { location: { displayName: location ?? '' } }),
     ...(description !== undefined && { body: { contentType: 'text', content: description ?? '' } }),

@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '../calendar-event.ts';
 import type { Calendar } from '../calendar.ts';
 import type { DateRange } from '../date-range.ts';
-import type { EventFields } from '../event-change.ts';
+import type { EventFields, NewEventFields } from '../event-change.ts';
 
 /** Starts every key that the device store assigns. Such a key means nothing on another device. */
 export const DEVICE_KEY_PREFIX = 'device:';
@@ -16,7 +16,13 @@ export interface DeviceCalendarStore {
   listCalendars: () => Promise<DeviceCalendar[]>;
   /** Returns the occurrences that overlap `range`, without cancelled and declined ones. */
   listEvents: (calendarId: string, range: DateRange) => Promise<DeviceEvent[]>;
-  createEvent: (calendarId: string, fields: EventFields) => Promise<DeviceEvent>;
+  createEvent: (calendarId: string, fields: NewEventFields) => Promise<DeviceEvent>;
+  /** Moves an event that does not repeat. Returns null when it no longer exists. */
+  moveEvent: (
+    calendarId: string,
+    event: DeviceEvent,
+    targetCalendarId: string,
+  ) => Promise<DeviceEvent | null>;
   /** Changes one occurrence. Returns null when it no longer exists. */
   updateEvent: (
     calendarId: string,

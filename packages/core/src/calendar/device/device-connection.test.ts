@@ -165,3 +165,23 @@ test('an edit of an event that the device deleted is rejected with its draft', a
     { reason: 'This event no longer exists.', draft: { title: 'Check-up' } },
   ]);
 });
+
+test('a move between device calendars keeps the stored event', async () => {
+  const [{ externalId }] = store.events;
+  store.calendars.push({ externalId: 'family', name: 'Family', color: '#3B6FD4', writable: true });
+  await refreshDeviceCalendars(context, store);
+  const [{ calendars }] = await listConnections(context);
+  const [{ id }] = await listMarchEvents();
+  await updateEvent(context, id, { calendarId: calendars.find(({ name }) => name === 'Family').id });
+
+  await pushChanges();
+
+  expect(store.events).toMatchObject([{ externalId, calendarId: 'family' }]);
+});
+
+test('a device event cannot move to a server calendar', async () => {
+  const [{ id }] = await listMarchEvents();
+  const { calendarId } = await insertTestEvent(context, DENTIST);
+
+  await expect(updateEvent(context, id, { calendarId })).rejects.toThrow('only to another iCloud calendar');
+});

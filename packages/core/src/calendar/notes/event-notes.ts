@@ -43,12 +43,11 @@ export async function findPreviousEventNote(
       eb.or([
         // The keys of a series share a prefix and sort by original start.
         eb.between('eventKey', getOccurrenceKey(seriesKey, ''), eventKey),
-        eb('eventStart', '<', start)
-          .and('eventTitle', '=', title)
-          .and('eventKey', 'like', incomparableKeyPattern),
+        eb('eventTitle', '=', title).and('eventKey', 'like', incomparableKeyPattern),
       ]),
     )
     .where('eventKey', '!=', eventKey)
+    .where('eventStart', '<', start)
     .orderBy('eventStart', 'desc')
     .executeTakeFirst();
   return note ?? null;

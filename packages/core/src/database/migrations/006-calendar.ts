@@ -30,6 +30,8 @@ export const calendarMigration = [
     "end" text not null,
     allDay integer not null,
     hasAttendees integer not null default 0,
+    hasProviderOnlyData integer not null default 0,
+    alarmMinutes text,
     location text,
     meetingUrl text,
     description text,
