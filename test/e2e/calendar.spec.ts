@@ -1,21 +1,11 @@
 import { expect } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
+import { connectProvider, getButton, pickValue } from './calendar-actions.ts';
 import { signIn, test } from './fixtures.ts';
 
 // The sample calendars have no single events this far ahead. Clocks go forward on March 8, 2037.
 const DST_DATE = '2037-03-08';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function pickValue(page, buttonName, value) {
-  await getButton(page, buttonName).click();
-  await page.getByRole('dialog').locator('input').fill(value);
-  await getButton(page, 'Done').click();
-}
 
 async function openCalendar(page) {
   await page.goto('/calendar');
@@ -56,12 +46,6 @@ async function dragFinger(page, start, distance, holdMs = 0) {
   await sendTouch('touchEnd', []);
 }
 
-async function connectProvider(page, name) {
-  await getButton(page, `Connect ${name}`).click();
-  await page.getByLabel('Email address').fill(`${randomUUID()}@example.com`);
-  await getButton(page, 'Allow').click();
-}
-
 test.beforeEach(async ({ page }) => {
   await signIn(page);
   await connectProvider(page, 'Google');
@@ -83,6 +67,14 @@ test('an all-day event is on its date only in every view', async ({ page }) => {
   await expect(bar).toHaveCount(0);
   await page.getByRole('radio', { name: 'Month' }).click();
   await expect(getButton(page, /Interview/)).toHaveAccessibleName(/^Sunday, March 8,/);
+});
+
+test('a distant month shows the events of the next month in its last week', async ({ page }) => {
+  await openCalendar(page);
+
+  await page.getByRole('radio', { name: 'Month' }).click();
+
+  await expect(getButton(page, /^Saturday, April 4,.*Stand-up/)).toBeVisible();
 });
 
 test('an event on a DST day lines up with its hour', async ({ page }) => {
@@ -182,4 +174,23 @@ test.describe('with a mouse', () => {
 
     await expect(block).toHaveAccessibleName(/March 8, 2037, 10:00\sAM/);
   });
+
+  for (const [edge, edgeY, expected] of [
+    ['top', 1, /March 8, 2037, 12:00\sAM/],
+    ['bottom', 799, /March 8, 2037, 11:45\sPM/],
+  ]) {
+    test(`a drag held at the ${edge} edge scrolls the hours`, async ({ page }) => {
+      await openCalendar(page);
+      const blocks = await createEvent(page);
+      const { x, y } = await getCenter(blocks);
+
+      await page.mouse.move(x, y);
+      await page.mouse.down();
+      await page.mouse.move(x, edgeY, { steps: 10 });
+      await expect(page.getByTestId('drag-time')).toHaveText(/12:00\sAM|11:45\sPM/);
+      await page.mouse.up();
+
+      await expect(blocks.first()).toHaveAccessibleName(expected);
+    });
+  }
 });

@@ -1,9 +1,13 @@
 import type { Span } from '@planner/core/calendar/layout/layout-spans';
 import type { ViewStyle } from 'react-native';
+import { spacing } from '../../ui/theme';
 
 export const HOUR_HEIGHT = 64;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
 export const HOURS = Array.from({ length: 24 }, (_value, hour) => hour);
+
+/** The space above the first hour and below the last. */
+export const GRID_PADDING = spacing.medium;
 
 /** A dragged block moves in steps of this length. */
 export const SNAP_MINUTES = 15;

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { createStyles, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useFormatters } from '../time/time-hooks';
+import { EdgeScroller } from './edge-scroller';
 import { MINUTE_HEIGHT, SNAP_MINUTES, toPercent } from './grid-metrics';
 import { GRID_LINE_HEIGHT, GridText } from './grid-text';
 import { ItemBox } from './item-box';
@@ -66,11 +67,11 @@ export function StaticBlock(props: BlockProps & { isFocusable: boolean }) {
 }
 
 export function DraggableBlock(props: BlockProps) {
-  const { block, onMove } = props;
+  const { block, viewport, onMove } = props;
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const itemProps = useItemProps(block.item);
-  const { gesture, dragStyle, dragOffset } = useBlockDrag(props);
+  const { gesture, dragStyle, dragOffset, dragState, updateDrag } = useBlockDrag(props);
   const isDragging = dragOffset !== null;
 
   function runMoveAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -94,8 +95,9 @@ export function DraggableBlock(props: BlockProps) {
           <BlockContent {...props} />
         </Touchable>
       </GestureDetector>
+      {isDragging && <EdgeScroller viewport={viewport} dragState={dragState} onScroll={updateDrag} />}
       {isDragging && (
-        <View style={styles.timeBadge}>
+        <View testID="drag-time" style={styles.timeBadge}>
           <GridText color="onAccent">{formatTime(shiftStart(block.item, dragOffset).time)}</GridText>
         </View>
       )}

@@ -11,6 +11,7 @@ import { useFormatters, useLocalNow } from '../time/time-hooks';
 import { useListCalendarItemsQuery } from './calendar-api';
 import { HOUR_HEIGHT, HOURS, MINUTE_HEIGHT, toPercent } from './grid-metrics';
 import { DraggableBlock, StaticBlock } from './time-block';
+import type { GridViewport } from './use-grid-viewport';
 import { useMoveItem, type MoveItem } from './use-move-item';
 
 const SLOT_TIMES = HOURS.map((hour) => createLocalTime(hour, 0));
@@ -53,11 +54,12 @@ function CurrentTimeLine({ dates }: { dates: LocalDate[] }) {
 interface TimeGridPageProps {
   range: DateRange;
   width: number;
+  viewport: GridViewport;
   /** An adjacent page is visible only during a swipe, so it has no slots and no gestures. */
   isCurrent: boolean;
 }
 
-export function TimeGridPage({ range, width, isCurrent }: TimeGridPageProps) {
+export function TimeGridPage({ range, width, viewport, isCurrent }: TimeGridPageProps) {
   const styles = useStyles();
   const { currentData: items = [], refetch } = useListCalendarItemsQuery(range);
   const moveItem = useMoveItem();
@@ -68,7 +70,7 @@ export function TimeGridPage({ range, width, isCurrent }: TimeGridPageProps) {
   };
 
   function renderBlocks(date: LocalDate, dayIndex: number) {
-    const props = { dayIndex, dayCount: dates.length, dayWidth: width / dates.length, onMove };
+    const props = { dayIndex, dayCount: dates.length, dayWidth: width / dates.length, viewport, onMove };
     return layoutBlocks(items, date).map((block) => {
       const { item } = block;
       // A move remounts the block, so its new position and the end of its drag offset render together.

@@ -1,20 +1,22 @@
 import { listDates } from '@planner/core/calendar/layout/calendar-period';
 import { createLocalTime, getMinuteOfDay } from '@planner/core/time/local-time';
 import { toLocalDateTime } from '@planner/core/time/time-zone';
-import { useRef, type ComponentRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useServices } from '../../platform/use-services';
 import { createStyles, MIN_TARGET_SIZE, spacing, typography } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useFormatters, useRegion, useToday } from '../time/time-hooks';
 import { AllDayRow } from './all-day-row';
-import { HOUR_HEIGHT, HOURS, MINUTE_HEIGHT } from './grid-metrics';
+import { GRID_PADDING, HOUR_HEIGHT, HOURS, MINUTE_HEIGHT } from './grid-metrics';
 import { GRID_LINE_HEIGHT, GridText } from './grid-text';
 import { PagerView } from './pager-view';
 import { VERTICAL_SCROLL_STYLE } from './pointer-input';
 import { TimeGridPage } from './time-grid-page';
 import type { CalendarNavigation } from './use-calendar-navigation';
+import { useGridViewport } from './use-grid-viewport';
 import { usePager } from './use-pager';
 
 const GUTTER_WIDTH = 64;
@@ -47,7 +49,8 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
   const { timeZone } = useRegion();
   const today = useToday();
   const pager = usePager(pageIndex, showPage);
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const viewport = useGridViewport();
+  const { scrollViewRef, height } = viewport;
   const hasScrolledRef = useRef(false);
 
   function scrollToInitialTime(): void {
@@ -94,10 +97,11 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
         <View style={[styles.row, styles.pages, styles.header]}>
           <PagerView pager={pager} renderPage={renderHeader} />
         </View>
-        <ScrollView
+        <Animated.ScrollView
           ref={scrollViewRef}
           style={VERTICAL_SCROLL_STYLE}
           contentContainerStyle={styles.scrollContent}
+          onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}
           onContentSizeChange={scrollToInitialTime}
         >
           <View style={[styles.row, styles.pages]}>
@@ -105,11 +109,16 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
             <PagerView
               pager={pager}
               renderPage={(index, isCurrent) => (
-                <TimeGridPage range={getPageRange(index)} width={pager.pageWidth} isCurrent={isCurrent} />
+                <TimeGridPage
+                  range={getPageRange(index)}
+                  width={pager.pageWidth}
+                  viewport={viewport}
+                  isCurrent={isCurrent}
+                />
               )}
             />
           </View>
-        </ScrollView>
+        </Animated.ScrollView>
       </View>
     </GestureDetector>
   );
@@ -121,7 +130,7 @@ const useStyles = createStyles((colors) => ({
   pages: { paddingLeft: GUTTER_WIDTH, paddingRight: spacing.tiny },
   header: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   dayButton: { flex: 1, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-  scrollContent: { paddingVertical: spacing.medium },
+  scrollContent: { paddingVertical: GRID_PADDING },
   hour: { height: HOUR_HEIGHT, flexDirection: 'row', alignItems: 'flex-start' },
   hourLabel: {
     width: GUTTER_WIDTH,

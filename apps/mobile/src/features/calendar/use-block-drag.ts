@@ -5,8 +5,9 @@ import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../platform/use-services';
-import { MINUTE_HEIGHT, SNAP_MINUTES } from './grid-metrics';
+import { GRID_PADDING, MINUTE_HEIGHT, SNAP_MINUTES } from './grid-metrics';
 import { hasMouse, useTouchScrollLock } from './pointer-input';
+import type { GridViewport } from './use-grid-viewport';
 import type { MoveItem } from './use-move-item';
 
 const MOUSE_ACTIVATION = { longPressMs: 0, minDistance: 3 };
@@ -14,12 +15,24 @@ const MOUSE_ACTIVATION = { longPressMs: 0, minDistance: 3 };
 const TOUCH_ACTIVATION = { longPressMs: 300, minDistance: 20 };
 const STEP_HEIGHT = SNAP_MINUTES * MINUTE_HEIGHT;
 const ZERO_OFFSET: GridOffset = { dayCount: 0, minuteCount: 0 };
+const INITIAL_DRAG_STATE = {
+  /** The pointer's distance from the top of the viewport when the drag began. */
+  startY: 0,
+  startScrollOffset: 0,
+  translationX: 0,
+  translationY: 0,
+  /** How far EdgeScroller has scrolled since the drag began. */
+  scrollDistance: 0,
+};
+
+export type DragState = typeof INITIAL_DRAG_STATE;
 
 export interface BlockProps {
   block: Block;
   dayIndex: number;
   dayCount: number;
   dayWidth: number;
+  viewport: GridViewport;
   /** Resolves when the grid shows the result of the move. */
   onMove: MoveItem;
 }
@@ -30,10 +43,13 @@ function countSteps(distance: number, stepSize: number, maxBackward: number, max
 }
 
 /** Drags a block in steps of SNAP_MINUTES and whole days. `dragOffset` is null while the block is at rest. */
-export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: BlockProps) {
+export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, viewport, onMove }: BlockProps) {
+  const { scrollOffset } = viewport;
   const { haptics } = useServices();
   const earlierStepCount = Math.floor(block.startMinute / SNAP_MINUTES);
   const laterStepCount = Math.floor((MINUTES_PER_DAY - 1 - block.startMinute) / SNAP_MINUTES);
+  const blockTop = GRID_PADDING + block.startMinute * MINUTE_HEIGHT;
+  const dragState = useSharedValue(INITIAL_DRAG_STATE);
   const offset = useSharedValue(ZERO_OFFSET);
   const [dragOffset, setDragOffset] = useState<GridOffset | null>(null);
   useTouchScrollLock(dragOffset !== null);
@@ -51,6 +67,29 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: Bl
     setDragOffset(null);
   }
 
+  function updateDrag(changes: Partial<DragState>): void {
+    'worklet';
+    dragState.set({ ...dragState.get(), ...changes });
+    const { translationX, translationY, scrollDistance } = dragState.get();
+    const stepCount = countSteps(
+      translationY + scrollDistance,
+      STEP_HEIGHT,
+      earlierStepCount,
+      laterStepCount,
+    );
+    const nextOffset = {
+      dayCount: countSteps(translationX, dayWidth, dayIndex, dayCount - 1 - dayIndex),
+      minuteCount: stepCount * SNAP_MINUTES,
+    };
+    if (
+      nextOffset.dayCount !== offset.get().dayCount ||
+      nextOffset.minuteCount !== offset.get().minuteCount
+    ) {
+      offset.set(nextOffset);
+      scheduleOnRN(showOffset, nextOffset);
+    }
+  }
+
   const activation = hasMouse() ? MOUSE_ACTIVATION : TOUCH_ACTIVATION;
   const gesture = usePanGesture({
     testID: `drag-${block.item.id}`,
@@ -58,21 +97,13 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: Bl
     minDistance: activation.minDistance,
     // @ts-expect-error Typed only on GestureDetector, which loses it when this configuration changes.
     touchAction: 'pan-y',
-    onActivate: () => {
+    onActivate: ({ y }) => {
+      const startScrollOffset = scrollOffset.get();
+      dragState.set({ ...INITIAL_DRAG_STATE, startScrollOffset, startY: blockTop + y - startScrollOffset });
       scheduleOnRN(showOffset, ZERO_OFFSET);
     },
     onUpdate: ({ translationX, translationY }) => {
-      const nextOffset = {
-        dayCount: countSteps(translationX, dayWidth, dayIndex, dayCount - 1 - dayIndex),
-        minuteCount: SNAP_MINUTES * countSteps(translationY, STEP_HEIGHT, earlierStepCount, laterStepCount),
-      };
-      if (
-        nextOffset.dayCount !== offset.get().dayCount ||
-        nextOffset.minuteCount !== offset.get().minuteCount
-      ) {
-        offset.set(nextOffset);
-        scheduleOnRN(showOffset, nextOffset);
-      }
+      updateDrag({ translationX, translationY });
     },
     onDeactivate: ({ canceled }) => {
       scheduleOnRN(dropBlock, canceled ? ZERO_OFFSET : offset.get());
@@ -86,5 +117,5 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, onMove }: Bl
     ],
   }));
 
-  return { gesture, dragStyle, dragOffset };
+  return { gesture, dragStyle, dragOffset, dragState, updateDrag };
 }
