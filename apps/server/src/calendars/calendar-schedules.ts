@@ -17,6 +17,7 @@ export const enqueueCalendarRefreshesJob = defineJob({
 export const refreshCalendarsJob = defineJob({
   name: 'refresh-calendars',
   data: type({ accountId: 'string' }),
+  workerCount: 5,
   // The next scheduled refresh is the retry.
   queueOptions: { retryLimit: 0 },
 });
@@ -86,7 +87,5 @@ export async function enqueueCalendarRefreshes(context: ServerContext): Promise<
     .where('refreshAt', '<=', context.clock.getNow())
     .returning('accountId')
     .execute();
-  for (const { accountId } of schedules) {
-    await context.jobs.enqueue(refreshCalendarsJob, { accountId }, { key: accountId });
-  }
+  await context.jobs.enqueueForAccounts(refreshCalendarsJob, schedules);
 }

@@ -9,7 +9,7 @@ export class ProviderError extends Error {
   readonly retryAfterMs: number | null;
 
   constructor(failure: ProviderFailure, reason: string | null = null, retryAfterMs: number | null = null) {
-    super(`Calendar provider request failed: failure=${failure}, reason=${reason}`);
+    super(`Provider request failed: failure=${failure}, reason=${reason}`);
     this.failure = failure;
     this.reason = reason;
     this.retryAfterMs = retryAfterMs;

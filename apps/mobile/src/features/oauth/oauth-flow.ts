@@ -56,9 +56,6 @@ export async function finishOAuthFlow(account: Account, parameters: OAuthParamet
     throw new UserError('The account wasn’t connected. Please try again.');
   }
   const redeemCode = OAUTH_HANDLERS[service];
-  if (redeemCode === undefined) {
-    throw new Error(`OAUTH_HANDLERS has no entry for service ${service}`);
-  }
   try {
     await redeemCode(account, response);
   } catch (error) {

@@ -20,7 +20,7 @@ const PAGE_SIZE = 2500;
 const WRITABLE_ROLES = ['owner', 'writer', 'writerWithoutPrivateAccess'];
 
 /** Returns the response body. The SDK wraps the errors of its fetch implementation; this unwraps them. */
-async function readData<Data>(request: Promise<{ data: Data }>): Promise<Data> {
+export async function readData<Data>(request: Promise<{ data: Data }>): Promise<Data> {
   try {
     return (await request).data;
   } catch (error) {

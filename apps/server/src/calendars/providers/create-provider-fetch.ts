@@ -44,7 +44,7 @@ function createResponseError({ status, headers }: Response, text: string): Error
     body instanceof type.errors ? status : (body.error.errors?.[0]?.reason ?? body.error.code),
   );
   if (status === 401 || reason === MISSING_SCOPE_REASON) {
-    return new ReauthRequiredError(`The calendar provider refused the credentials with status ${status}`);
+    return new ReauthRequiredError(`The provider refused the credentials with status ${status}`);
   }
   const isTransient = status >= 500 || RATE_LIMIT_REASONS.includes(reason);
   const failure = isTransient ? 'unavailable' : (FAILURES_BY_STATUS[status] ?? 'invalid');
