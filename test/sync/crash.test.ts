@@ -32,7 +32,7 @@ function terminateConnection(database) {
   return sql`select pg_terminate_backend(pid, 10000) from ${BLOCKED_CONNECTIONS}`.execute(database);
 }
 
-/** Calls `interrupt` while a push has recorded its op ids and waits to write its rows. */
+/** Calls `interrupt` while a push waits to write its rows. */
 async function interruptTransaction(user, sendRequest, interrupt) {
   const url = getDatabaseUrl(getDevDatabaseUrl(), getAccountDatabaseName(server, user.accountId));
   const database = openDatabase(url, { max: 2 });

@@ -1,12 +1,14 @@
 import type { PushedOp, PushRequest, PushResult, Rejection } from '@planner/core/api/sync-endpoints';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { AccountDatabase } from '../database/account-tables.ts';
 import type { AppliedChange } from './applied-change.ts';
 import { applyOps } from './apply-ops.ts';
-import { getLatestCheckpoint } from './checkpoints.ts';
+import { assertCheckpointKnown, selectLatestCheckpoint } from './checkpoints.ts';
+import { commitChanges } from './commit-changes.ts';
 import { parseOp, type ValidOp } from './parse-op.ts';
-import { claimNewOps, listRecordedRejections, recordRejections } from './processed-ops.ts';
+import { createProcessedOps, listNewOps, listRejections, selectProcessedOps } from './processed-ops.ts';
 import { restoreParentTasks } from './restore-parent-tasks.ts';
-import { getRowKey, readSyncRows, writeSyncRows } from './sync-rows.ts';
+import { getRowKey, selectSyncRowsById } from './sync-rows.ts';
 import type { SyncRow } from './sync-tables.ts';
 
 function validateOps(ops: PushedOp[]) {
@@ -29,6 +31,21 @@ function listChanges(storedRows: Map<string, SyncRow>, rows: Map<string, SyncRow
   });
 }
 
+/** Reads everything that `ops` depend on in one statement. */
+async function readStoredState(database: AccountDatabase, ops: ValidOp[], checkpointId?: string) {
+  const entityIds = ops.map(({ entityId }) => entityId);
+  const { id, sequence, isCheckpointKnown, rows, repeatedOps } = await selectLatestCheckpoint(
+    database,
+    checkpointId,
+  )
+    .select(jsonArrayFrom(selectSyncRowsById(database, entityIds)).$castTo<SyncRow[]>().as('rows'))
+    .select(jsonArrayFrom(selectProcessedOps(database, ops)).as('repeatedOps'))
+    .executeTakeFirstOrThrow();
+  assertCheckpointKnown(isCheckpointKnown);
+  const storedRows = new Map(rows.map((row) => [getRowKey(row), row]));
+  return { previousCheckpoint: { id, sequence }, storedRows, repeatedOps };
+}
+
 /**
  * Applies the ops of one push inside `runSyncTransaction`. Each row that an op names gets a new sequence
  * number even when it is unchanged, so that a device whose edit lost pulls the winning version.
@@ -38,27 +55,25 @@ export async function applyPush(
   { checkpointId, ops }: PushRequest,
   now: Date,
 ): Promise<{ result: PushResult; changes: AppliedChange[] }> {
-  const previousCheckpoint = await getLatestCheckpoint(transaction, checkpointId);
   const { validOps, rejections } = validateOps(ops);
-  const newOps = await claimNewOps(transaction, validOps);
-  const hasRepeatedOps = newOps.length < validOps.length;
-  if (hasRepeatedOps) {
-    rejections.push(...(await listRecordedRejections(transaction, validOps)));
-  }
-
-  const storedRows = await readSyncRows(
+  const { previousCheckpoint, storedRows, repeatedOps } = await readStoredState(
     transaction,
-    validOps.map(({ entityId }) => entityId),
+    validOps,
+    checkpointId,
   );
+  const newOps = listNewOps(validOps, repeatedOps);
+
   const batch = await applyOps(storedRows, newOps, now.toISOString());
-  await recordRejections(transaction, batch.rejections);
-  rejections.push(...batch.rejections);
   const restoredTasks = await restoreParentTasks(transaction, batch.rows, now.toISOString());
   restoredTasks.forEach((task) => batch.rows.set(getRowKey(task), task));
 
-  const checkpoint = await writeSyncRows(transaction, [...batch.rows.values()], previousCheckpoint, now);
+  const rows = [...batch.rows.values()];
+  const processedOps = createProcessedOps(newOps, batch.rejections);
+  const checkpoint = await commitChanges(transaction, previousCheckpoint, { rows, processedOps }, now);
+
+  rejections.push(...listRejections(repeatedOps), ...batch.rejections);
   const isFastForward =
-    batch.isFastForward && !hasRepeatedOps && rejections.length === 0 && restoredTasks.length === 0;
+    batch.isFastForward && repeatedOps.length === 0 && rejections.length === 0 && restoredTasks.length === 0;
   return {
     result: { rejections, previousSequence: previousCheckpoint.sequence, isFastForward, checkpoint },
     changes: listChanges(storedRows, batch.rows),

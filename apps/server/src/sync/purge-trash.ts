@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import type { AccountDatabase } from '../database/account-tables.ts';
 import { defineJob } from '../jobs/define-job.ts';
 import type { ServerContext } from '../server-context.ts';
-import { getLatestCheckpoint, runSyncTransaction } from './checkpoints.ts';
+import { runSyncTransaction, selectLatestCheckpoint } from './checkpoints.ts';
+import { commitChanges } from './commit-changes.ts';
 import { getInitialLineHashes } from './merge-text.ts';
-import { selectSyncRows, writeSyncRows } from './sync-rows.ts';
+import { selectSyncRows } from './sync-rows.ts';
 import type { SyncRow } from './sync-tables.ts';
 import { TOMBSTONE_FIELDS } from './trash.ts';
 
@@ -47,8 +48,9 @@ export async function purgeTrash(context: ServerContext, accountId: string): Pro
   const now = context.clock.getNow();
   const { nextPurgeAt } = await context.accountDatabases.withDatabase(accountId, (database) =>
     runSyncTransaction(database, async (transaction) => {
-      const tombstones = (await listExpiredRows(transaction, now)).map(createTombstone);
-      await writeSyncRows(transaction, tombstones, await getLatestCheckpoint(transaction), now);
+      const checkpoint = await selectLatestCheckpoint(transaction).executeTakeFirstOrThrow();
+      const rows = (await listExpiredRows(transaction, now)).map(createTombstone);
+      await commitChanges(transaction, checkpoint, { rows, processedOps: [] }, now);
       return transaction
         .selectFrom('syncRows')
         .select(({ fn }) => fn.min('purgeAt').as('nextPurgeAt'))

@@ -1,11 +1,11 @@
 import type { Instant } from '@planner/core/time/time-zone';
 import type { AccountDatabase } from '../database/account-tables.ts';
-import { getRowKey, readSyncRows } from './sync-rows.ts';
+import { getRowKey, selectSyncRowsById } from './sync-rows.ts';
 import type { SyncRow } from './sync-tables.ts';
 
 /** Returns the purged tasks that have a step in `rows`, moved back to Trash so that the step is reachable. */
 export async function restoreParentTasks(
-  transaction: AccountDatabase,
+  database: AccountDatabase,
   rows: Map<string, SyncRow>,
   now: Instant,
 ): Promise<SyncRow[]> {
@@ -15,8 +15,8 @@ export async function restoreParentTasks(
   if (taskIds.length === 0) {
     return [];
   }
-  const storedTasks = await readSyncRows(transaction, taskIds);
-  return [...storedTasks.values()]
+  const storedTasks = await selectSyncRowsById(database, taskIds).execute();
+  return storedTasks
     .filter((task) => task.entity === 'tasks' && (rows.get(getRowKey(task)) ?? task).isPurged)
     .map((task) => ({ ...task, fields: { ...task.fields, deletedAt: now }, isPurged: false }));
 }

@@ -22,6 +22,12 @@ export interface SyncRow {
   isPurged: boolean;
 }
 
+export interface ProcessedOp {
+  id: string;
+  /** A repeated op must get its first answer, or a lost response would turn a rejection into a success. */
+  rejectionReason: Rejection['reason'] | null;
+}
+
 export interface SyncTables {
   syncRows: SyncRow & {
     sequence: number;
@@ -29,6 +35,7 @@ export interface SyncTables {
     byteCount: number;
     purgeAt: Date | null;
   };
-  processedOps: { id: string; rejectionReason: Rejection['reason'] | null };
-  syncCheckpoints: { sequence: number; id: Generated<string> };
+  processedOps: ProcessedOp;
+  /** One row per commit. `previousSequence` is unique, so only one commit can follow another. */
+  syncCheckpoints: { previousSequence: number; sequence: number; id: Generated<string> };
 }

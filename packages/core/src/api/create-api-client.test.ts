@@ -40,11 +40,27 @@ test('an error page that is not JSON becomes an ApiError with Retry-After', asyn
 
 test('status 401 calls onUnauthorized', async () => {
   const onUnauthorized = vi.fn();
-  const client = createClient(async () => new Response('', { status: 401 }), onUnauthorized);
+  const body = { code: 'unauthorized', message: 'The session is unknown' };
+  const client = createClient(async () => Response.json(body, { status: 401 }), onUnauthorized);
 
   await expect(client.call(endpoint, { query: '' })).rejects.toMatchObject({ status: 401 });
 
   expect(onUnauthorized).toHaveBeenCalledOnce();
+});
+
+test("a proxy's 401 does not call onUnauthorized", async () => {
+  const onUnauthorized = vi.fn();
+  const client = createClient(async () => new Response('<html>', { status: 401 }), onUnauthorized);
+
+  await expect(client.call(endpoint, { query: '' })).rejects.toMatchObject({ status: 401 });
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test("a captive portal's page throws NetworkError", async () => {
+  const client = createClient(async () => new Response('<html>'));
+
+  await expect(client.call(endpoint, { query: '' })).rejects.toThrow(NetworkError);
 });
 
 test('a request that exceeds timeoutMs throws NetworkError', async () => {

@@ -4,6 +4,7 @@ import { ApiError, errorBodySchema, NetworkError } from './api-errors.ts';
 import { hasRequestBody, type Endpoint, type Schema } from './endpoint.ts';
 
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
+const PROXY_ERROR_CODE = 'unknown';
 
 export interface ApiClient {
   /** Returns the validated output. Throws ApiError or NetworkError. */
@@ -31,8 +32,22 @@ function createApiError(response: Response, text: string): ApiError {
   const body = parseErrorBody(text);
   // A proxy's error page is not JSON.
   return body instanceof type.errors
-    ? new ApiError(response.status, 'unknown', `Request failed with status ${response.status}`, retryAfterMs)
+    ? new ApiError(
+        response.status,
+        PROXY_ERROR_CODE,
+        `Request failed with status ${response.status}`,
+        retryAfterMs,
+      )
     : new ApiError(response.status, body.code, body.message, retryAfterMs);
+}
+
+function parseResponseBody({ method, path }: Endpoint, text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // A captive portal answered, or the body was cut off. The SyntaxError is dropped because it quotes `text`.
+    throw new NetworkError(`${method} ${path} received a response that is not JSON`);
+  }
 }
 
 function formatQuery(input: unknown): string {
@@ -68,13 +83,15 @@ export function createApiClient({ baseUrl, fetch, token, onUnauthorized }: ApiCl
   return {
     async call(endpoint, input, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const { response, text } = await sendRequest(endpoint, input, timeoutMs);
-      if (response.status === 401) {
+      if (response.ok) {
+        return endpoint.output.assert(parseResponseBody(endpoint, text));
+      }
+      const error = createApiError(response, text);
+      // A proxy's own 401 says nothing about the session.
+      if (error.status === 401 && error.code !== PROXY_ERROR_CODE) {
         onUnauthorized?.();
       }
-      if (!response.ok) {
-        throw createApiError(response, text);
-      }
-      return endpoint.output.assert(JSON.parse(text));
+      throw error;
     },
   };
 }

@@ -5,7 +5,7 @@ import { indexEntities } from '../search/index-entities.ts';
 import { listEntityColumns, type Entity, type EntityName } from '../sync/entities.ts';
 
 // Keeps each statement below SQLite's limit of 32,766 parameters.
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 1000;
 
 /** Returns the rows with the given ids, deleted ones included, in no particular order. */
 export async function readEntityRows<Name extends EntityName>(

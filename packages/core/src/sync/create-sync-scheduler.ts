@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '../time/durations.ts';
 import { getBackoffMs } from './get-backoff-ms.ts';
 import { pullChanges } from './pull-changes.ts';
 import { listPushableOps } from './push-batch.ts';
+import { getAttemptCount } from './push-changes.ts';
 import { syncChanges } from './sync-changes.ts';
 import type { SyncContext } from './sync-context.ts';
 
@@ -83,9 +84,9 @@ export function createSyncScheduler(context: SyncContext, { onStatus, onError }:
   }
 
   async function runSync(): Promise<void> {
-    // The queue also counts the attempts before a restart.
-    const [firstOp] = await listPushableOps(context, 1);
-    attemptCount = Math.max(attemptCount, firstOp?.attempts ?? 0);
+    if (phase === 'starting') {
+      attemptCount = await getAttemptCount(context);
+    }
     await syncChanges(context, reportProgress);
     phase = 'synced';
     failureCount = 0;

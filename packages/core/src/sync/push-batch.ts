@@ -27,7 +27,7 @@ export async function listPushableOps(context: CoreContext, limit: number) {
   const cutoff = await getCachedUploadCutoff(context);
   return context.database
     .selectFrom('syncOps')
-    .select(['sequence', 'isSent', 'attempts', sql<number>`octet_length(payload)`.as('byteCount')])
+    .select(['sequence', sql<number>`octet_length(payload)`.as('byteCount')])
     .where('isRejected', '=', false)
     .where(sql<boolean>`(${cutoff} is null or createdAt < ${cutoff} or entity = 'settings')`)
     .orderBy('sequence')
@@ -46,22 +46,21 @@ export function claimBatch(context: CoreContext, maxOpCount: number): Promise<Pu
     if (firstOp === undefined) {
       return null;
     }
+    const state = await getSyncState(transaction);
+    const isRetry = firstOp.sequence <= state.sentSequence;
     const claimedOps = [firstOp];
-    let { byteCount } = firstOp;
+    let { byteCount, sequence: lastSequence } = firstOp;
     for (const op of candidates.slice(1, maxOpCount)) {
       // A retry takes no new ops, so those continue to coalesce while the device is offline.
-      if (op.isSent !== firstOp.isSent || byteCount + op.byteCount > MAX_BATCH_BYTES) {
+      if ((isRetry && op.sequence > state.sentSequence) || byteCount + op.byteCount > MAX_BATCH_BYTES) {
         break;
       }
       claimedOps.push(op);
       byteCount += op.byteCount;
+      lastSequence = op.sequence;
     }
-    if (!firstOp.isSent) {
-      await transaction.database
-        .updateTable('syncOps')
-        .set({ isSent: true })
-        .where(matchOps(claimedOps))
-        .execute();
+    if (!isRetry) {
+      await transaction.database.updateTable('syncState').set({ sentSequence: lastSequence }).execute();
     }
     const ops = await transaction.database
       .selectFrom('syncOps')
@@ -69,11 +68,6 @@ export function claimBatch(context: CoreContext, maxOpCount: number): Promise<Pu
       .where(matchOps(claimedOps))
       .orderBy('sequence')
       .execute();
-    return {
-      ops,
-      byteCount,
-      hasMore: ops.length < candidates.length,
-      state: await getSyncState(transaction),
-    };
+    return { ops, byteCount, hasMore: ops.length < candidates.length, state };
   });
 }

@@ -12,6 +12,12 @@ import type { SyncContext } from './sync-context.ts';
 const BASE_TIMEOUT_MS = 30 * SECOND_MS;
 const MIN_UPLOAD_BYTES_PER_MS = 10;
 
+interface PushOutcome {
+  hasMore: boolean;
+  /** True when the response left nothing to pull. */
+  isUpToDate: boolean;
+}
+
 function sendBatch(context: SyncContext, { ops, byteCount, state }: PushBatch): Promise<PushResult> {
   const timeoutMs = BASE_TIMEOUT_MS + byteCount / MIN_UPLOAD_BYTES_PER_MS;
   return callWithCheckpoint(context, state, (input) =>
@@ -27,21 +33,36 @@ async function recordAttempt({ database }: SyncContext, { ops }: PushBatch): Pro
     .execute();
 }
 
-/** Pushes one batch of at most `maxOpCount` ops. Returns true when more ops wait. */
-async function pushNextBatch(context: SyncContext, maxOpCount: number): Promise<boolean> {
+/** Returns the number of error responses to the start of the queue, those before a restart included. */
+export async function getAttemptCount({ database }: SyncContext): Promise<number> {
+  const { attemptCount } = await database
+    .selectFrom('syncOps')
+    .select(sql<number>`coalesce(max(attempts), 0)`.as('attemptCount'))
+    .where('isRejected', '=', false)
+    .executeTakeFirstOrThrow();
+  return attemptCount;
+}
+
+/** Any other 400, such as a proxy's for a long header, says nothing about the ops. */
+function isBodyRefusal({ status, code }: ApiError): boolean {
+  return status === 413 || (status === 400 && code === 'invalidInput');
+}
+
+/** Pushes one batch of at most `maxOpCount` ops. */
+async function pushNextBatch(context: SyncContext, maxOpCount: number): Promise<PushOutcome> {
   const batch = await claimBatch(context, maxOpCount);
   if (batch === null) {
-    return false;
+    return { hasMore: false, isUpToDate: false };
   }
   try {
     const result = await sendBatch(context, batch);
-    await settleBatch(context, batch, result);
-    return batch.hasMore || result.rejections.length > 0;
+    const isUpToDate = await settleBatch(context, batch, result);
+    return { hasMore: batch.hasMore || result.rejections.length > 0, isUpToDate };
   } catch (error) {
     if (!(error instanceof ApiError) || error.status === 401 || isSubscriptionRefusal(error)) {
       throw error;
     }
-    if (error.status !== 400 && error.status !== 413) {
+    if (!isBodyRefusal(error)) {
       await recordAttempt(context, batch);
       throw error;
     }
@@ -51,26 +72,27 @@ async function pushNextBatch(context: SyncContext, maxOpCount: number): Promise<
     return pushNextBatch(context, Math.ceil(batch.ops.length / 2));
   }
   await markOpsRejected(context, batch.ops);
-  return batch.hasMore;
+  return { hasMore: batch.hasMore, isUpToDate: false };
 }
 
-async function pushAllBatches(context: SyncContext): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    hasMore = await pushNextBatch(context, MAX_PUSH_OPS);
-  }
+async function pushAllBatches(context: SyncContext): Promise<PushOutcome> {
+  let outcome: PushOutcome;
+  do {
+    outcome = await pushNextBatch(context, MAX_PUSH_OPS);
+  } while (outcome.hasMore);
+  return outcome;
 }
 
 /** Uploads the queue. An edit made during the last request waits for the next call. */
-export async function pushChanges(context: SyncContext): Promise<void> {
+export async function pushChanges(context: SyncContext): Promise<PushOutcome> {
   try {
-    await pushAllBatches(context);
+    return await pushAllBatches(context);
   } catch (error) {
     if (!isSubscriptionRefusal(error)) {
       throw error;
     }
     // With the current expiry cached, batches hold only the changes made before it.
     await refreshSubscription(context, context.api);
-    await pushAllBatches(context);
+    return pushAllBatches(context);
   }
 }

@@ -1,5 +1,6 @@
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
+import { getCachedSubscription } from '../subscriptions/cached-subscription.ts';
 import { completeFieldGroups } from './complete-field-groups.ts';
 import { getText, type Entity, type EntityFields, type EntityName } from './entities.ts';
 import type { SyncOp } from './sync-op.ts';
@@ -28,14 +29,14 @@ function createPayload(
 }
 
 /** Removes the row's last op when it is unsent and `op` overwrites all of it. Returns the op to queue. */
-async function coalesceWithLastOp({ database }: CoreContext, op: SyncOp): Promise<SyncOp> {
+async function coalesceWithLastOp(transaction: CoreContext, op: SyncOp): Promise<SyncOp> {
+  const { database } = transaction;
   const lastOp = await database
     .selectFrom('syncOps')
-    .select(['sequence', 'payload'])
+    .select(['sequence', 'payload', 'createdAt'])
     .where('entityId', '=', op.entityId)
     .where('entity', '=', op.entity)
-    // A row's ops are sent in order, so no sent op follows this one.
-    .where('isSent', '=', false)
+    .where('sequence', '>', database.selectFrom('syncState').select('sentSequence'))
     .orderBy('sequence', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -44,6 +45,11 @@ async function coalesceWithLastOp({ database }: CoreContext, op: SyncOp): Promis
   }
   const { fields, baseText = op.payload.baseText, snapshot } = lastOp.payload;
   if (snapshot !== undefined || !Object.keys(fields).every((name) => name in op.payload.fields)) {
+    return op;
+  }
+  // An edit made before the expiry must still upload if the subscription turns out to have ended.
+  const expiresAt = (await getCachedSubscription(transaction))?.expiresAt ?? null;
+  if (expiresAt !== null && lastOp.createdAt < expiresAt && expiresAt <= op.createdAt) {
     return op;
   }
   await database.deleteFrom('syncOps').where('sequence', '=', lastOp.sequence).execute();

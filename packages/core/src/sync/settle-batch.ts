@@ -34,8 +34,11 @@ async function applyRejections(
   );
 }
 
-/** Removes the ops that the server has processed from the queue. Rejected ops stay. */
-export function settleBatch(context: CoreContext, batch: PushBatch, result: PushResult): Promise<void> {
+/**
+ * Removes the ops that the server has processed from the queue. Rejected ops stay. Returns true when the
+ * device has every change that the server had at its response.
+ */
+export function settleBatch(context: CoreContext, batch: PushBatch, result: PushResult): Promise<boolean> {
   return runTransaction(context, async (transaction) => {
     if (result.rejections.length > 0) {
       await applyRejections(transaction, batch, result);
@@ -46,6 +49,8 @@ export function settleBatch(context: CoreContext, batch: PushBatch, result: Push
       .where('isRejected', '=', false)
       .execute();
     const state = await getSyncState(transaction);
-    await advanceSyncState(transaction, state, getNextCursor(state.cursor, result), result.checkpoint);
+    const cursor = getNextCursor(state.cursor, result);
+    await advanceSyncState(transaction, state, cursor, result.checkpoint);
+    return cursor === result.checkpoint.sequence;
   });
 }

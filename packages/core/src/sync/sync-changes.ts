@@ -6,7 +6,9 @@ import type { SyncContext } from './sync-context.ts';
 
 async function pushAndPull(context: SyncContext, onProgress?: ProgressListener): Promise<void> {
   try {
-    await pushChanges(context);
+    if ((await pushChanges(context)).isUpToDate) {
+      return;
+    }
   } catch (error) {
     // A fault that only this device's ops cause must not also hide other devices' changes.
     if (error instanceof ApiError && error.status === 500) {

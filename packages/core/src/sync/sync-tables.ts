@@ -9,6 +9,8 @@ export interface SyncState {
   checkpointSequence: number;
   /** Counts the applied server responses, so that a tab can detect another tab's progress. */
   revision: number;
+  /** Ops up to this `sequence` are immutable, because the server may have applied them. */
+  sentSequence: number;
 }
 
 export interface SyncTables {
@@ -16,8 +18,6 @@ export interface SyncTables {
     sequence: Generated<number>;
     /** The number of pushes that the server answered with an error. */
     attempts: Generated<number>;
-    /** A sent op is immutable, because the server may have applied it. */
-    isSent: Generated<boolean>;
     isRejected: Generated<boolean>;
   };
   /** One row. */

@@ -7,7 +7,6 @@ export const syncMigration = [
     op text not null,
     createdAt text not null,
     attempts integer not null default 0,
-    isSent integer not null default 0,
     isRejected integer not null default 0,
     payload text not null
   ) strict`,
@@ -17,7 +16,8 @@ export const syncMigration = [
     cursor integer not null,
     checkpointId text,
     checkpointSequence integer not null,
-    revision integer not null
+    revision integer not null,
+    sentSequence integer not null
   ) strict`,
-  `insert into syncState values (0, null, 0, 0)`,
+  `insert into syncState values (0, null, 0, 0, 0)`,
 ];

@@ -22,9 +22,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table "processedOps" (id uuid primary key, "rejectionReason" text);
 
     create table "syncCheckpoints" (
-      sequence integer primary key,
+      "previousSequence" integer primary key,
+      sequence integer not null,
       id uuid not null unique default gen_random_uuid()
     );
-    insert into "syncCheckpoints" (sequence) values (0);
+    insert into "syncCheckpoints" ("previousSequence", sequence) values (-1, 0);
   `.execute(database);
 }
