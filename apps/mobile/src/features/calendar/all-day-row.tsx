@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useListCalendarItemsQuery } from './calendar-api';
 import { getSpanFrame } from './grid-metrics';
 import { GridText } from './grid-text';
 import { ItemBox } from './item-box';
+import { useCalendarItems } from './use-calendar-items';
 import { useItemProps } from './use-item-props';
 
 const ROW_HEIGHT = 28;
@@ -27,7 +27,7 @@ function ItemButton({ item, frame, tabIndex }: { item: CalendarItem; frame: View
 
 /** Shows all-day events, events of 24 hours or more, and tasks without a time. */
 export function AllDayRow({ range, isCurrent }: { range: DateRange; isCurrent: boolean }) {
-  const { currentData: items = [] } = useListCalendarItemsQuery(range);
+  const { items } = useCalendarItems(range);
   const [isExpanded, setIsExpanded] = useState(false);
   const dates = listDates(range);
   const allDayItems = items.filter(({ isInAllDayRow }) => isInAllDayRow);

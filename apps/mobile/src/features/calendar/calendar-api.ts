@@ -27,21 +27,23 @@ async function loadMonths(account: Account, { months }: { months: LocalDate[]; c
   }
 }
 
-export const { useListCalendarItemsQuery, useGetCalendarViewQuery, useStoreCalendarViewMutation } =
-  localApi.injectEndpoints({
-    endpoints: (build) => ({
-      listCalendarItems: build.query({
-        queryFn: createQueryFn(listCalendarItems),
-        providesTags: getTableTags('events', 'calendars', 'tasks'),
-      }),
-      getCalendarView: build.query({ queryFn: createQueryFn(getCalendarView), keepUnusedDataFor: 0 }),
-      storeCalendarView: build.mutation({
-        queryFn: createQueryFn((account: Account, view: CalendarView) =>
-          setDeviceState(account, VIEW_KEY, view),
-        ),
-      }),
+export const calendarApi = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    listCalendarItems: build.query({
+      queryFn: createQueryFn(listCalendarItems),
+      providesTags: getTableTags('events', 'calendars', 'tasks'),
     }),
-  });
+    getCalendarView: build.query({ queryFn: createQueryFn(getCalendarView), keepUnusedDataFor: 0 }),
+    storeCalendarView: build.mutation({
+      queryFn: createQueryFn((account: Account, view: CalendarView) =>
+        setDeviceState(account, VIEW_KEY, view),
+      ),
+    }),
+  }),
+});
+
+export const { useListCalendarItemsQuery, useGetCalendarViewQuery, useStoreCalendarViewMutation } =
+  calendarApi;
 
 export const { useLoadMonthsQuery } = remoteApi.injectEndpoints({
   endpoints: (build) => ({ loadMonths: build.query({ queryFn: createQueryFn(loadMonths) }) }),

@@ -54,7 +54,11 @@ describe('an all-day event on 2027-03-10 in America/Los_Angeles', () => {
     await selectView('Day');
     const eventCounts = [];
 
-    for (const dateLabel of ['Tuesday, March 9', 'Wednesday, March 10', 'Thursday, March 11']) {
+    for (const dateLabel of [
+      'Tue 9, Tuesday, March 9',
+      'Wed 10, Wednesday, March 10',
+      'Thu 11, Thursday, March 11',
+    ]) {
       await screen.findByLabelText(dateLabel);
       await advanceTime(100);
       eventCounts.push(screen.queryAllByLabelText(/^Holiday/).length);
@@ -100,7 +104,7 @@ test('a swipe to the left shows the next period', async () => {
 
   await performPan('calendar-pager', { translationX: -400 });
 
-  expect(await screen.findByLabelText('Thursday, March 11')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Thu 11, Thursday, March 11')).toBeOnTheScreen();
 });
 
 test('a short swipe stays on the period', async () => {
@@ -108,7 +112,7 @@ test('a short swipe stays on the period', async () => {
 
   await performPan('calendar-pager', { translationX: -30 });
 
-  expect(screen.getByLabelText('Monday, March 8')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mon 8, Monday, March 8')).toBeOnTheScreen();
 });
 
 test('dragging an event changes its day and time in steps of 15 minutes', async () => {
@@ -116,7 +120,7 @@ test('dragging an event changes its day and time in steps of 15 minutes', async 
 
   await performPan('drag-dentist', { translationX: 250, translationY: 1.3 * HOUR_HEIGHT });
 
-  expect(await screen.findByLabelText(/^Dentist, Tuesday, March 9, 11:15 – 12:15/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Dentist.*Tuesday, March 9, 11:15 – 12:15/)).toBeOnTheScreen();
 });
 
 test('Undo restores a dragged event', async () => {

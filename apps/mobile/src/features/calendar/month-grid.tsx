@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { spacing } from '../../ui/theme';
 import { useFormatters } from '../time/time-hooks';
-import { useListCalendarItemsQuery } from './calendar-api';
 import { WEEKDAY_INDEXES } from './grid-metrics';
 import { GridText } from './grid-text';
 import { MonthWeek } from './month-week';
 import { PagerView } from './pager-view';
+import { useCalendarItems } from './use-calendar-items';
 import type { CalendarNavigation } from './use-calendar-navigation';
 import { usePager } from './use-pager';
 
@@ -20,7 +20,7 @@ interface MonthPageProps {
 }
 
 function MonthPage({ range, ...weekProps }: MonthPageProps) {
-  const { currentData: items = [] } = useListCalendarItemsQuery(range);
+  const { items } = useCalendarItems(range);
   const month = addDays(range.startDate, DAYS_PER_WEEK).slice(0, 7);
   return listDates(range)
     .filter((_date, index) => index % DAYS_PER_WEEK === 0)

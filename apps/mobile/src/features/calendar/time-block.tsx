@@ -36,7 +36,8 @@ function getFrame({ block, dayIndex, dayCount }: BlockProps) {
   };
 }
 
-function BlockContent({ block, dayWidth }: BlockProps) {
+/** Returns the props of a block's button and of the box inside it. */
+function useBlockContent({ block, dayWidth }: BlockProps) {
   const { formatTime } = useFormatters();
   const { item } = block;
   const lineCount = Math.floor((getHeight(block) - spacing.small) / GRID_LINE_HEIGHT);
@@ -46,22 +47,20 @@ function BlockContent({ block, dayWidth }: BlockProps) {
     item.startTime && formatTime(item.startTime),
     item.type === 'event' && item.event.location,
   ];
-  return (
-    <ItemBox
-      item={item}
-      titleLineCount={hasDetail ? lineCount - 1 : lineCount}
-      detail={hasDetail ? details.filter(Boolean).join(' · ') : undefined}
-    />
-  );
+  const detail = hasDetail ? details.filter(Boolean).join(' · ') : undefined;
+  return {
+    itemProps: useItemProps(item, detail),
+    boxProps: { item, detail, titleLineCount: hasDetail ? lineCount - 1 : lineCount },
+  };
 }
 
 /** A block of a read-only calendar or of an adjacent page. */
 export function StaticBlock(props: BlockProps & { isFocusable: boolean }) {
   const styles = useStyles();
-  const itemProps = useItemProps(props.block.item);
+  const { itemProps, boxProps } = useBlockContent(props);
   return (
     <Touchable {...itemProps} tabIndex={props.isFocusable ? 0 : -1} style={[styles.frame, getFrame(props)]}>
-      <BlockContent {...props} />
+      <ItemBox {...boxProps} />
     </Touchable>
   );
 }
@@ -70,7 +69,7 @@ export function DraggableBlock(props: BlockProps) {
   const { block, viewport, onMove } = props;
   const styles = useStyles();
   const { formatTime } = useFormatters();
-  const itemProps = useItemProps(block.item);
+  const { itemProps, boxProps } = useBlockContent(props);
   const { gesture, dragStyle, dragOffset, dragState, updateDrag } = useBlockDrag(props);
   const isDragging = dragOffset !== null;
 
@@ -92,7 +91,7 @@ export function DraggableBlock(props: BlockProps) {
           // A browser sends a click at the end of a drag.
           onPress={isDragging ? undefined : itemProps.onPress}
         >
-          <BlockContent {...props} />
+          <ItemBox {...boxProps} />
         </Touchable>
       </GestureDetector>
       {isDragging && <EdgeScroller viewport={viewport} dragState={dragState} onScroll={updateDrag} />}

@@ -8,9 +8,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { createStyles, radii } from '../../ui/theme';
 import { openEventForm } from '../events/open-event-form';
 import { useFormatters, useLocalNow } from '../time/time-hooks';
-import { useListCalendarItemsQuery } from './calendar-api';
 import { HOUR_HEIGHT, HOURS, MINUTE_HEIGHT, toPercent } from './grid-metrics';
 import { DraggableBlock, StaticBlock } from './time-block';
+import { useCalendarItems } from './use-calendar-items';
 import type { GridViewport } from './use-grid-viewport';
 import { useMoveItem, type MoveItem } from './use-move-item';
 
@@ -61,12 +61,12 @@ interface TimeGridPageProps {
 
 export function TimeGridPage({ range, width, viewport, isCurrent }: TimeGridPageProps) {
   const styles = useStyles();
-  const { currentData: items = [], refetch } = useListCalendarItemsQuery(range);
+  const { items, reloadItems } = useCalendarItems(range);
   const moveItem = useMoveItem();
   const dates = listDates(range);
   const onMove: MoveItem = async (item, offset) => {
     await moveItem(item, offset);
-    await refetch();
+    await reloadItems();
   };
 
   function renderBlocks(date: LocalDate, dayIndex: number) {

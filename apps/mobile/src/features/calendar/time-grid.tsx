@@ -1,4 +1,5 @@
 import { listDates } from '@planner/core/calendar/layout/calendar-period';
+import type { LocalDate } from '@planner/core/time/local-date';
 import { createLocalTime, getMinuteOfDay } from '@planner/core/time/local-time';
 import { toLocalDateTime } from '@planner/core/time/time-zone';
 import { useRef } from 'react';
@@ -64,6 +65,8 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
     scrollViewRef.current?.scrollTo({ y: Math.max(minute, 0) * MINUTE_HEIGHT, animated: false });
   }
 
+  const formatDay = (date: LocalDate) => `${formatDate(date, 'shortWeekday')} ${Number(date.slice(8))}`;
+
   function renderHeader(index: number, isCurrent: boolean) {
     const range = getPageRange(index);
     return (
@@ -72,7 +75,7 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
           {listDates(range).map((date) => (
             <Touchable
               key={date}
-              aria-label={formatDate(date, 'longWithWeekday')}
+              aria-label={`${formatDay(date)}, ${formatDate(date, 'longWithWeekday')}`}
               tabIndex={isCurrent ? 0 : -1}
               style={styles.dayButton}
               onPress={() => showDay(date)}
@@ -81,7 +84,7 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
                 color={date === today ? 'accent' : 'text'}
                 style={date === today ? typography.label : typography.detail}
               >
-                {formatDate(date, 'shortWeekday')} {Number(date.slice(8))}
+                {formatDay(date)}
               </GridText>
             </Touchable>
           ))}

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useFormatEventTime } from '../events/use-format-event-time';
 import { useFormatters } from '../time/time-hooks';
 
-/** Returns the props of the button that opens `item`. */
-export function useItemProps(item: CalendarItem) {
+/** Returns the props of the button that opens `item`. Its label starts with the visible text, for voice control. */
+export function useItemProps(item: CalendarItem, visibleDetail?: string) {
   const { formatDate, formatTime } = useFormatters();
   const formatEventTime = useFormatEventTime();
   const details =
@@ -16,7 +16,7 @@ export function useItemProps(item: CalendarItem) {
           item.startTime !== null && formatTime(item.startTime),
         ];
   return {
-    'aria-label': [item.title, ...details].filter(Boolean).join(', '),
+    'aria-label': [item.title, visibleDetail, ...details].filter(Boolean).join(', '),
     onPress: () => router.push({ pathname: `/${item.type}/[id]`, params: { id: item.id } }),
   };
 }
