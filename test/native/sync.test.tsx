@@ -68,7 +68,8 @@ async function launchDevice({ token = user.token, seed = undefined } = {}) {
 }
 
 async function createOtherClient() {
-  return { ...(await createTestContext({ now: NOW })), api: user.api };
+  const { api } = await server.signIn({ accountName, fetch: nodeFetch });
+  return { ...(await createTestContext({ now: NOW })), api };
 }
 
 test('a note edit and a task made offline reach a second device after reconnecting', async () => {
