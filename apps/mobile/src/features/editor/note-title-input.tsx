@@ -34,11 +34,14 @@ export function NoteTitleInput({ note, ...inputProps }: NoteTitleInputProps) {
     if (rename === null) {
       return;
     }
-    const { error } = await saveNoteTitle({ id, kind, title: rename.title });
+    // Both are queued now, because a sign-out closes the database after the queued writes.
+    const [{ error }] = await Promise.all([
+      saveNoteTitle({ id, kind, title: rename.title }),
+      renameNoteLinks(rename),
+    ]);
     if (error === undefined && renameRef.current === rename) {
       renameRef.current = null;
       setTypedTitle({ text: rename.title, isSaved: true });
-      await renameNoteLinks(rename);
     }
   }, [id, kind, renameNoteLinks, saveNoteTitle]);
 
