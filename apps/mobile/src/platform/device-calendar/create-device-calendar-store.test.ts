@@ -7,7 +7,7 @@ jest.mock('expo-calendar', () => ({
   ExpoCalendar: { get: jest.fn() },
   getCalendars: jest.fn(),
 }));
-jest.mock('expo-calendar/legacy', () => ({ updateEventAsync: jest.fn() }));
+jest.mock('expo-calendar/legacy', () => ({ updateEventAsync: jest.fn(async (id) => id) }));
 
 const timeZone = 'America/Los_Angeles';
 const store = createDeviceCalendarStore({ getRegion: () => ({ timeZone }) });
