@@ -1,6 +1,7 @@
 import { pullEndpoint, pushEndpoint, SIGNAL_TOPICS, SIGNALS_PATH } from '@planner/core/api/sync-endpoints';
 import { signOutEndpoint } from '@planner/core/api/auth-endpoints';
 import { createNote } from '@planner/core/notes/create-note';
+import { createSession } from '@planner/server/auth/sessions';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { createSyncClient, listRows, signInWithTrial, syncClients } from './create-sync-client.ts';
@@ -52,14 +53,24 @@ test("the WebSocket omits another account's signals", async ({ server, phone }) 
   await expect.poll(() => topics).toEqual(['calendars']);
 });
 
-test('a push signals a WebSocket on another server', async ({ server, user, phone }) => {
+test("a push signals another session's WebSocket on another server", async ({ server, user, phone }) => {
   const secondServer = await server.startSecondServer();
   onTestFinished(secondServer.stop);
-  const { topics } = await connectSocket(secondServer, getHeaders(user));
+  const token = await createSession(server.context, user.accountId);
+  const { topics } = await connectSocket(secondServer, getHeaders({ token }));
 
   await syncClients(phone);
 
   await expect.poll(() => topics).toEqual(['sync']);
+});
+
+test('a push does not signal its own session', async ({ server, user, phone }) => {
+  const { topics } = await connectSocket(server, getHeaders(user));
+
+  await syncClients(phone);
+  await server.context.signals.publish(user.accountId, 'calendars');
+
+  await expect.poll(() => topics).toEqual(['calendars']);
 });
 
 test("signing out closes the session's WebSocket", async ({ server, user }) => {

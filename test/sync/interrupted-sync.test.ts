@@ -96,3 +96,25 @@ test('typing offline queues two ops, without attempts, however often a push fail
 
   expect(await listRows(phone, 'syncOps')).toMatchObject([{ attempts: 0 }, { attempts: 0 }]);
 });
+
+test.for([200, 400, 401, 502])(
+  "an edit uploads after a proxy's page with status %i",
+  async (status, { phone, laptop, noteId }) => {
+    await setBody(phone, noteId, 'first');
+    interceptRequest(phone, '/push', async () => new Response('<html>', { status }));
+    await expect(syncChanges(phone)).rejects.toThrow();
+
+    await syncClients(phone, laptop);
+
+    expect(await getBody(laptop, noteId)).toBe('first');
+  },
+);
+
+test('an edit without concurrent changes syncs in one request', async ({ phone, noteId }) => {
+  await setBody(phone, noteId, 'first');
+  phone.fetch = vi.fn(fetch);
+
+  await syncChanges(phone);
+
+  expect(phone.fetch).toHaveBeenCalledOnce();
+});

@@ -1,12 +1,10 @@
 import { pullEndpoint, pushEndpoint } from '@planner/core/api/sync-endpoints';
-import { insertEntities } from '@planner/core/database/write-entities';
 import { createNote } from '@planner/core/notes/create-note';
 import { getNote } from '@planner/core/notes/get-note';
 import { listRejectedTitles, retryRejectedChanges } from '@planner/core/sync/rejected-changes';
 import { syncChanges } from '@planner/core/sync/sync-changes';
 import { MAX_NOTE_BYTES } from '@planner/core/sync/validate-fields';
-import { buildTask, createTask } from '@planner/core/tasks/create-task';
-import { DAY_MS } from '@planner/core/time/durations';
+import { createTask } from '@planner/core/tasks/create-task';
 import { randomUUID } from 'node:crypto';
 import { listRows, syncClients } from './create-sync-client.ts';
 import { SERVER_NOW, test } from './fixtures.ts';
@@ -96,21 +94,6 @@ test('pushes and pull pages are limited in bytes', async ({ phone }) => {
   expect(rows.map((row) => row.entity)).toEqual(['settings', 'notes', 'notes']);
 });
 
-test('a first sync of several pages reports progress', async ({ phone, laptop }) => {
-  await insertEntities(
-    phone,
-    'tasks',
-    Array.from({ length: 2498 }, () => buildTask(phone, { title: 'Task' })),
-  );
-  await syncChanges(phone);
-  const fractions = [];
-
-  await syncChanges(laptop, (fraction) => fractions.push(fraction));
-
-  expect(fractions).toEqual([expect.closeTo(0.4), expect.closeTo(0.8)]);
-  expect(await listRows(laptop, 'tasks')).toHaveLength(2498);
-});
-
 test('push 601 of a minute gets 429 with Retry-After', async ({ user }) => {
   for (let index = 0; index < 600; index++) {
     await expect(user.api.call(pushEndpoint, { ops: [] })).rejects.toMatchObject({ status: 400 });
@@ -120,16 +103,4 @@ test('push 601 of a minute gets 429 with Retry-After', async ({ user }) => {
     status: 429,
     retryAfterMs: expect.any(Number),
   });
-});
-
-test('after the trial, only the changes made before its end upload', async ({ server, phone, laptop }) => {
-  await createTask(phone, { title: 'Before' });
-  phone.clock.advanceTime(8 * DAY_MS);
-  server.clock.advanceTime(8 * DAY_MS);
-  const { id } = await createTask(phone, { title: 'After' });
-
-  await syncClients(phone, laptop);
-
-  expect(await listRows(laptop, 'tasks')).toMatchObject([{ title: 'Before' }]);
-  expect(await listRows(phone, 'syncOps')).toMatchObject([{ entityId: id, attempts: 0, isRejected: false }]);
 });

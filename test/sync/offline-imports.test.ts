@@ -1,4 +1,7 @@
 import { updateEntity } from '@planner/core/database/write-entities';
+import { deleteNote } from '@planner/core/notes/note-status';
+import { deleteTasks } from '@planner/core/tasks/delete-task';
+import { DAY_MS } from '@planner/core/time/durations';
 import { importTestFiles } from '../support/import-files.ts';
 import { listRows, syncClients } from './create-sync-client.ts';
 import { test } from './fixtures.ts';
@@ -34,4 +37,24 @@ test('a later offline import does not undo edits to the first', async ({ phone, 
 
   expect(await listRows(laptop, 'tasks')).toMatchObject([{ status: 'done' }]);
   expect(await listRows(laptop, 'notes')).toMatchObject([{ bodyMarkdown: 'Water the ferns\nBuy soil' }]);
+});
+
+test('items purged from Trash can be imported again', async ({ server, phone, laptop }) => {
+  await importFiles(phone);
+  const [[note], [task]] = [await listRows(phone, 'notes'), await listRows(phone, 'tasks')];
+  await deleteNote(phone, note.id);
+  await deleteTasks(phone, [task.id]);
+  await syncClients(phone);
+  server.clock.advanceTime(31 * DAY_MS);
+  await server.runJobs();
+  await syncClients(phone);
+
+  await importFiles(phone);
+  await syncClients(phone, laptop);
+
+  expect(await listRows(laptop, 'notes')).toMatchObject([
+    { title: 'Plan', bodyMarkdown: 'Water the plants\nBuy soil', deleted: false },
+  ]);
+  expect(await listRows(laptop, 'tasks')).toMatchObject([{ title: 'Pay rent', deleted: false }]);
+  expect(await listRows(laptop, 'steps')).toMatchObject([{ title: 'Log in', deleted: false }]);
 });

@@ -1,10 +1,12 @@
-import { updateEntity } from '@planner/core/database/write-entities';
 import { completeTask, reopenTask } from '@planner/core/tasks/complete-task';
 import { createTask } from '@planner/core/tasks/create-task';
 import { deleteTasks, restoreTasks } from '@planner/core/tasks/delete-task';
-import { addStep, updateStep } from '@planner/core/tasks/edit-steps';
+import { addStep, moveStep, updateStep } from '@planner/core/tasks/edit-steps';
+import { saveTaskNotes, saveTitle } from '@planner/core/tasks/edit-text';
 import { findOrCreateTaskList } from '@planner/core/tasks/lists/create-task-list';
 import { deleteTaskList } from '@planner/core/tasks/lists/edit-task-lists';
+import { setTaskRepeat, setTaskTime } from '@planner/core/tasks/series/edit-schedule';
+import { skipOccurrences } from '@planner/core/tasks/series/skip-occurrences';
 import { moveTasks, rescheduleTasks } from '@planner/core/tasks/update-tasks';
 import { defineRowOperation, editText } from './operation-helpers.ts';
 
@@ -18,7 +20,27 @@ export const taskOperations = {
       repeatRule: 'FREQ=DAILY',
     }),
   editTaskNotes: defineRowOperation('tasks', (client, task, input) =>
-    updateEntity(client, 'tasks', task.id, { notes: editText(task.notes, input) }),
+    saveTaskNotes(client, { id: task.id, baseText: task.notes, text: editText(task.notes, input) }),
+  ),
+  // Titles are last-write-wins, so the model does not expect the new one to survive.
+  renameTask: defineRowOperation('tasks', (client, { id, title }, { model, lineIndex }) => {
+    model.deleteWords(title);
+    return saveTitle(client, { entity: 'tasks', id, baseText: title, text: `Title ${lineIndex}` });
+  }),
+  toggleRepeat: defineRowOperation('tasks', (client, { id, repeatRule }) =>
+    setTaskRepeat(client, {
+      id,
+      repeatRule: repeatRule === null ? 'FREQ=WEEKLY' : null,
+      repeatFrom: 'schedule',
+    }),
+  ),
+  setSeriesTime: defineRowOperation('tasks', (client, { id }, { lineIndex }) =>
+    setTaskTime(client, { id, dueTime: `1${lineIndex}:00`, scope: 'series' }),
+  ),
+  skipOccurrence: defineRowOperation(
+    'tasks',
+    (client, { id }) => skipOccurrences(client, { id, scope: 'current' }),
+    (task) => !task.deleted && task.status === 'open' && task.repeatRule !== null,
   ),
   toggleTask: defineRowOperation('tasks', (client, { id, status }) =>
     status === 'open' ? completeTask(client, id) : reopenTask(client, id),
@@ -46,6 +68,9 @@ export const taskOperations = {
     addStep(client, { taskId: id, title: model.createWord() }),
   ),
   toggleStep: defineRowOperation('steps', (client, { id, done }) => updateStep(client, { id, done: !done })),
+  moveStep: defineRowOperation('steps', (client, { id, taskId }) =>
+    moveStep(client, { id, taskId, targetIndex: 0 }),
+  ),
   deleteStep: defineRowOperation('steps', (client, { id, title }, { model }) => {
     model.deleteWords(title);
     return updateStep(client, { id, deleted: true });

@@ -12,7 +12,7 @@ export async function announcePush(
   session: ActiveSession,
   changes: AppliedChange[],
 ): Promise<void> {
-  await context.signals.publish(session.accountId, 'sync');
+  await context.signals.publish(session.accountId, 'sync', session.id);
   await enqueueNotificationJobs(context, session, changes);
   await scheduleBackupAfterPush(context, session.accountId, changes);
   if (changes.some(({ fields }) => fields.deleted)) {

@@ -31,7 +31,12 @@ export function forwardSignals(context: ServerContext, session: ActiveSession, s
   const unsubscribeFunctions = [
     context.signals.subscribe(session.accountId, SESSIONS_TOPIC, closeIfSessionEnded),
     ...SIGNAL_TOPICS.map((topic) =>
-      context.signals.subscribe(session.accountId, topic, () => socket.send(topic)),
+      context.signals.subscribe(session.accountId, topic, (sessionId) => {
+        // The session that made a change learns its result from the response.
+        if (sessionId !== session.id) {
+          socket.send(topic);
+        }
+      }),
     ),
   ];
   socket.on('pong', () => (isPongPending = false));

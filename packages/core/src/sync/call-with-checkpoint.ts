@@ -11,7 +11,7 @@ export function isCheckpointUnknown(error: unknown): boolean {
 /** Sends a request with the device's checkpoint. When the server has lost it, queues a recovery and rethrows. */
 export async function callWithCheckpoint<Output>(
   context: CoreContext,
-  { checkpointId }: SyncState,
+  { checkpointId }: Pick<SyncState, 'checkpointId'>,
   sendRequest: (input: { checkpointId?: string }) => Promise<Output>,
 ): Promise<Output> {
   if (checkpointId === null) {

@@ -1,8 +1,8 @@
 import type { PushResult } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
-import { runTransaction } from '../database/run-transaction.ts';
 import { matchOps, type PushBatch } from './push-batch.ts';
 import { recoverRows } from './recover-rows.ts';
+import { storeResponse } from './store-response.ts';
 import { advanceSyncState, getSyncState } from './sync-state.ts';
 
 export async function markOpsRejected({ database }: CoreContext, ops: PushBatch['ops']): Promise<void> {
@@ -39,7 +39,7 @@ async function applyRejections(
  * device has every change that the server had at its response.
  */
 export function settleBatch(context: CoreContext, batch: PushBatch, result: PushResult): Promise<boolean> {
-  return runTransaction(context, async (transaction) => {
+  return storeResponse(context, async (transaction) => {
     if (result.rejections.length > 0) {
       await applyRejections(transaction, batch, result);
     }

@@ -20,7 +20,7 @@ async function pushAndPull(context: SyncContext, onProgress?: ProgressListener):
 }
 
 /**
- * Uploads the queue, then downloads the server's changes. Several tabs and background tasks may call it at
+ * Uploads the queue, then downloads what the device lacks. Several tabs and background tasks may call it at
  * once on one database. Throws ApiError or NetworkError, with the queue intact.
  */
 export async function syncChanges(context: SyncContext, onProgress?: ProgressListener): Promise<void> {
