@@ -21,6 +21,9 @@ import {
   subscriptionConfigSchema,
 } from './subscriptions/subscription-dependencies.ts';
 
+// Node's default of 511 overflows when the devices of a stopped process reconnect.
+const LISTEN_BACKLOG = 4096;
+
 const configSchema = httpConfigSchema
   .and(databaseConfigSchema)
   .and(cryptoConfigSchema)
@@ -49,7 +52,7 @@ try {
     ...createBackupDependencies(),
     ...createImportDependencies(),
   });
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
   closeOnSignal(app);
   exitOnUncaughtError(monitoring);
 } catch (error) {
