@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.medium,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
