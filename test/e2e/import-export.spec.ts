@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { addLogEntry, signIn, test } from './fixtures.ts';
+import { confirmImport, previewImport } from './import-actions.ts';
 
 function writeInputFile(relativePath, text) {
   const path = test.info().outputPath(relativePath);
@@ -14,18 +15,6 @@ function writeInputFile(relativePath, text) {
 function writeVault() {
   writeInputFile('Vault/Daily/Trip.md', '---\ntags: [travel]\n---\nPack bags');
   return dirname(writeInputFile('Vault/Plan.md', 'Water the plants'));
-}
-
-async function previewImport(page, source, buttonName, path) {
-  await page.goto(`/import?source=${source}`);
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles(path);
-}
-
-async function confirmImport(page, expectedSummary) {
-  await page.getByRole('button', { name: /^Import \d/ }).click();
-  await expect(page.getByText(expectedSummary)).toBeVisible();
 }
 
 /** Exports while offline and returns the path of the download. */

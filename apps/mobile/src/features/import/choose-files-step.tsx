@@ -26,8 +26,12 @@ export function ChooseFilesStep({ option, errorMessage, onLoad }: ChooseFilesSte
 
   function loadPickedFiles(pick: FilePicker['pickDirectory']): void {
     onLoad(async (options) => {
-      const files = await pick(options.signal);
-      return files === null ? null : parseImport({ source: option.source, files, ...options });
+      try {
+        const files = await pick(options.signal);
+        return files === null ? null : await parseImport({ source: option.source, files, ...options });
+      } finally {
+        filePicker.deleteCopies();
+      }
     });
   }
 

@@ -102,7 +102,10 @@ test.each([
 });
 
 test('files past the size limit are refused with the limit named', async () => {
-  const filePicker = { pickFiles: async () => [{ path: 'All.enex', blob: { size: 3e9 } }] };
+  const filePicker = {
+    pickFiles: async () => [{ path: 'All.enex', blob: { size: 3e9 } }],
+    deleteCopies() {},
+  };
   await renderApp({ url: '/import?source=evernote', services: createTestServices({ filePicker }) });
 
   await pressButton('Choose files');
@@ -127,4 +130,14 @@ test('a dismissed picker returns to the instructions', async () => {
   await pressButton('Choose files');
 
   expect(await screen.findByText('Pick the ENEX format.')).toBeOnTheScreen();
+});
+
+test('copies of the picked files are deleted once they are read', async () => {
+  const services = createTestServices();
+  const deleteCopies = jest.spyOn(services.filePicker, 'deleteCopies');
+
+  await previewDirectory(VAULT_FILES, services);
+
+  await screen.findByText('Found 2 notes');
+  expect(deleteCopies).toHaveBeenCalledTimes(1);
 });
