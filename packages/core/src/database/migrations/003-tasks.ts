@@ -33,7 +33,8 @@ export const tasksMigration = [
     updatedAt text not null
   ) strict`,
   `create index tasksByDueDate on tasks (deleted, status, dueDate, dueTime)`,
-  `create index tasksByCompletedAt on tasks (completedAt) where completedAt is not null`,
+  `create index tasksByCompletedAt on tasks (deleted, status, completedAt)`,
+  `create index trashedTasks on tasks (deleted, deletedAt) where deletedAt is not null`,
   `create index tasksByListId on tasks (listId) where listId is not null`,
   `create index tasksBySourceNoteId on tasks (sourceNoteId) where sourceNoteId is not null`,
   `create table steps (
