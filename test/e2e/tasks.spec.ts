@@ -31,12 +31,34 @@ async function expectDueDate(page, title, date) {
   await expect(page.getByLabel('Date', { exact: true })).toHaveValue(date.toISOString().slice(0, 10));
 }
 
-async function dragElement(page, locator, deltaX, deltaY) {
+async function dragWithMouse(page, locator, deltaX, deltaY) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 15 });
   await page.mouse.up();
+}
+
+/** Puts a finger on the middle of `locator`. Playwright's own touch API can only tap. */
+async function startTouch(page, locator) {
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendEvent = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const getPoint = (deltaX, deltaY) => ({ x: x + width / 2 + deltaX, y: y + height / 2 + deltaY });
+  await sendEvent('touchStart', [getPoint(0, 0)]);
+  return {
+    moveTouch: (deltaX, deltaY) => sendEvent('touchMove', [getPoint(deltaX, deltaY)]),
+    endTouch: () => sendEvent('touchEnd', []),
+  };
+}
+
+async function dragWithFinger(page, locator, deltaX, deltaY) {
+  const { moveTouch, endTouch } = await startTouch(page, locator);
+  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
+    await moveTouch(deltaX * fraction, deltaY * fraction);
+  }
+  await endTouch();
 }
 
 test.beforeEach(async ({ page }) => {
@@ -72,25 +94,29 @@ test('quick-add keeps the focus for the next task', async ({ page }) => {
   await expect(page.getByLabel('New task')).toBeFocused();
 });
 
-test('a swipe to the right completes the task without opening it', async ({ page }) => {
-  await addTask(page, 'water the ferns');
+for (const [pointerName, dragElement] of Object.entries({ mouse: dragWithMouse, finger: dragWithFinger })) {
+  test.describe(`with a ${pointerName}`, () => {
+    test('a swipe to the right completes the task without opening it', async ({ page }) => {
+      await addTask(page, 'water the ferns');
 
-  await dragElement(page, page.getByRole('button', { name: 'water the ferns' }), 150, 0);
+      await dragElement(page, page.getByRole('button', { name: 'water the ferns' }), 150, 0);
 
-  await expect(page.getByText('No open tasks')).toBeVisible();
-  await expect(page).toHaveURL('/tasks');
-});
+      await expect(page.getByText('No open tasks')).toBeVisible();
+      await expect(page).toHaveURL('/tasks');
+    });
 
-test('dragging a step reorders it without opening its menu', async ({ page }) => {
-  await addTask(page, 'pack');
-  await page.getByRole('button', { name: 'pack' }).click();
-  await page.getByLabel('New step').pressSequentially('socks\npassport\n');
+    test('dragging a step reorders it without opening its menu', async ({ page }) => {
+      await addTask(page, 'pack');
+      await page.getByRole('button', { name: 'pack' }).click();
+      await page.getByLabel('New step').pressSequentially('socks\npassport\n');
 
-  await dragElement(page, page.getByRole('button', { name: 'Reorder socks' }), 0, 50);
+      await dragElement(page, page.getByRole('button', { name: 'Reorder socks' }), 0, 80);
 
-  await expect(page.getByLabel('Step 1')).toHaveValue('passport');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-});
+      await expect(page.getByLabel('Step 1')).toHaveValue('passport');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    });
+  });
+}
 
 test('notes typed just before going back are complete', async ({ page }) => {
   await addTask(page, 'pack');

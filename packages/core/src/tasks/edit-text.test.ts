@@ -21,12 +21,19 @@ test('an edit of stale notes keeps the line that a sync added', async () => {
 test.each([
   ['an edit is stored on one line', 'Pack', 'Pack\nbags ', 'Pack bags', 'Pack\nbags '],
   ['a trailing space stays in the field', 'Pack', 'Pack ', 'Pack', 'Pack '],
-  ['a blank title is not stored', 'Pack', ' ', 'Pack', ' '],
+  ['a blank title stores fallbackTitle', 'Pack', ' ', 'Pack the car', ' '],
+  ['a field that stays blank keeps a synced title', '', '', 'Pack', ''],
   ['an unedited stale title gives way to the stored one', 'Unpack', 'Unpack', 'Pack', 'Pack'],
 ])('saveTitle: %s', async (_name, baseText, text, expectedTitle, expectedFieldText) => {
   const { context, id } = await createStoredTask({});
 
-  const fieldText = await saveTitle(context, { entity: 'tasks', id, baseText, text });
+  const fieldText = await saveTitle(context, {
+    entity: 'tasks',
+    id,
+    baseText,
+    text,
+    fallbackTitle: 'Pack the car',
+  });
 
   expect([(await getTask(context, id)).title, fieldText]).toEqual([expectedTitle, expectedFieldText]);
 });

@@ -26,13 +26,22 @@ export function saveTaskNotes(context: CoreContext, { id, baseText, text }: Text
   });
 }
 
-/** Stores an edited title; a blank one is not stored. Returns the text that the field should show. */
+interface TitleEdit extends TextEdit {
+  entity: 'tasks' | 'steps';
+  /** Replaces a blank `text`. Erasing a title key by key would otherwise leave its first letter stored. */
+  fallbackTitle: string;
+}
+
+/** Stores an edited title. Returns the text that the field should show. */
 export function saveTitle(
   context: CoreContext,
-  { entity, id, baseText, text }: TextEdit & { entity: 'tasks' | 'steps' },
+  { entity, id, baseText, text, fallbackTitle }: TitleEdit,
 ): Promise<string> {
   return runTransaction(context, async (transaction) => {
     if (text.trim() === '') {
+      if (baseText.trim() !== '') {
+        await updateEntity(transaction, entity, id, { title: fallbackTitle });
+      }
       return text;
     }
     const title = normalizeTitle(text, entity === 'tasks' ? 'task' : 'step');

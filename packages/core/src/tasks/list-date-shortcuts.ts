@@ -1,14 +1,10 @@
-import { addDays, getWeekdayIndex, type LocalDate } from '../time/local-date.ts';
-import { WEEKDAYS, type Weekday } from './recurrence/repeat-rule.ts';
-
-function getNextWeekday(today: LocalDate, weekday: Weekday): LocalDate {
-  return addDays(today, ((WEEKDAYS.indexOf(weekday) - getWeekdayIndex(today) + 6) % 7) + 1);
-}
+import { addDays, type LocalDate } from '../time/local-date.ts';
+import { getWeekdayAfter } from './recurrence/weekday-dates.ts';
 
 /** Returns the due dates that a menu offers before its date picker. */
 export function listDateShortcuts(today: LocalDate): { name: string; date: LocalDate }[] {
-  const saturday = getNextWeekday(today, 'SA');
-  const monday = getNextWeekday(today, 'MO');
+  const saturday = getWeekdayAfter(today, 'SA');
+  const monday = getWeekdayAfter(today, 'MO');
   return [
     { name: 'Today', date: today },
     { name: 'Tomorrow', date: addDays(today, 1) },

@@ -1,4 +1,5 @@
 import type { CoreContext } from '../core-context.ts';
+import { getListRowIds } from './lists/list-task-lists.ts';
 import { selectTaskSummaries, type TaskSummary } from './select-task-summaries.ts';
 
 export type TaskFilter =
@@ -8,7 +9,7 @@ export type TaskFilter =
   | { type: 'completed'; limit: number };
 
 /** Returns open tasks in due order, or completed tasks from the most recent. */
-export function listTasks(context: CoreContext, filter: TaskFilter): Promise<TaskSummary[]> {
+export async function listTasks(context: CoreContext, filter: TaskFilter): Promise<TaskSummary[]> {
   if (filter.type === 'completed') {
     return selectTaskSummaries(context)
       .where('tasks.status', '=', 'done')
@@ -29,6 +30,6 @@ export function listTasks(context: CoreContext, filter: TaskFilter): Promise<Tas
       // The join finds no row for a deleted list.
       return query.where('taskLists.id', 'is', null).execute();
     case 'list':
-      return query.where('taskLists.id', '=', filter.listId).execute();
+      return query.where('taskLists.id', 'in', await getListRowIds(context, filter.listId)).execute();
   }
 }

@@ -74,6 +74,23 @@ test.each([
   expect(await listOpenTasks()).toMatchObject([expectedTask]);
 });
 
+test('"Keep it in the title" creates no list for a second unknown name', async () => {
+  const { listOpenTasks } = await renderQuickAdd();
+  await submitText('New task', 'ask @ana and @bo');
+
+  await pressButton('Keep it in the title');
+
+  expect(await listOpenTasks()).toMatchObject([{ title: 'ask @ana and @bo', listName: null }]);
+});
+
+test('the chip of a time without a date names its day', async () => {
+  await renderQuickAdd();
+
+  await typeText('New task', 'run at 6am');
+
+  expect(screen.getByRole('button', { name: 'Tomorrow 06:00, keep as text' })).toBeOnTheScreen();
+});
+
 test('a suggestion completes a list name with spaces', async () => {
   const { listOpenTasks } = await renderQuickAdd({ listName: 'Home office' });
   await typeText('New task', 'buy a lamp @ho');

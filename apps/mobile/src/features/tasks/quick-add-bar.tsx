@@ -26,9 +26,9 @@ export function QuickAddBar({ onClose, ...defaults }: QuickAddBarProps) {
     quickAdd.setText(text);
   }
 
-  function saveTask(dismissedKind?: 'list'): void {
+  function saveTask(submitTask: () => void): void {
     setIsOfferingList(false);
-    quickAdd.submitTask(dismissedKind);
+    submitTask();
     focusInput();
   }
 
@@ -36,7 +36,7 @@ export function QuickAddBar({ onClose, ...defaults }: QuickAddBarProps) {
     if (quickAdd.isNewList && !isOfferingList) {
       setIsOfferingList(true);
     } else {
-      saveTask();
+      saveTask(quickAdd.submitTask);
     }
   }
 
@@ -48,9 +48,13 @@ export function QuickAddBar({ onClose, ...defaults }: QuickAddBarProps) {
             title={`Create the list “${quickAdd.result.listName}”`}
             icon={Plus}
             color="accent"
-            onPress={() => saveTask()}
+            onPress={() => saveTask(quickAdd.submitTask)}
           />
-          <Row title="Keep it in the title" icon={Type} onPress={() => saveTask('list')} />
+          <Row
+            title="Keep it in the title"
+            icon={Type}
+            onPress={() => saveTask(quickAdd.submitWithoutNewList)}
+          />
         </>
       ) : (
         <QuickAddChips quickAdd={quickAdd} onChipPressed={focusInput} />

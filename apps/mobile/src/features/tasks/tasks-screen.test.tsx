@@ -52,6 +52,18 @@ test('the completed view reopens a task', async () => {
   expect(await listOpenTasks()).toMatchObject([PACK_TASK]);
 });
 
+test('reopening can be undone', async () => {
+  const { listOpenTasks } = await renderTasks([PACK_TASK]);
+  await pressCheckbox('Pack');
+  await pressButton('Show completed tasks');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Pack', checked: true }));
+  await screen.findByText('Task reopened');
+
+  await pressButton('Undo');
+
+  expect(await listOpenTasks()).toEqual([]);
+});
+
 test('"Skip missed" leaves one open task that is due today', async () => {
   const { listOpenTasks } = await renderTasks([
     { title: 'Stretch', dueDate: '2027-03-01', repeatRule: 'FREQ=DAILY' },

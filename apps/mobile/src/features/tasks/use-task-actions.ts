@@ -62,8 +62,15 @@ export function useTaskActions() {
     );
   }
 
+  async function reopenTask(id: string): Promise<void> {
+    const { error } = await reopenTasks([id]);
+    if (error === undefined) {
+      offerUndo('Task reopened', () => completeTasks([id]));
+    }
+  }
+
   async function toggleTask({ id, status }: Pick<Task, 'id' | 'status'>): Promise<void> {
-    await (status === 'done' ? reopenTasks([id]) : completeTasks([id]));
+    await (status === 'done' ? reopenTask(id) : completeTasks([id]));
   }
 
   async function rescheduleTasks(request: RescheduleRequest): Promise<void> {

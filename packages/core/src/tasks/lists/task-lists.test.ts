@@ -1,5 +1,6 @@
 import { createTestContext } from '@planner/test/create-test-context';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { updateEntity } from '../../database/write-entities.ts';
 import { createTask } from '../create-task.ts';
 import { listTasks } from '../list-tasks.ts';
 import { createTaskList, findOrCreateTaskList } from './create-task-list.ts';
@@ -72,4 +73,39 @@ test('moveTaskList changes the order', async () => {
   await moveTaskList(context, { id, targetIndex: 1 });
 
   expect(await listNames(context)).toEqual(['Work', 'Home office', 'Errands']);
+});
+
+describe('two rows that a sync gave one name', () => {
+  async function createRowsWithOneName() {
+    const { context, id } = await createHomeList();
+    await createTask(context, { title: 'Buy a lamp', listId: id });
+    await createTaskList(context, { name: 'Work' });
+    const { listId } = await createTask(context, { title: 'Buy a desk', listName: 'Study' });
+    await updateEntity(context, 'taskLists', listId, { name: 'home OFFICE' });
+    return { context, id };
+  }
+
+  test('are one list', async () => {
+    const { context } = await createRowsWithOneName();
+
+    expect(await listNames(context)).toEqual(['Home office', 'Work']);
+  });
+
+  test('show the tasks of both', async () => {
+    const { context, id } = await createRowsWithOneName();
+
+    expect(await listTasks(context, { type: 'list', listId: id })).toHaveLength(2);
+  });
+
+  test.each([
+    ['renamed', (context, id) => updateTaskList(context, { id, name: 'Den' }), ['Den', 'Work']],
+    ['moved', (context, id) => moveTaskList(context, { id, targetIndex: 1 }), ['Work', 'Home office']],
+    ['deleted', deleteTaskList, ['Work']],
+  ])('are %s together', async (_name, changeList, expectedNames) => {
+    const { context, id } = await createRowsWithOneName();
+
+    await changeList(context, id);
+
+    expect(await listNames(context)).toEqual(expectedNames);
+  });
 });

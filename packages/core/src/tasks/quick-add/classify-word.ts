@@ -25,6 +25,8 @@ const WORDS_BY_CLASS = {
     'weekends',
   ],
   RELATIVE_DAY: [...TODAY_WORDS, ...TOMORROW_WORDS],
+  LEAD_IN: ['due', 'on', 'by', 'at', '@', 'around', 'before', 'for', 'the'],
+  DASH: ['-', '–', '—'],
 };
 
 const CLASSES_BY_WORD = new Map(
@@ -38,6 +40,10 @@ const CLASSES_BY_WORD = new Map(
  * ("@home", "!2"), or else the word itself.
  */
 export function classifyWord(text: string): string {
+  const wordClass = CLASSES_BY_WORD.get(text);
+  if (wordClass !== undefined) {
+    return wordClass;
+  }
   const initial = text[0] ?? '';
   if (initial >= '0' && initial <= '9') {
     if (/^\d+$/.test(text)) {

@@ -14,7 +14,7 @@ function countWordReads(input) {
     input,
     words,
     now: new Date('2027-01-07'),
-    today: '2027-01-07',
+    localNow: null,
     timeZone: 'UTC',
     locale: 'en-US',
     listNames: [],

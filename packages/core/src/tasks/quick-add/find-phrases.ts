@@ -3,7 +3,7 @@ import type { LocalDateTime } from '../../time/time-zone.ts';
 import type { RepeatRule } from '../recurrence/repeat-rule.ts';
 import { indexByHead } from './index-by-head.ts';
 import { CLOCK_TIME_HEADS, type ClockTime } from './match-clock-time.ts';
-import { getHead, getText, type Match, type MatchContext } from './match-context.ts';
+import { getText, getToday, type Match, type MatchContext } from './match-context.ts';
 import { DATE_HEADS, matchDate } from './match-date.ts';
 import { matchDueDate } from './match-due-date.ts';
 import { matchList } from './match-list.ts';
@@ -18,6 +18,7 @@ import {
 import { hasRepeatMarker, matchRepeat, REPEAT_HEADS } from './match-repeat.ts';
 import { matchRelativeTime, matchTime } from './match-time.ts';
 import { followsTopicPreposition } from './phrase-boundaries.ts';
+import { createWordSet } from './vocabulary.ts';
 
 export interface Phrase<Value> extends Match<Value> {
   startIndex: number;
@@ -40,6 +41,8 @@ interface PhraseRule {
   match: (context: MatchContext, index: number, phrases: Phrases) => Match<unknown> | null;
 }
 
+const TOPIC_WORDS = createWordSet('for before');
+
 /** Returns true when at most a comma or dash stands between `phrase` and `index`. */
 function followsPhrase(context: MatchContext, index: number, phrase: Phrase<unknown> | undefined): boolean {
   return (
@@ -60,6 +63,14 @@ function followsRepeat(
   );
 }
 
+function matchListPhrase(context: MatchContext, index: number, { list }: Phrases): Match<string> | null {
+  const match = matchList(context, index);
+  // In "@work reply to @sam", the unknown name is a mention.
+  const isMention =
+    list && match && context.listNames.includes(list.value) && !context.listNames.includes(match.value);
+  return isMention ? null : match;
+}
+
 function matchDatePhrase(
   context: MatchContext,
   index: number,
@@ -67,7 +78,7 @@ function matchDatePhrase(
 ): Match<LocalDate> | null {
   // In "tomorrow buy tickets for friday", the second date is the topic.
   const isTopic =
-    date && [index - 1, index].some((wordIndex) => ['for', 'before'].includes(getText(context, wordIndex)));
+    date && (TOPIC_WORDS.has(getText(context, index - 1)) || TOPIC_WORDS.has(getText(context, index)));
   return isTopic ? null : matchDueDate(context, index, followsPhrase(context, index, time));
 }
 
@@ -93,7 +104,7 @@ function matchEndPhrase(context: MatchContext, index: number, phrases: Phrases):
         context,
         index,
         followsRepeat(context, index, phrases),
-        phrases.date?.value ?? context.today,
+        phrases.date?.value ?? getToday(context),
       )
     : null;
 }
@@ -103,7 +114,7 @@ const REPEAT_RULES: PhraseRule[] = [
   { heads: END_HEADS, kind: 'repeatEnd', match: matchEndPhrase },
 ];
 const BASIC_RULES: PhraseRule[] = [
-  { heads: 'TAG', kind: 'list', match: matchList },
+  { heads: 'TAG', kind: 'list', match: matchListPhrase },
   { heads: 'TAG', kind: 'priority', match: matchPriority },
   { heads: START_HEADS, kind: 'date', match: matchStartPhrase },
   { heads: DATE_HEADS, kind: 'date', match: matchDatePhrase },
@@ -130,11 +141,12 @@ function readPhrase(context: MatchContext, index: number, rules: PhraseRule[], p
 
 /** Scans the words once. Of several phrases of one kind the last counts, and the others stay in the title. */
 export function findPhrases(context: MatchContext): Phrases {
-  const rulesByHead = hasRepeatMarker(context.words) ? ALL_RULES_BY_HEAD : BASIC_RULES_BY_HEAD;
+  const { words } = context;
+  const rulesByHead = hasRepeatMarker(words) ? ALL_RULES_BY_HEAD : BASIC_RULES_BY_HEAD;
   const phrases: Phrases = {};
   let index = 0;
-  while (index < context.words.length) {
-    const rules = rulesByHead.get(getHead(context, index));
+  for (let word = words[index]; word; word = words[index]) {
+    const rules = rulesByHead.get(word.head);
     index = rules ? readPhrase(context, index, rules, phrases) : index + 1;
   }
   return phrases;

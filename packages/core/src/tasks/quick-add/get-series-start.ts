@@ -1,13 +1,10 @@
-import { addDays, getWeekdayIndex, type LocalDate } from '../../time/local-date.ts';
+import { addDays, type LocalDate } from '../../time/local-date.ts';
 import { countMonthDays, joinDate, splitDate } from '../recurrence/date-parts.ts';
-import { WEEKDAYS, type RepeatRule, type Weekday } from '../recurrence/repeat-rule.ts';
+import type { RepeatRule } from '../recurrence/repeat-rule.ts';
+import { countDaysUntil } from '../recurrence/weekday-dates.ts';
 
 // The rarest day, a fifth weekday of February, recurs within 40 years.
 const SEARCH_MONTHS = 40 * 12;
-
-function countDaysUntil(weekday: Weekday, fromDate: LocalDate): number {
-  return (WEEKDAYS.indexOf(weekday) - getWeekdayIndex(fromDate) + 7) % 7;
-}
 
 /** Returns the items at the one-based `positions`; negative ones count from the end. */
 function selectPositions(days: number[], positions: number[]): number[] {

@@ -2,7 +2,7 @@ import { formatDate } from '../../time/format-date-time.ts';
 import type { LocalDate } from '../../time/local-date.ts';
 import { addMonths, countMonthDays, joinDate, splitDate, type DateParts } from '../recurrence/date-parts.ts';
 import { matchClockTime } from './match-clock-time.ts';
-import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getText, getToday, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchOrdinal } from './match-number.ts';
 import { isTokenBoundary } from './phrase-boundaries.ts';
 import { MONTHS_BY_NAME } from './vocabulary.ts';
@@ -16,14 +16,19 @@ export function isDayOfMonth(day: number, month: number, year = LEAP_YEAR): bool
   return month >= 1 && month <= 12 && day >= 1 && day <= countMonthDays(year, month);
 }
 
-/** Returns the date in `year`, or without one the first on or after `today`. Null when it does not exist. */
-function resolveDate({ month, day }: MonthAndDay, year: number | null, today: LocalDate): LocalDate | null {
+/** Returns the date in `year`, or without one the first on or after today. Null when it does not exist. */
+function resolveDate(
+  { month, day }: MonthAndDay,
+  year: number | null,
+  context: MatchContext,
+): LocalDate | null {
   if (!isDayOfMonth(day, month, year ?? LEAP_YEAR)) {
     return null;
   }
   if (year !== null) {
     return joinDate({ year, month, day });
   }
+  const today = getToday(context);
   for (let candidateYear = splitDate(today).year; ; candidateYear++) {
     const date = joinDate({ year: candidateYear, month, day });
     if (date >= today && isDayOfMonth(day, month, candidateYear)) {
@@ -77,7 +82,7 @@ export function matchNamedDate(context: MatchContext, index: number): Match<Loca
   const yearIndex = skipWord(context, monthAndDay.endIndex, ',');
   const yearText = getText(context, yearIndex);
   const hasYear = /^20\d\d$/.test(yearText);
-  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context.today);
+  const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context);
   return date ? { value: date, endIndex: hasYear ? yearIndex + 1 : monthAndDay.endIndex } : null;
 }
 
@@ -85,13 +90,13 @@ function isMonthFirst(locale: string): boolean {
   return /11.*22/.test(formatDate('2000-11-22', locale, 'numeric'));
 }
 
-function parseNumericDate(text: string, { locale, today }: MatchContext): LocalDate | null {
+function parseNumericDate(text: string, context: MatchContext): LocalDate | null {
   const yearFirst = /^(20\d\d)([-/.])(\d\d?)\2(\d\d?)$/.exec(text);
   if (yearFirst) {
     return resolveDate(
       { month: Number(yearFirst[3]), day: Number(yearFirst[4]) },
       Number(yearFirst[1]),
-      today,
+      context,
     );
   }
   // Periods and hyphens need a full year, since "2.10" is a version and "3-5" a range.
@@ -101,8 +106,10 @@ function parseNumericDate(text: string, { locale, today }: MatchContext): LocalD
     return null;
   }
   const [first, second] = [Number(groups[1]), Number(groups[2])];
-  const monthAndDay = isMonthFirst(locale) ? { month: first, day: second } : { month: second, day: first };
-  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, today);
+  const monthAndDay = isMonthFirst(context.locale)
+    ? { month: first, day: second }
+    : { month: second, day: first };
+  return resolveDate(monthAndDay, groups[3] ? 2000 + Number(groups[3]) : null, context);
 }
 
 /** Matches "2027-02-01", or "1/25", "25/1/27" and "25.1.2027" in the order of the locale. */
@@ -117,8 +124,9 @@ export function matchOrdinalDate(context: MatchContext, index: number): Match<Lo
   if (day === null) {
     return null;
   }
+  const today = getToday(context);
   const date = [0, 1, 2]
-    .map((monthCount) => addMonths(context.today, monthCount, day.value))
-    .find((candidate) => candidate >= context.today && splitDate(candidate).day === day.value);
+    .map((monthCount) => addMonths(today, monthCount, day.value))
+    .find((candidate) => candidate >= today && splitDate(candidate).day === day.value);
   return date ? { value: date, endIndex: day.endIndex } : null;
 }

@@ -53,7 +53,7 @@ function matchDigits(context: MatchContext, index: number): Match<ClockTime> | n
   if (groups === null) {
     return null;
   }
-  const [, hourText = '', separator, minuteText = '0', meridiem] = groups;
+  const { 1: hourText = '', 2: separator, 3: minuteText = '0', 4: meridiem } = groups;
   const hour = Number(hourText);
   const minute = Number(minuteText);
   const endIndex = index + 1;

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../time/local-date.ts';
-import type { LocalTime } from '../../time/local-time.ts';
+import { toLocalDateTime, type LocalDateTime } from '../../time/time-zone.ts';
 import type { Word } from './split-words.ts';
 import { createWordSet } from './vocabulary.ts';
 
@@ -7,8 +7,8 @@ export interface MatchContext {
   input: string;
   words: Word[];
   now: Date;
-  today: LocalDate;
-  currentTime: LocalTime;
+  /** Read it through resolveLocalNow: the conversion is slow, and many inputs name no date. */
+  localNow: LocalDateTime | null;
   timeZone: string;
   locale: string;
   listNames: readonly string[];
@@ -27,13 +27,22 @@ const CONJUNCTIONS = createWordSet('and & + /');
 // Bounds the work per word, which keeps parsing linear. A month has at most 31 days to list.
 const MAX_SEQUENCE_LENGTH = 31;
 
+export function resolveLocalNow(context: MatchContext): LocalDateTime {
+  context.localNow ??= toLocalDateTime(context.now, context.timeZone);
+  return context.localNow;
+}
+
+export function getToday(context: MatchContext): LocalDate {
+  return resolveLocalNow(context).date;
+}
+
 /** Returns the lowercase word at `index`, or '' outside the input. */
 export function getText({ words }: MatchContext, index: number): string {
-  return words[index]?.text ?? '';
+  return index < 0 ? '' : (words[index]?.text ?? '');
 }
 
 export function getHead({ words }: MatchContext, index: number): string {
-  return words[index]?.head ?? '';
+  return index < 0 ? '' : (words[index]?.head ?? '');
 }
 
 /** Returns the word at `index` as it was typed, or '' outside the input. */

@@ -9,6 +9,7 @@ import {
   matchPeriodEnd,
   matchPeriodStart,
   matchRelativeDay,
+  matchWeekAfter,
 } from './match-relative-date.ts';
 import { matchWeekdayDate } from './match-weekday.ts';
 import { WEEKDAYS_BY_NAME } from './vocabulary.ts';
@@ -35,6 +36,7 @@ const DATE_RULES = [
   { heads: 'MONTH CARDINAL ORDINAL TENS', notation: 'monthName', match: matchNamedDate },
   { heads: 'NUMERIC', notation: 'numeric', match: matchNumericDate },
   { heads: 'in within a CARDINAL TENS', notation: 'phrase', match: matchDateOffset },
+  { heads: 'a', notation: 'phrase', match: matchWeekAfter },
   { heads: 'this next', notation: 'phrase', match: matchPeriodStart },
   { heads: 'end', notation: 'phrase', match: matchPeriodEnd },
   { heads: 'ORDINAL TENS', notation: 'phrase', match: matchDayInMonth },

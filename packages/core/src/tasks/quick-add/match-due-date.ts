@@ -3,6 +3,7 @@ import { getOriginalText, getText, skipWord, type Match, type MatchContext } fro
 import { matchDate, type DateMatch } from './match-date.ts';
 import { matchTime } from './match-time.ts';
 import {
+  continuesName,
   continuesTitle,
   isCapitalized,
   followsTopicPreposition,
@@ -17,8 +18,8 @@ const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun');
 const AMBIGUOUS_MONTHS = createWordSet('jan mar march april may june august');
 const FRACTIONS = createWordSet('1/2 1/3 2/3 1/4 3/4 1/8 3/8 5/8 7/8 24/7');
 const IDIOM_PREFIXES = new Map([
-  ['monday', createWordSet('cyber easter manic')],
-  ['tuesday', createWordSet('fat giving shrove super taco')],
+  ['monday', createWordSet('blue cyber easter manic')],
+  ['tuesday', createWordSet('fat giving ruby shrove super taco')],
   ['wednesday', createWordSet('ash')],
   ['friday', createWordSet('black casual freaky good')],
   ['sunday', createWordSet('easter palm')],
@@ -26,6 +27,16 @@ const IDIOM_PREFIXES = new Map([
   ['today', createWordSet('usa')],
 ]);
 const SUNDAY_IDIOM_SUFFIXES = createWordSet('best paper roast school');
+
+/** Tells "tennis sat with Omar" from "buy sun cream" and "take the SAT". */
+function isWeekdayAbbreviation(context: MatchContext, index: number): boolean {
+  const isAcronym = /^[A-Z]+$/.test(getOriginalText(context, index)) && /[a-z]/.test(context.input);
+  const endsDate =
+    index === 0
+      ? isPhraseBoundary(context, index + 1)
+      : isTokenBoundary(context, index + 1) || ['with', 'about'].includes(getText(context, index + 1));
+  return endsDate && !isAcronym;
+}
 
 /** `isIntroduced` is true when a preposition or a time of day precedes the date at `index`. */
 function isDueDate(
@@ -42,7 +53,7 @@ function isDueDate(
   const endsName = endIndex - index > 2 && isCapitalized(context, endIndex - 1);
   switch (notation) {
     case 'relativeDay':
-      return !endsName && (index === 0 || !startsName);
+      return !endsName && (index === 0 || !startsName) && (endsPhrase || !continuesName(context, index));
     case 'phrase':
       return (
         !(getOriginalText(context, index) === 'in' && endsName && isCapitalized(context, index - 1)) &&
@@ -57,8 +68,7 @@ function isDueDate(
     }
     case 'weekday':
       if (AMBIGUOUS_WEEKDAYS.has(text) && endIndex === index + 1) {
-        const isAcronym = getOriginalText(context, index) === text.toUpperCase();
-        return isIntroduced ? endsPhrase : !isAcronym && isTokenBoundary(context, endIndex);
+        return isIntroduced ? endsPhrase : isWeekdayAbbreviation(context, index);
       }
       return (
         endsPhrase ||
@@ -123,7 +133,7 @@ export function matchDueDate(
   const prepositionIndex = skipWord(context, index, 'due');
   const preposition = getText(context, prepositionIndex);
   const dateIndex = isDatePreposition(context, prepositionIndex) ? prepositionIndex + 1 : prepositionIndex;
-  const date = matchDate(context, dateIndex);
+  const date = getText(context, dateIndex) === 'at' ? null : matchDate(context, dateIndex);
   if (date === null) {
     return null;
   }

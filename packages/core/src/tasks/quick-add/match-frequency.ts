@@ -1,7 +1,7 @@
 import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchCardinal, matchOrdinal } from './match-number.ts';
 import { matchPeriodUnit, type Period } from './match-period.ts';
-import { continuesTitle, isWordGroupBoundary } from './phrase-boundaries.ts';
+import { continuesName, continuesTitle, isWordGroupBoundary } from './phrase-boundaries.ts';
 import { DAY_PARTS, EVERY_WORDS } from './vocabulary.ts';
 
 const PERIODS_BY_ADVERB = new Map<string, Period>([
@@ -26,7 +26,7 @@ export function matchEvery(context: MatchContext, startIndex: number): Match<num
   if (!EVERY_WORDS.has(getText(context, index))) {
     return null;
   }
-  if (getText(context, index + 1) === 'other') {
+  if (['other', 'alternate'].includes(getText(context, index + 1))) {
     return { value: 2, endIndex: index + 2 };
   }
   return matchCardinal(context, index + 1) ?? { value: 1, endIndex: index + 1 };
@@ -38,7 +38,7 @@ export function matchFrequency(context: MatchContext, index: number): Match<Peri
   const adverbPeriod = PERIODS_BY_ADVERB.get(text);
   if (adverbPeriod) {
     const isAdjective = continuesTitle(context, index) || !isWordGroupBoundary(context, index + 1);
-    return isAdjective ? null : { value: adverbPeriod, endIndex: index + 1 };
+    return isAdjective || continuesName(context, index) ? null : { value: adverbPeriod, endIndex: index + 1 };
   }
   if (text === 'once' && ['a', 'per'].includes(getText(context, index + 1))) {
     return matchPeriodUnit(context, index + 2);

@@ -21,7 +21,11 @@ const PERIODS_BY_UNIT = new Map(
 
 /** Matches a unit such as "weeks" and returns `unitCount` of it. */
 export function matchPeriodUnit(context: MatchContext, index: number, unitCount = 1): Match<Period> | null {
-  const unit = PERIODS_BY_UNIT.get(getText(context, index));
+  const text = getText(context, index);
+  // The unit is possessive in "in 2 weeks' time".
+  const unit = PERIODS_BY_UNIT.get(
+    getText(context, index + 1) === 'time' ? text.replace(/['’]s?$/, '') : text,
+  );
   return unit
     ? { value: { frequency: unit.frequency, interval: unit.interval * unitCount }, endIndex: index + 1 }
     : null;

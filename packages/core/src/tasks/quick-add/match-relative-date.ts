@@ -1,17 +1,13 @@
 import { addDays, getWeekdayIndex, type LocalDate } from '../../time/local-date.ts';
 import { addMonths, splitDate } from '../recurrence/date-parts.ts';
 import { buildRepeatRule } from '../recurrence/repeat-rule.ts';
+import { getWeekdayOnOrAfter } from '../recurrence/weekday-dates.ts';
 import { getSeriesStart } from './get-series-start.ts';
-import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getText, getToday, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchMonthDays } from './match-month-days.ts';
 import { matchQuantity } from './match-number.ts';
 import { addPeriod, matchPeriod } from './match-period.ts';
-import {
-  getWeekdayOfNextWeek,
-  getWeekdayOnOrAfter,
-  matchWeekdayDate,
-  matchWorkday,
-} from './match-weekday.ts';
+import { getWeekdayOfNextWeek, matchWeekdayDate, matchWorkday } from './match-weekday.ts';
 import { DAY_PARTS, MONTHS_BY_NAME, TODAY_WORDS, TOMORROW_WORDS } from './vocabulary.ts';
 
 function isWeekend(date: LocalDate): boolean {
@@ -31,42 +27,60 @@ function addWorkdays(startDate: LocalDate, dayCount: number): LocalDate {
 /** Matches "today", "tonight", "this evening", "tomorrow" or "the day after tomorrow". */
 export function matchRelativeDay(context: MatchContext, index: number): Match<LocalDate> | null {
   const text = getText(context, index);
-  if (TODAY_WORDS.has(text) || TOMORROW_WORDS.has(text)) {
-    return { value: addDays(context.today, TODAY_WORDS.has(text) ? 0 : 1), endIndex: index + 1 };
+  if (TODAY_WORDS.has(text)) {
+    return { value: getToday(context), endIndex: index + 1 };
+  }
+  if (TOMORROW_WORDS.has(text)) {
+    return { value: addDays(getToday(context), 1), endIndex: index + 1 };
   }
   if (text === 'this' && DAY_PARTS.has(getText(context, index + 1))) {
-    return { value: context.today, endIndex: index + 2 };
+    return { value: getToday(context), endIndex: index + 2 };
   }
   const dayIndex = skipWord(context, index, 'the');
   const isDayAfter = getText(context, dayIndex) === 'day' && getText(context, dayIndex + 1) === 'after';
   return isDayAfter && TOMORROW_WORDS.has(getText(context, dayIndex + 2))
-    ? { value: addDays(context.today, 2), endIndex: dayIndex + 3 }
+    ? { value: addDays(getToday(context), 2), endIndex: dayIndex + 3 }
     : null;
+}
+
+/** Matches the date that an offset counts from: "from now", "from tomorrow" or "from friday". */
+function matchOrigin(context: MatchContext, index: number): Match<LocalDate> | null {
+  if (getText(context, index) !== 'from') {
+    return null;
+  }
+  return getText(context, index + 1) === 'now'
+    ? { value: getToday(context), endIndex: index + 2 }
+    : (matchRelativeDay(context, index + 1) ?? matchWeekdayDate(context, index + 1));
+}
+
+/** Matches the British "a week today" or "a week tomorrow". */
+export function matchWeekAfter(context: MatchContext, index: number): Match<LocalDate> | null {
+  // In "pack for a week tomorrow", the week is a duration.
+  const isOffset = getText(context, index - 1) !== 'for' && getText(context, index + 1) === 'week';
+  const origin = isOffset ? matchRelativeDay(context, index + 2) : null;
+  return origin && { value: addDays(origin.value, 7), endIndex: origin.endIndex };
 }
 
 /** Matches "in 3 days", "in 5 business days", "two weeks from now" or "a week from friday". */
 export function matchDateOffset(context: MatchContext, index: number): Match<LocalDate> | null {
   const hasPreposition = getText(context, index) === 'in' || getText(context, index) === 'within';
   const period = matchPeriod(context, hasPreposition ? index + 1 : index);
-  if (period && getText(context, period.endIndex) === 'from') {
-    const originIndex = period.endIndex + 1;
-    const origin =
-      getText(context, originIndex) === 'now'
-        ? { value: context.today, endIndex: originIndex + 1 }
-        : (matchRelativeDay(context, originIndex) ?? matchWeekdayDate(context, originIndex));
-    if (origin) {
-      return { value: addPeriod(origin.value, period.value), endIndex: origin.endIndex };
-    }
+  const origin = period && matchOrigin(context, period.endIndex);
+  if (origin) {
+    return { value: addPeriod(origin.value, period.value), endIndex: origin.endIndex };
   }
   if (!hasPreposition) {
     return null;
   }
   if (period) {
-    return { value: addPeriod(context.today, period.value), endIndex: period.endIndex };
+    return {
+      value: addPeriod(getToday(context), period.value),
+      endIndex: skipWord(context, period.endIndex, 'time'),
+    };
   }
   const quantity = matchQuantity(context, index + 1);
   const unit = quantity && matchWorkday(context, quantity.endIndex);
-  return unit && { value: addWorkdays(context.today, quantity.value), endIndex: unit.endIndex };
+  return unit && { value: addWorkdays(getToday(context), quantity.value), endIndex: unit.endIndex };
 }
 
 function getPeriodStart(phrase: string, today: LocalDate): LocalDate | null {
@@ -88,13 +102,13 @@ function getPeriodStart(phrase: string, today: LocalDate): LocalDate | null {
 
 /** Matches "this weekend", "next week" or "next month" as the first day of that period. */
 export function matchPeriodStart(context: MatchContext, index: number): Match<LocalDate> | null {
-  const date = getPeriodStart(`${getText(context, index)} ${getText(context, index + 1)}`, context.today);
+  const date = getPeriodStart(`${getText(context, index)} ${getText(context, index + 1)}`, getToday(context));
   return date ? { value: date, endIndex: index + 2 } : null;
 }
 
 /** Matches "the month", "next month" or "march" as its first day that is not in the past. */
 export function matchMonth(context: MatchContext, index: number): Match<LocalDate> | null {
-  const { today } = context;
+  const today = getToday(context);
   const text = getText(context, index);
   const month = MONTHS_BY_NAME.get(text);
   if (month) {
@@ -109,7 +123,7 @@ export function matchMonth(context: MatchContext, index: number): Match<LocalDat
 
 /** Matches the end of the day, week, month or year. A week ends on Friday. */
 export function matchPeriodEnd(context: MatchContext, startIndex: number): Match<LocalDate> | null {
-  const { today } = context;
+  const today = getToday(context);
   const index = skipWord(context, startIndex, 'the');
   if (getText(context, index) !== 'end' || getText(context, index + 1) !== 'of') {
     return null;

@@ -54,7 +54,7 @@ export function matchRepeatEnd(
     // "from oct 1 until march 1" ends in the March after that October.
     const date =
       nextDate && nextDate.value < startDate
-        ? matchBoundDate({ ...context, today: startDate }, index + 1)
+        ? matchBoundDate({ ...context, localNow: { date: startDate, time: '00:00' } }, index + 1)
         : nextDate;
     return date && { value: { untilDate: date.value }, endIndex: date.endIndex };
   }

@@ -11,13 +11,15 @@ import { FREQUENCY_HEADS, matchEvery, matchFrequency } from './match-frequency.t
 import { matchMonthDays } from './match-month-days.ts';
 import { matchCardinal } from './match-number.ts';
 import { matchPeriodUnit, type Period } from './match-period.ts';
-import { matchWeekdays } from './match-weekday.ts';
+import { matchRepeatException } from './match-repeat-exception.ts';
+import { matchWeekdays, matchWorkday } from './match-weekday.ts';
 import { continuesTitle, isPhraseBoundary } from './phrase-boundaries.ts';
 import type { Word } from './split-words.ts';
 import { createWordSet, DAY_PARTS, MONTHS_BY_NAME } from './vocabulary.ts';
 
 type DaysMatch = Match<Partial<RepeatRule>>;
 
+const DAY_PREPOSITIONS = createWordSet('on at by');
 const PLURAL_DAY_PARTS = createWordSet('mornings afternoons evenings nights');
 
 function matchDaysOfWeek(context: MatchContext, index: number): DaysMatch | null {
@@ -97,25 +99,32 @@ function matchFrequencyFirst(context: MatchContext, index: number): Match<Repeat
 }
 
 /** Matches days and then their frequency: "on the last friday of every month", "june 12 every year". */
-function matchDaysFirst(context: MatchContext, index: number): Match<RepeatRule> | null {
-  const daysIndex = ['on', 'at', 'by'].includes(getText(context, index)) ? index + 1 : index;
-  for (const [frequency, matchDays] of DAYS_MATCHERS) {
-    const days = matchDays(context, daysIndex);
-    const period = days && matchFrequency(context, skipWord(context, days.endIndex, 'of'));
-    if (days && period?.value.frequency === frequency) {
-      return buildMatch(period.value, days.value, period.endIndex);
-    }
-    if (days && frequency === 'YEARLY' && getText(context, days.endIndex - 2) === 'every') {
-      return buildMatch({ frequency, interval: 1 }, days.value, days.endIndex);
-    }
+function matchDaysFirst(
+  context: MatchContext,
+  index: number,
+  frequency: Frequency,
+): Match<RepeatRule> | null {
+  const daysIndex = DAY_PREPOSITIONS.has(getText(context, index)) ? index + 1 : index;
+  const days = DAYS_MATCHERS.get(frequency)?.(context, daysIndex);
+  if (!days) {
+    return null;
   }
-  return null;
+  const period = matchFrequency(context, skipWord(context, days.endIndex, 'of'));
+  if (period?.value.frequency === frequency) {
+    return buildMatch(period.value, days.value, period.endIndex);
+  }
+  return frequency === 'YEARLY' && getText(context, days.endIndex - 2) === 'every'
+    ? buildMatch({ frequency, interval: 1 }, days.value, days.endIndex)
+    : null;
 }
 
 /** Matches "every" and days that imply the frequency: "every june 12", "every 15th", "every other tuesday". */
 function matchEveryDays(context: MatchContext, index: number): Match<RepeatRule> | null {
   const every = matchEvery(context, index);
-  if (every === null || matchPeriodUnit(context, every.endIndex)) {
+  if (
+    every === null ||
+    (matchPeriodUnit(context, every.endIndex) && !matchWorkday(context, every.endIndex))
+  ) {
     return null;
   }
   const yearDays = matchDaysOfYear(context, index + 1);
@@ -140,8 +149,10 @@ function matchEveryDays(context: MatchContext, index: number): Match<RepeatRule>
   if (getText(context, monthDays.endIndex) === 'of' && getText(context, unitIndex) === 'month') {
     return buildMatch(period, monthDays.value, unitIndex + 1);
   }
-  // "every 3rd day" is an interval.
-  return matchFrequency(context, index) || modifiesNoun(context, monthDays)
+  // "every 3rd day" is an interval, and "every second" a unit of time.
+  return matchFrequency(context, index) ||
+    getText(context, monthDays.endIndex - 1) === 'second' ||
+    modifiesNoun(context, monthDays)
     ? null
     : buildMatch(period, monthDays.value, monthDays.endIndex);
 }
@@ -161,8 +172,13 @@ function matchPluralWeekdays(context: MatchContext, index: number): Match<Repeat
 }
 
 // A rule precedes any other that matches a prefix of it.
-const RULES_BY_HEAD = indexByHead([
-  { heads: 'WEEKDAY WEEKDAYS MONTH CARDINAL ORDINAL TENS end day', match: matchDaysFirst },
+const RULES_BY_HEAD = indexByHead<{ heads: string; match: Matcher<RepeatRule> }>([
+  {
+    heads: 'MONTH CARDINAL ORDINAL TENS',
+    match: (context, index) => matchDaysFirst(context, index, 'YEARLY'),
+  },
+  { heads: 'ORDINAL TENS end day', match: (context, index) => matchDaysFirst(context, index, 'MONTHLY') },
+  { heads: 'WEEKDAY WEEKDAYS', match: (context, index) => matchDaysFirst(context, index, 'WEEKLY') },
   { heads: 'every each', match: matchEveryDays },
   { heads: FREQUENCY_HEADS, match: matchFrequencyFirst },
   { heads: 'WEEKDAY WEEKDAYS', match: matchPluralWeekdays },
@@ -178,5 +194,6 @@ export function hasRepeatMarker(words: Word[]): boolean {
 
 /** Matches a repeat without its start and end. */
 export function matchRepeat(context: MatchContext, index: number): Match<RepeatRule> | null {
-  return matchByHead(context, index, RULES_BY_HEAD);
+  const repeat = matchByHead(context, index, RULES_BY_HEAD);
+  return repeat && (matchRepeatException(context, repeat) ?? repeat);
 }

@@ -79,6 +79,12 @@ export function matchTime(
   }
 }
 
+/** Returns the index after the optional words "and a half". */
+function skipHalf(context: MatchContext, index: number): number {
+  const hasHalf = ['and', 'a', 'half'].every((word, offset) => getText(context, index + offset) === word);
+  return hasHalf ? index + 3 : index;
+}
+
 /** Matches "45 minutes", "1.5 hours", "2h" or "half an hour". The value is in minutes. */
 function matchDuration(context: MatchContext, index: number): Match<number> | null {
   const text = getText(context, index);
@@ -90,13 +96,13 @@ function matchDuration(context: MatchContext, index: number): Match<number> | nu
   if (quantity === null) {
     return null;
   }
-  const unit = attachedUnit ?? getText(context, quantity.endIndex);
-  const endIndex = quantity.endIndex + (attachedUnit ? 0 : 1);
+  const unitIndex = skipHalf(context, quantity.endIndex);
+  const unit = attachedUnit ?? getText(context, unitIndex);
+  const endIndex = unitIndex + (attachedUnit ? 0 : 1);
   if (HOUR_UNITS.has(unit)) {
-    const hasHalf = ['and', 'a', 'half'].every(
-      (word, offset) => getText(context, endIndex + offset) === word,
-    );
-    return { value: quantity.value * 60 + (hasHalf ? 30 : 0), endIndex: endIndex + (hasHalf ? 3 : 0) };
+    const halfEndIndex = skipHalf(context, endIndex);
+    const hasHalf = unitIndex > quantity.endIndex || halfEndIndex > endIndex;
+    return { value: quantity.value * 60 + (hasHalf ? 30 : 0), endIndex: halfEndIndex };
   }
   return MINUTE_UNITS.has(unit) ? { value: quantity.value, endIndex } : null;
 }

@@ -1,18 +1,22 @@
-import { addDays, getWeekdayIndex, type LocalDate } from '../../time/local-date.ts';
+import type { LocalDate } from '../../time/local-date.ts';
 import { WEEKDAYS, WEEKEND_DAYS, WORKDAYS, type Weekday } from '../recurrence/repeat-rule.ts';
-import { getText, matchSequence, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getWeekdayAfter, getWeekdayOnOrAfter } from '../recurrence/weekday-dates.ts';
+import {
+  getText,
+  getToday,
+  matchSequence,
+  skipWord,
+  type Match,
+  type MatchContext,
+} from './match-context.ts';
 import { createWordSet, WEEKDAYS_BY_NAME, WORKDAY_WORDS } from './vocabulary.ts';
 
 const RANGE_WORDS = createWordSet('to through thru - –');
-const WORKDAY_ADJECTIVES = createWordSet('business work working');
-
-export function getWeekdayOnOrAfter(date: LocalDate, weekday: Weekday): LocalDate {
-  return addDays(date, (WEEKDAYS.indexOf(weekday) - getWeekdayIndex(date) + 7) % 7);
-}
+const WORKDAY_ADJECTIVES = createWordSet('business week work working');
 
 /** Returns `weekday` in the Monday-to-Sunday week after that of `today`. */
 export function getWeekdayOfNextWeek(today: LocalDate, weekday: Weekday): LocalDate {
-  return getWeekdayOnOrAfter(getWeekdayOnOrAfter(addDays(today, 1), 'MO'), weekday);
+  return getWeekdayOnOrAfter(getWeekdayAfter(today, 'MO'), weekday);
 }
 
 /** Matches "this week" or "next week". The value is the first word. */
@@ -40,13 +44,11 @@ export function matchWeekdayDate(context: MatchContext, index: number): Match<Lo
   const modifier = trailingWeek?.value ?? firstText;
   const endIndex = trailingWeek?.endIndex ?? nameEndIndex;
   if (modifier === 'next') {
-    return { value: getWeekdayOfNextWeek(context.today, weekday), endIndex };
+    return { value: getWeekdayOfNextWeek(getToday(context), weekday), endIndex };
   }
   const includesToday = modifier === 'this' && !isComing;
-  return {
-    value: getWeekdayOnOrAfter(addDays(context.today, includesToday ? 0 : 1), weekday),
-    endIndex,
-  };
+  const getDate = includesToday ? getWeekdayOnOrAfter : getWeekdayAfter;
+  return { value: getDate(getToday(context), weekday), endIndex };
 }
 
 /** Looks up a weekday name in the singular or plural. */
@@ -98,6 +100,12 @@ function matchWeekdayGroup(context: MatchContext, index: number): Match<readonly
 
 /** Matches "mon, wed and fri", "monday to friday", "tuesdays", "weekday" or "weekend". */
 export function matchWeekdays(context: MatchContext, index: number): Match<Weekday[]> | null {
-  const groups = matchSequence(context, index, matchWeekdayGroup);
+  // Later items can repeat the word "every": "every monday and every friday".
+  const groups = matchSequence(context, index, (_context, itemIndex) =>
+    matchWeekdayGroup(
+      context,
+      getText(context, itemIndex - 1) === 'and' ? skipWord(context, itemIndex, 'every') : itemIndex,
+    ),
+  );
   return groups && { value: groups.value.flat(), endIndex: groups.endIndex };
 }

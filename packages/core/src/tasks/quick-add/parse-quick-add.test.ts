@@ -77,6 +77,13 @@ describe('listNames', () => {
   ])('"%s" selects the list %s', (input, listName) => {
     expect(parseQuickAdd(input, listOptions)).toMatchObject({ title: 'dust shelves', listName });
   });
+
+  test('an unknown name after an existing list stays in the title', () => {
+    expect(parseQuickAdd('@home reply to @sam', listOptions)).toMatchObject({
+      title: 'reply to @sam',
+      listName: 'Home',
+    });
+  });
 });
 
 describe('ignoredTokens', () => {

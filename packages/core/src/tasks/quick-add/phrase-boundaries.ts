@@ -97,3 +97,13 @@ export function isQuantity(context: MatchContext, index: number): boolean {
 export function isCapitalized(context: MatchContext, index: number): boolean {
   return /^[A-Z][a-z]/.test(getOriginalText(context, index));
 }
+
+/** Returns true at the second word of "read Publishers Weekly", but not in the title case of "Call Mom Weekly". */
+export function continuesName(context: MatchContext, index: number): boolean {
+  return (
+    index > 1 &&
+    isCapitalized(context, index) &&
+    isCapitalized(context, index - 1) &&
+    /(?:^|\s)[a-z]/.test(context.input)
+  );
+}

@@ -5,7 +5,7 @@ import type { RepeatRule } from '../recurrence/repeat-rule.ts';
 import type { Phrases } from './find-phrases.ts';
 import { getSeriesStart } from './get-series-start.ts';
 import { applyMeridiem, type ClockTime } from './match-clock-time.ts';
-import type { MatchContext } from './match-context.ts';
+import { getToday, resolveLocalNow, type MatchContext } from './match-context.ts';
 import { addPeriod } from './match-period.ts';
 import type { RepeatEnd } from './match-repeat-bounds.ts';
 import { createWordSet } from './vocabulary.ts';
@@ -69,8 +69,8 @@ function resolveSingleSchedule(context: MatchContext, phrases: Phrases): Schedul
   // "tonight at midnight" falls on the next calendar day.
   const isNextDay = date
     ? dueTime < END_OF_NIGHT && NIGHT_WORDS.has(context.words[date.endIndex - 1]?.text ?? '')
-    : dueTime <= context.currentTime;
-  const baseDate = date?.value ?? context.today;
+    : dueTime <= resolveLocalNow(context).time;
+  const baseDate = date?.value ?? getToday(context);
   return { dueDate: isNextDay ? addDays(baseDate, 1) : baseDate, dueTime, repeatRule: null, phrases };
 }
 
@@ -81,7 +81,7 @@ export function resolveSchedule(context: MatchContext, phrases: Phrases): Schedu
   if (repeat === undefined) {
     return schedule;
   }
-  const dueDate = getSeriesStart(repeat.value, phrases.date?.value ?? context.today);
+  const dueDate = getSeriesStart(repeat.value, phrases.date?.value ?? getToday(context));
   if (dueDate === null) {
     return { ...schedule, phrases: { ...schedule.phrases, repeat: undefined, repeatEnd: undefined } };
   }

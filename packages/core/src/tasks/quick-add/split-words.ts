@@ -19,8 +19,6 @@ const URL = /(?:https?:\/\/|www\.)\S+/;
 const PLAIN_WORD = /[^\s,;()]+(?:,\d{3}\b[^\s,;()]*)*/;
 const WORD_PATTERN = new RegExp(`${QUOTATION.source}|${URL.source}|${PLAIN_WORD.source}|\\S`, 'g');
 
-const LEAD_IN_WORDS = createWordSet('due on by at @ around before for the');
-const DASHES = createWordSet('- – —');
 const PUNCTUATION = createWordSet(', ; ( ) . : ! ? …');
 
 function isAbbreviation(text: string): boolean {
@@ -28,15 +26,42 @@ function isAbbreviation(text: string): boolean {
   return (isName && text.length <= 4) || text.endsWith('.m');
 }
 
-function assignHeads(words: Word[]): void {
-  let head = '';
+/** Gives each lead-in word the head of the word after it. */
+function assignLeadInHeads(words: Word[]): void {
   for (let index = words.length - 1; index >= 0; index--) {
     const word = words[index];
-    if (word) {
-      head = LEAD_IN_WORDS.has(word.text) ? head : classifyWord(word.text);
-      word.head = head;
+    if (word?.head === 'LEAD_IN') {
+      word.head = words[index + 1]?.head ?? '';
     }
   }
+}
+
+function createWord(text: string, start: number, end: number): Word {
+  const head = classifyWord(text);
+  return { text, head, start, end, isPunctuation: head === 'DASH' };
+}
+
+/** Splits a chunk that ends with punctuation, such as "friday!" or "Jan.". */
+function splitPunctuation(chunk: string, start: number): Word[] {
+  let length = chunk.length;
+  while (PUNCTUATION.has(chunk.charAt(length - 1))) {
+    length--;
+  }
+  const text = chunk.slice(0, length).toLowerCase();
+  if (chunk[length] === '.' && isAbbreviation(text)) {
+    length++;
+  }
+  const words = length > 0 ? [createWord(text, start, start + length)] : [];
+  if (length < chunk.length) {
+    words.push({
+      text: chunk.slice(length),
+      head: '',
+      start: start + length,
+      end: start + chunk.length,
+      isPunctuation: true,
+    });
+  }
+  return words;
 }
 
 export function splitWords(input: string): Word[] {
@@ -45,21 +70,12 @@ export function splitWords(input: string): Word[] {
   for (const chunk of input.match(WORD_PATTERN) ?? []) {
     const start = input.indexOf(chunk, end);
     end = start + chunk.length;
-    let length = chunk.length;
-    while (PUNCTUATION.has(chunk[length - 1] ?? '')) {
-      length--;
-    }
-    const text = chunk.slice(0, length).toLowerCase();
-    if (length < chunk.length && chunk[length] === '.' && isAbbreviation(text)) {
-      length++;
-    }
-    if (length > 0) {
-      words.push({ text, head: '', start, end: start + length, isPunctuation: DASHES.has(text) });
-    }
-    if (length < chunk.length) {
-      words.push({ text: chunk.slice(length), head: '', start: start + length, end, isPunctuation: true });
+    if (PUNCTUATION.has(input.charAt(end - 1))) {
+      words.push(...splitPunctuation(chunk, start));
+    } else {
+      words.push(createWord(chunk.toLowerCase(), start, end));
     }
   }
-  assignHeads(words);
+  assignLeadInHeads(words);
   return words;
 }

@@ -1,10 +1,20 @@
 import { Platform, StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from '../../../ui/text-input';
 import { spacing } from '../../../ui/theme';
+import { useIsReadOnly } from '../../subscription/use-subscription';
 
-/** A multiline input that is as tall as its text. */
+/** A multiline input that is as tall as its text. It takes no text that a read-only account could not save. */
 export function GrowingTextInput({ style, ...props }: TextInputProps) {
-  return <TextInput multiline scrollEnabled={false} style={[styles.input, style]} {...props} />;
+  const isReadOnly = useIsReadOnly();
+  return (
+    <TextInput
+      multiline
+      readOnly={isReadOnly}
+      scrollEnabled={false}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

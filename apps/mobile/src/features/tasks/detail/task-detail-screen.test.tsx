@@ -1,10 +1,12 @@
 import { updateEntity } from '@planner/core/database/write-entities';
 import { createNote } from '@planner/core/notes/create-note';
+import { cacheSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { createTask } from '@planner/core/tasks/create-task';
 import { getTaskDetail } from '@planner/core/tasks/get-task-detail';
 import { pressAlertButton, selectPickerValue } from '@planner/test/native-dialogs';
 import { advanceTime, renderApp } from '@planner/test/render-app';
 import { pressButton, submitText, typeText } from '@planner/test/screen-actions';
+import { EXPIRED_TRIAL } from '@planner/test/test-subscriptions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
@@ -58,6 +60,28 @@ describe('text', () => {
     });
 
     expect(await readTask()).toMatchObject({ notes: 'passport\nsocks\ncharger' });
+  });
+
+  test('erased from the title key by key comes back whole', async () => {
+    const { readTask } = await openTaskDetail();
+
+    for (const text of ['Pac', 'Pa', 'P', '']) {
+      await typeText('Title', text);
+    }
+    await act(async () => router.back());
+
+    expect(await readTask()).toMatchObject({ title: 'Pack' });
+  });
+
+  test('cannot be typed in a read-only account', async () => {
+    async function seed(context) {
+      await createTask(context, { id, title: 'Pack' });
+      await cacheSubscription(context, EXPIRED_TRIAL);
+    }
+
+    await renderApp({ url: `/task/${id}`, seed });
+
+    expect(await screen.findByLabelText('Task notes')).toHaveProp('readOnly', true);
   });
 
   test('left blank in the title gives way to the stored title', async () => {

@@ -66,7 +66,7 @@ export function TaskFields({ task }: { task: TaskDetail }) {
       </Card>
       {isListMenuOpen && (
         <ListMenu
-          selectedId={task.listName === null ? null : task.listId}
+          selectedName={task.listName ?? INBOX_NAME}
           onSelect={(list) => void updateTask({ id, listId: list.id })}
           onClose={() => setIsListMenuOpen(false)}
         />

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@planner/core/tasks/task';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import type { TextInputProps } from '../../../ui/text-input';
 import { GrowingTextInput } from './growing-text-input';
@@ -10,16 +11,17 @@ interface TitleInputProps extends Pick<TextInputProps, 'label' | 'style'> {
   item: { id: string; title: string };
 }
 
-/** Edits the title of a task or a step. Leaving it blank brings the stored title back. */
+/** Edits the title of a task or a step. Leaving it blank brings back the title from before the edit. */
 export function TitleInput({ entity, item, ...inputProps }: TitleInputProps) {
   const [saveTitle] = useSaveTitleMutation();
-  const { text, setText, resetText } = useAutosavedText(item.title, (edit) =>
-    saveTitle({ entity, id: item.id, ...edit }),
+  const [fallbackTitle, setFallbackTitle] = useState(item.title);
+  const { text, setText } = useAutosavedText(item.title, (edit) =>
+    saveTitle({ entity, id: item.id, fallbackTitle, ...edit }),
   );
 
   function restoreBlankTitle(): void {
     if (text.trim() === '') {
-      resetText(item.title);
+      setText(fallbackTitle);
     }
   }
 
@@ -34,6 +36,7 @@ export function TitleInput({ entity, item, ...inputProps }: TitleInputProps) {
       maxLength={MAX_TITLE_LENGTH}
       enterKeyHint="done"
       onChangeText={setText}
+      onFocus={() => setFallbackTitle(item.title)}
       onBlur={restoreBlankTitle}
     />
   );

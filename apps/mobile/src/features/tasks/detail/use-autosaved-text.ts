@@ -13,11 +13,6 @@ export function useAutosavedText(storedText: string, saveText: SaveText) {
   const queueRef = useRef(Promise.resolve());
   const isSaveQueuedRef = useRef(false);
 
-  function resetText(nextText: string): void {
-    editRef.current = { baseText: nextText, text: nextText };
-    setRenderedText(nextText);
-  }
-
   async function saveLatestText(): Promise<void> {
     isSaveQueuedRef.current = false;
     const edit = editRef.current;
@@ -26,7 +21,8 @@ export function useAutosavedText(storedText: string, saveText: SaveText) {
       return;
     }
     if (editRef.current === edit) {
-      resetText(savedText);
+      editRef.current = { baseText: savedText, text: savedText };
+      setRenderedText(savedText);
     } else {
       editRef.current = { baseText: edit.text, text: editRef.current.text };
     }
@@ -52,5 +48,5 @@ export function useAutosavedText(storedText: string, saveText: SaveText) {
   });
   useEffect(() => reconcileText(), [storedText]);
 
-  return { text, setText, resetText };
+  return { text, setText };
 }

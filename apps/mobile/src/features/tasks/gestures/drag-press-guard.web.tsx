@@ -2,9 +2,12 @@ import { useRef, type MouseEvent, type PropsWithChildren } from 'react';
 
 const MAX_CLICK_DISTANCE = 10;
 
-/** Stops the click that a browser sends at the end of a drag, because the element moved with the mouse. */
+/**
+ * Stops the click that a browser sends at the end of a drag, because the element moved with the mouse, or at
+ * the end of a long press, to an element that appeared under the finger.
+ */
 export function DragPressGuard({ children }: PropsWithChildren) {
-  const startRef = useRef({ x: 0, y: 0 });
+  const startRef = useRef<{ x: number; y: number } | null>(null);
 
   function storeStart({ clientX, clientY }: MouseEvent): void {
     startRef.current = { x: clientX, y: clientY };
@@ -12,8 +15,10 @@ export function DragPressGuard({ children }: PropsWithChildren) {
 
   function stopClickAfterDrag(event: MouseEvent): void {
     const isFromPointer = event.detail > 0;
-    const distance = Math.hypot(event.clientX - startRef.current.x, event.clientY - startRef.current.y);
-    if (isFromPointer && distance > MAX_CLICK_DISTANCE) {
+    const start = startRef.current;
+    const isTap =
+      start !== null && Math.hypot(event.clientX - start.x, event.clientY - start.y) <= MAX_CLICK_DISTANCE;
+    if (isFromPointer && !isTap) {
       event.stopPropagation();
     }
   }

@@ -42,9 +42,12 @@ export function QuickAddChips({ quickAdd, onChipPressed }: QuickAddChipsProps) {
     return null;
   }
 
+  const dateLabel = result.dueDate === null ? '' : formatRelativeDate(result.dueDate);
+  const timeLabel = result.dueTime === null ? '' : formatTime(result.dueTime);
   const labels: Record<QuickAddTokenKind, string> = {
-    date: result.dueDate === null ? '' : formatRelativeDate(result.dueDate),
-    time: result.dueTime === null ? '' : formatTime(result.dueTime),
+    date: dateLabel,
+    // A time alone can mean today or tomorrow.
+    time: kinds.includes('date') || kinds.includes('repeat') ? timeLabel : `${dateLabel} ${timeLabel}`,
     list: `${isNewList ? 'New list: ' : ''}${result.listName}`,
     priority: describePriority(result.priority),
     repeat: result.repeatRule === null ? '' : describeRepeatRule(result.repeatRule, locale),

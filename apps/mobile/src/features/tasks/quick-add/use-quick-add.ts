@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useServices } from '../../../platform/use-services';
 import { useToast } from '../../../ui/toast-provider';
 import { useDraft } from '../../drafts/use-draft';
-import { useFormatters, useNowMs, useRegion, useToday } from '../../time/time-hooks';
+import { useFormatters, useLocalNow, useNowMs, useRegion } from '../../time/time-hooks';
 import { useListTaskListsQuery } from '../lists/lists-api';
 import { openTask } from '../open-task';
 import { useCreateTaskMutation } from '../tasks-api';
@@ -26,6 +26,10 @@ function capitalizeListName(name: string): string {
   return name === name.toLowerCase() ? name.charAt(0).toUpperCase() + name.slice(1) : name;
 }
 
+function selectTokens({ tokens }: QuickAddResult, kind: QuickAddTokenKind): QuickAddToken[] {
+  return tokens.filter((token) => token.kind === kind);
+}
+
 export function useQuickAdd({ draftName, defaultDueDate, defaultListId = null }: QuickAddDefaults) {
   const draft = useDraft(draftName);
   const [ignoredTokens, setIgnoredTokens] = useState<QuickAddToken[]>([]);
@@ -35,15 +39,22 @@ export function useQuickAdd({ draftName, defaultDueDate, defaultListId = null }:
   const { locale, timeZone } = useRegion();
   const { formatRelativeDate } = useFormatters();
   const now = new Date(useNowMs());
-  const today = useToday();
+  const localNow = useLocalNow();
   const showToast = useToast();
 
   function parseText(text: string, dismissedTokens: QuickAddToken[]): QuickAddResult {
     const listNames = [INBOX_NAME, ...lists.map(({ name }) => name)];
-    const parsed = parseQuickAdd(text, { now, timeZone, locale, listNames, ignoredTokens: dismissedTokens });
+    const parsed = parseQuickAdd(text, {
+      now,
+      timeZone,
+      localNow,
+      locale,
+      listNames,
+      ignoredTokens: dismissedTokens,
+    });
     const namesDate = parsed.tokens.some(({ kind }) => kind === 'date' || kind === 'repeat');
     // On the page of another day, a time without a date belongs to that day.
-    const usesDefaultDate = !namesDate && defaultDueDate !== null && defaultDueDate !== today;
+    const usesDefaultDate = !namesDate && defaultDueDate !== null && defaultDueDate !== localNow.date;
     const { listName } = parsed;
     return {
       ...parsed,
@@ -53,11 +64,17 @@ export function useQuickAdd({ draftName, defaultDueDate, defaultListId = null }:
   }
 
   const result = parseText(draft.text, ignoredTokens);
-  const isNewList =
-    result.listName !== null && !isInboxName(result.listName) && !findListByName(lists, result.listName);
 
-  function listDismissedTokens(kind?: QuickAddTokenKind): QuickAddToken[] {
-    return [...ignoredTokens, ...result.tokens.filter((token) => token.kind === kind)];
+  function namesNewList({ listName }: QuickAddResult): boolean {
+    return listName !== null && !isInboxName(listName) && !findListByName(lists, listName);
+  }
+
+  /** Dismissing one unknown name can expose another, as in "ask @ana and @bo". */
+  function parseWithoutNewLists(text: string, dismissedTokens: QuickAddToken[]): QuickAddResult {
+    const parsed = parseText(text, dismissedTokens);
+    return namesNewList(parsed)
+      ? parseWithoutNewLists(text, [...dismissedTokens, ...selectTokens(parsed, 'list')])
+      : parsed;
   }
 
   function setText(text: string): void {
@@ -67,8 +84,7 @@ export function useQuickAdd({ draftName, defaultDueDate, defaultListId = null }:
     }
   }
 
-  async function saveTask(text: string, dismissedTokens: QuickAddToken[]): Promise<boolean> {
-    const { tokens, ...fields } = parseText(text, dismissedTokens);
+  async function saveTask({ tokens, ...fields }: QuickAddResult): Promise<boolean> {
     const { data: task } = await createTask({ ...fields, listId: defaultListId });
     if (task === undefined) {
       return false;
@@ -88,12 +104,14 @@ export function useQuickAdd({ draftName, defaultDueDate, defaultListId = null }:
     text: draft.text,
     lists,
     result,
-    isNewList,
+    isNewList: namesNewList(result),
     setText,
     /** Returns the words of the tokens of `kind` to the title. */
-    dismissTokens: (kind: QuickAddTokenKind) => setIgnoredTokens(listDismissedTokens(kind)),
-    /** Saves the task, with the tokens of `dismissedKind` left in its title. */
-    submitTask: (dismissedKind?: QuickAddTokenKind) =>
-      void draft.submitText((text) => saveTask(text, listDismissedTokens(dismissedKind))),
+    dismissTokens: (kind: QuickAddTokenKind) =>
+      setIgnoredTokens([...ignoredTokens, ...selectTokens(result, kind)]),
+    submitTask: () => void draft.submitText((text) => saveTask(parseText(text, ignoredTokens))),
+    /** Leaves every unknown list name in the title. */
+    submitWithoutNewList: () =>
+      void draft.submitText((text) => saveTask(parseWithoutNewLists(text, ignoredTokens))),
   };
 }

@@ -61,7 +61,13 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny, justifyContent: 'center' },
+  // The negative margin fits seven targets on one line of a 320-point screen.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginHorizontal: -spacing.medium,
+  },
   day: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,

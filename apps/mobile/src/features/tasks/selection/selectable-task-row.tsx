@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo } from 'react';
 import { createStyles, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { DragPressGuard } from '../gestures/drag-press-guard';
 import { TaskRowText, type TaskRowTextProps } from '../task-row-text';
 
 interface SelectableTaskRowProps extends TaskRowTextProps {
@@ -19,16 +20,18 @@ export const SelectableTaskRow = memo(function SelectableTaskRow({
   const { colors } = useTheme();
   const Icon = isSelected ? SquareCheck : Square;
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={`Select ${textProps.task.title}`}
-      aria-checked={isSelected}
-      style={[styles.row, isSelected && styles.selectedRow]}
-      onPress={() => onSelect(textProps.task.id)}
-    >
-      <Icon aria-hidden size={24} strokeWidth={1.5} color={isSelected ? colors.accent : colors.outline} />
-      <TaskRowText {...textProps} />
-    </Touchable>
+    <DragPressGuard>
+      <Touchable
+        role="checkbox"
+        aria-label={`Select ${textProps.task.title}`}
+        aria-checked={isSelected}
+        style={[styles.row, isSelected && styles.selectedRow]}
+        onPress={() => onSelect(textProps.task.id)}
+      >
+        <Icon aria-hidden size={24} strokeWidth={1.5} color={isSelected ? colors.accent : colors.outline} />
+        <TaskRowText {...textProps} />
+      </Touchable>
+    </DragPressGuard>
   );
 });
 
