@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '../../features/import/import-screen';
+export { LazyImportScreen as default } from '../../features/import/lazy-import-screen';
