@@ -15,5 +15,10 @@ function copyWebFiles(projectDirectory) {
 
 module.exports = function createMetroConfig(projectDirectory) {
   copyWebFiles(projectDirectory);
-  return getDefaultConfig(projectDirectory);
+  const config = getDefaultConfig(projectDirectory);
+  // With inlineRequires, a module is evaluated when one of its exports is first used, not at start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
 };
