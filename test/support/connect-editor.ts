@@ -2,7 +2,7 @@ import { applyTextChanges } from '@planner/core/notes/text-changes';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-/** Plays the editor page of the rendered WebView, in the JSON messages of Expo's DOM component bridge. */
+/** Simulates the editor page of the rendered WebView, in the JSON messages of Expo's DOM component bridge. */
 export async function connectEditor() {
   const webView = await screen.findByTestId('web-view');
   const results = new Map();

@@ -13,3 +13,7 @@ export async function submitText(label, text) {
   await typeText(label, text);
   await fireEvent(screen.getByLabelText(label), 'submitEditing');
 }
+
+export async function selectOption(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}

@@ -1,15 +1,13 @@
 import type { CoreContext } from '../core-context.ts';
 import { insertEntities, type NewEntity } from '../database/write-entities.ts';
+import type { Instant } from '../time/time-zone.ts';
 import { getNote } from './get-note.ts';
-import type { Note } from './note.ts';
+import type { Note, NoteFields } from './note.ts';
 
 export type NoteInput = Partial<NewEntity<'notes'>>;
 
-/** Returns `input` with a default in every missing field. */
-export function buildNote({ clock, createId }: CoreContext, input: NoteInput): NewEntity<'notes'> {
-  const now = clock.getNow().toISOString();
+export function buildDefaultNoteFields(now: Instant): NoteFields {
   return {
-    id: input.id ?? createId(),
     title: '',
     bodyMarkdown: '',
     tags: [],
@@ -24,8 +22,12 @@ export function buildNote({ clock, createId }: CoreContext, input: NoteInput): N
     editedAt: now,
     deleted: false,
     deletedAt: null,
-    ...input,
   };
+}
+
+/** Returns `input` with a default in every missing field. */
+export function buildNote({ clock, createId }: CoreContext, input: NoteInput): NewEntity<'notes'> {
+  return { id: input.id ?? createId(), ...buildDefaultNoteFields(clock.getNow().toISOString()), ...input };
 }
 
 export async function createNote(context: CoreContext, input: NoteInput): Promise<Note> {

@@ -6,13 +6,10 @@ import { useAccount } from '../../account/use-account';
 import { useToast } from '../../ui/toast-provider';
 import { useOpenUrl } from '../events/use-open-url';
 import { openNote } from '../notes/note-navigation';
+import { openTask } from '../tasks/open-task';
 import { useFormatters, useRegion } from '../time/time-hooks';
 import { editorApi } from './editor-api';
 import type { EditorActions } from './editor-protocol';
-
-function openTask(id: string): void {
-  router.push({ pathname: '/task/[id]', params: { id } });
-}
 
 /** Returns the editor's actions that do not concern its text or focus. */
 export function useEditorActions(noteId: string): Omit<EditorActions, 'loadText' | 'onEdit' | 'onFocus'> {

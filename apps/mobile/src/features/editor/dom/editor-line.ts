@@ -46,7 +46,7 @@ export interface EditorLine {
   isListItem: boolean;
 }
 
-export function parseEditorLine(state: EditorState, { from, to, text, number }: Line): EditorLine {
+function parseEditorLine(state: EditorState, { from, to, text, number }: Line): EditorLine {
   const index = number - 1;
   const block = state
     .field(codeBlocksField)

@@ -93,12 +93,12 @@ function continueList(view: EditorView): boolean {
   const { head } = view.state.selection.main;
   const { quote, indent, marker } = line.prefix;
   const nextMarker = line.isListItem ? marker.replace(/\d+/, (number) => String(Number(number) + 1)) : '';
-  const uncheck = (text: string) => text.replace(/x/i, ' ');
+  const uncheckMarker = (text: string) => text.replace(/x/i, ' ');
   // At the start of the content, the item moves down with its checked state.
   const [from, insert] =
     head === line.contentFrom
-      ? [head - marker.length, `${uncheck(marker)}\n${quote}${indent}${nextMarker}`]
-      : [head, `\n${quote}${indent}${uncheck(nextMarker)}`];
+      ? [head - marker.length, `${uncheckMarker(marker)}\n${quote}${indent}${nextMarker}`]
+      : [head, `\n${quote}${indent}${uncheckMarker(nextMarker)}`];
   view.dispatch({
     changes: [{ from, to: head, insert }, renumberFollowingItems(view.state, line)],
     selection: { anchor: from + insert.length },
