@@ -61,5 +61,5 @@ export async function startAccount(server, { timeZone = 'UTC', settings = {} } =
 
   await updateSettings(client, settings);
   await uploadChanges();
-  return { accountName, client, uploadChanges, addDevice };
+  return { accountId: user.accountId, accountName, client, uploadChanges, addDevice };
 }

@@ -2,6 +2,7 @@ import { connectICloudEndpoint } from '@planner/core/api/calendar-endpoints';
 import { updateSettings } from '@planner/core/settings/update-settings';
 import { completeTask } from '@planner/core/tasks/complete-task';
 import { createTask } from '@planner/core/tasks/create-task';
+import { sendSummary } from '@planner/server/notifications/send-summary';
 import { startTestServer } from '../support/start-test-server.ts';
 import { createWebTarget } from './push-targets.ts';
 import { runSummaryCron, startAccount } from './start-account.ts';
@@ -112,4 +113,17 @@ test('a failed push is retried without repeating the others', async () => {
   await runSummaryCron('2027-03-13T07:35:00Z', server);
 
   expect(devices.map(listIds)).toEqual([['summary:2027-03-13'], ['summary:2027-03-13']]);
+});
+
+test('a summary whose process ended before the push was accepted is sent by the next attempt', async () => {
+  const { accountId, addDevice } = await startAccount(server);
+  const phone = await addDevice();
+  const sendExpoPush = vi.spyOn(server.dependencies.notificationSender, 'sendExpoPush');
+  sendExpoPush.mockReturnValueOnce(new Promise(() => {}));
+  void sendSummary(server.context, { accountId, date: '2027-03-13' });
+  await vi.waitFor(() => expect(sendExpoPush).toHaveBeenCalled(), { timeout: 5000 });
+
+  await runSummaryCron('2027-03-13T07:30:00Z', server);
+
+  expect(listIds(phone)).toEqual(['summary:2027-03-13']);
 });

@@ -22,33 +22,41 @@ const MAIL_FOOTER =
 
 const summaryRequestSchema = type({ accountId: 'string', date: 'string' });
 
-export const sendSummaryJob = defineJob({ name: 'send-summary', data: summaryRequestSchema });
+export const sendSummaryJob = defineJob({
+  name: 'send-summary',
+  data: summaryRequestSchema,
+  // One job per account and date runs at a time, so nothing sends between sendOnce's check and its record.
+  queueOptions: { policy: 'stately' },
+});
 
 /** The row whose sentSummaryDate records the delivery. */
 type Recipient =
   | { table: 'pushDevices'; idColumn: 'id'; id: string }
   | { table: 'summarySchedules'; idColumn: 'accountId'; id: string };
 
-/** Records `date` before it calls `send`, so a retry or another process skips the recipient unless that fails. */
+/**
+ * Records `date` after `send`, so a retry skips the recipient. A crash between the two repeats the summary,
+ * and a device then replaces the first one, which has the same id.
+ */
 async function sendOnce(
   { controlDatabase }: ServerContext,
   { table, idColumn, id }: Recipient,
   date: LocalDate,
   send: () => Promise<void>,
 ): Promise<void> {
-  const update = controlDatabase.updateTable(table).where(idColumn, '=', id);
-  const { numUpdatedRows } = await update
-    .set({ sentSummaryDate: date })
+  const pendingRecipient = await controlDatabase
+    .selectFrom(table)
+    .select('sentSummaryDate')
+    .where(idColumn, '=', id)
     .where('sentSummaryDate', 'is distinct from', date)
     .executeTakeFirst();
-  if (numUpdatedRows === 0n) {
-    return;
-  }
-  try {
+  if (pendingRecipient !== undefined) {
     await send();
-  } catch (error) {
-    await update.set({ sentSummaryDate: null }).execute();
-    throw error;
+    await controlDatabase
+      .updateTable(table)
+      .set({ sentSummaryDate: date })
+      .where(idColumn, '=', id)
+      .execute();
   }
 }
 

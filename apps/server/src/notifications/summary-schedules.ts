@@ -56,7 +56,7 @@ function enqueueSummaryBatch({ controlDatabase, clock, jobs }: ServerContext): P
     for (const { accountId, ...schedule } of schedules) {
       const { date, sendAt } = getNextSummary(schedule, earliestSendAt);
       if (sendAt <= now) {
-        await jobs.enqueue(sendSummaryJob, { accountId, date }, { transaction });
+        await jobs.enqueue(sendSummaryJob, { accountId, date }, { key: `${accountId}:${date}`, transaction });
       }
       await transaction
         .updateTable('summarySchedules')
