@@ -147,6 +147,17 @@ test('Restore purchase activates the store account’s subscription', async () =
   expect(await findSubscribedHeading()).toBeOnTheScreen();
 });
 
+test('a refused receipt does not block the next one', async () => {
+  const restorePurchases = async () =>
+    ['refused', 'valid'].map((receipt) => ({ receipt, finishPurchase: jest.fn() }));
+  const { verifyRoute } = await renderPaywall({ storeOverrides: { restorePurchases } });
+  verifyRoute.mockReturnValueOnce({ status: 422, code: 'invalidReceipt', message: '' });
+
+  await pressButton('Restore purchase');
+
+  expect(await findSubscribedHeading()).toBeOnTheScreen();
+});
+
 test('Restore purchase says when there is nothing to restore', async () => {
   await renderPaywall();
 

@@ -105,6 +105,17 @@ describe('receipts', () => {
     });
   });
 
+  test('a sandbox purchase with a later expiry does not displace a real one', async () => {
+    await submitTransaction();
+    Object.assign(transaction, {
+      environment: 'Sandbox',
+      productId: 'planner.monthly',
+      expiresDate: Date.parse('2027-05-01T00:00:00Z'),
+    });
+
+    expect(await submitTransaction()).toMatchObject({ plan: 'yearly', expiresAt: FUTURE });
+  });
+
   test.each([
     ['signed under another root', () => untrustedChain.signPayload(transaction)],
     ['of another app', () => trustedChain.signPayload({ ...transaction, bundleId: 'other.app' })],

@@ -1,7 +1,8 @@
-import { PLANS, type Subscription } from '@planner/core/subscriptions/subscription';
+import { isPaid, PLANS, type Subscription } from '@planner/core/subscriptions/subscription';
 import { DAY_MS } from '@planner/core/time/durations';
 import type { ServerContext } from '../server-context.ts';
 import type { SubscriptionTables } from './subscription-tables.ts';
+import { isSandboxPurchaseId } from './verifiers/create-app-store-verifier.ts';
 
 /** How long past its renewal date a purchase stays valid while the store has not reported the outcome. */
 const UNCONFIRMED_RENEWAL_ALLOWANCE_MS = 3 * DAY_MS;
@@ -38,6 +39,19 @@ function convertPurchase(
   };
 }
 
+/** A sandbox purchase costs nothing, so it counts only while no real purchase is valid. */
+function convertPurchases(
+  context: ServerContext,
+  purchases: SubscriptionTables['purchases'][],
+): Entitlement[] {
+  const realEntitlements = purchases
+    .filter(({ purchaseId }) => !isSandboxPurchaseId(purchaseId))
+    .map((purchase) => convertPurchase(context, purchase));
+  return realEntitlements.some(isPaid)
+    ? realEntitlements
+    : purchases.map((purchase) => convertPurchase(context, purchase));
+}
+
 function compareEntitlements(left: Entitlement, right: Entitlement): number {
   const stateOrder = STATES_BY_PRECEDENCE.indexOf(left.state) - STATES_BY_PRECEDENCE.indexOf(right.state);
   return stateOrder || Date.parse(right.expiresAt) - Date.parse(left.expiresAt);
@@ -52,7 +66,7 @@ export async function getSubscription(context: ServerContext, accountId: string)
   ]);
   const entitlements = [
     ...trials.map((trial) => convertTrial(context, trial)),
-    ...purchases.map((purchase) => convertPurchase(context, purchase)),
+    ...convertPurchases(context, purchases),
   ];
   return entitlements.sort(compareEntitlements)[0] ?? NO_SUBSCRIPTION;
 }

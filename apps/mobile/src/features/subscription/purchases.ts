@@ -40,6 +40,17 @@ export async function submitPurchase(
   await finishPurchase();
 }
 
+/** Submits every purchase before it throws the first failure, so that a refused one cannot block another. */
+export async function submitPurchases(account: Account, purchases: PaidPurchase[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const purchase of purchases) {
+    await submitPurchase(account, purchase).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}
+
 async function hasPaidSubscription(account: Account): Promise<boolean> {
   return isPaid(await getCachedSubscription(account));
 }
@@ -67,9 +78,7 @@ export async function buyProduct(account: Account, productId: string): Promise<P
 
 /** Returns whether the account has a paid subscription afterwards. */
 export async function restorePurchases(account: Account): Promise<boolean> {
-  for (const purchase of await getPurchaseStore(account).restorePurchases()) {
-    await submitPurchase(account, purchase);
-  }
+  await submitPurchases(account, await getPurchaseStore(account).restorePurchases());
   await refreshSubscription(account, account.api);
   return hasPaidSubscription(account);
 }

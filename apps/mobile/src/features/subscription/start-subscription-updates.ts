@@ -3,12 +3,10 @@ import type { AccountProcess } from '../../account/account-process';
 import type { Account } from '../../account/open-account';
 import { reportUnexpectedError } from '../../store/describe-failure';
 import { subscribeToSignal } from '../sync/sync-events';
-import { submitPurchase } from './purchases';
+import { submitPurchase, submitPurchases } from './purchases';
 
 async function submitUnfinishedPurchases(account: Account): Promise<void> {
-  for (const purchase of (await account.services.purchaseStore?.listUnfinishedPurchases()) ?? []) {
-    await submitPurchase(account, purchase);
-  }
+  await submitPurchases(account, (await account.services.purchaseStore?.listUnfinishedPurchases()) ?? []);
 }
 
 /** Keeps the cached subscription current, and resumes pending and interrupted purchases. */

@@ -87,6 +87,10 @@ async function fetchLastTransaction(
   }
 }
 
+export function isSandboxPurchaseId(purchaseId: string): boolean {
+  return purchaseId.startsWith(`${Environment.SANDBOX}:`);
+}
+
 /** A purchase id has the form `environment:originalTransactionId`. */
 export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifier {
   const { bundleId, appAppleId, rootCertificates, isRevocationChecked, createClient } = options;
