@@ -28,3 +28,17 @@ test('a device with an unchanged time zone keeps the zone that another device se
 
   expect(await getSettings(context)).toMatchObject({ timeZone: 'Asia/Tokyo' });
 });
+
+test('a new device with an unknown time zone starts in UTC', async () => {
+  const context = await createTestContext({ timeZone: 'Etc/Unknown' });
+
+  expect(await getSettings(context)).toMatchObject({ timeZone: 'UTC' });
+});
+
+test('a change to an unknown time zone keeps the previous one', async () => {
+  const context = await createTestContext({ timeZone: 'Europe/London' });
+
+  await applyDeviceTimeZone(context, 'Etc/Unknown');
+
+  expect(await getSettings(context)).toMatchObject({ timeZone: 'Europe/London' });
+});

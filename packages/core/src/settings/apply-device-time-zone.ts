@@ -3,6 +3,7 @@ import { getDeviceState, setDeviceState } from '../database/device-state.ts';
 import { storeEntityRows } from '../database/entity-rows.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { queueSyncOps } from '../sync/queue-sync-ops.ts';
+import { isTimeZone } from '../time/time-zone.ts';
 import { getSettings } from './get-settings.ts';
 import { DEFAULT_SETTINGS, SETTINGS_ID } from './settings.ts';
 import { updateSettings } from './update-settings.ts';
@@ -29,9 +30,11 @@ export function applyDeviceTimeZone(context: CoreContext, timeZone: string): Pro
       return;
     }
     await setDeviceState(transaction, DEVICE_TIME_ZONE_KEY, timeZone);
+    // A device can report a name that Intl refuses, such as Chromium's Etc/Unknown.
+    const isKnown = isTimeZone(timeZone);
     if (previousTimeZone === null) {
-      await createSettings(transaction, timeZone);
-    } else if (!(await getSettings(transaction)).isTimeZoneFixed) {
+      await createSettings(transaction, isKnown ? timeZone : DEFAULT_SETTINGS.timeZone);
+    } else if (isKnown && !(await getSettings(transaction)).isTimeZoneFixed) {
       await updateSettings(transaction, { timeZone });
     }
   });

@@ -21,6 +21,17 @@ test('the page shows the new date on foreground', async () => {
   expect(await screen.findByText('Wednesday, March 10')).toBeOnTheScreen();
 });
 
+test('a selected day that has become today rolls over at the next midnight', async () => {
+  const { services } = await renderApp({ now: '2027-03-08T23:59:30Z' });
+  await pressButton('Next day');
+  await advanceTime(30_000);
+
+  jest.setSystemTime(new Date('2027-03-10T08:00:00Z'));
+  await act(async () => services.device.emitForeground());
+
+  expect(await screen.findByText('Wednesday, March 10')).toBeOnTheScreen();
+});
+
 test('the previous day shows its own notes', async () => {
   const note = { title: 'Trip plan', editedAt: '2027-03-07T12:00:00.000Z' };
   await renderApp({ seed: (context) => createNote(context, note) });

@@ -28,14 +28,16 @@ export function useDayState() {
     }
   }, [request]);
 
+  if (selectedDate === today) {
+    setState((current) => ({ ...current, selectedDate: null }));
+  }
   const date = selectedDate ?? today;
   return {
     date,
     isToday: date === today,
     isAddingTask,
     focusRequest,
-    selectDate: (nextDate: LocalDate | null) =>
-      setState({ selectedDate: nextDate === today ? null : nextDate, isAddingTask }),
+    selectDate: (nextDate: LocalDate | null) => setState({ selectedDate: nextDate, isAddingTask }),
     setIsAddingTask: (isAdding: boolean) => setState({ selectedDate, isAddingTask: isAdding }),
   };
 }
