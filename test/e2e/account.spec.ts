@@ -56,7 +56,7 @@ test('deletion reaches another open device', async ({ page }) => {
 
   await deleteAccount(page);
 
-  await expect(otherPage.getByText('Your account was deleted.')).toBeVisible();
+  await expect(otherPage.getByText('Your previous account no longer exists')).toBeVisible();
 });
 
 test("deletion leaves no text in the browser's files", async ({ page }) => {

@@ -4,8 +4,9 @@ import { createEmitter } from '@planner/core/collections/create-emitter';
 import { refreshSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { Mutex } from 'async-mutex';
 import {
+  deleteDiscardedCopies,
   deleteLocalCopy,
-  deleteOrphanedCopies,
+  listOrphanedAccountIds,
   trackLocalCopy,
 } from '../features/account-settings/local-copies';
 import type { Services } from '../platform/services';
@@ -23,10 +24,12 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 /** Owns the stored session and the account that it opens. */
 export function createSessionManager(services: Services) {
   const senderId = services.createId();
+  const reportError = (error: unknown) => reportUnexpectedError(services, error);
   const stateChanges = createEmitter<void>();
   // A deletion makes other requests fail with 401, possibly before its own response arrives.
   const deletionMutex = new Mutex();
   let state: SessionState = { status: 'loading' };
+  let orphanedAccountIds: string[] = [];
 
   async function setState(nextState: SessionState): Promise<void> {
     const previousState = state;
@@ -37,44 +40,52 @@ export function createSessionManager(services: Services) {
     }
   }
 
+  function setOrphanedAccountIds(accountIds: string[]): void {
+    orphanedAccountIds = accountIds;
+    stateChanges.publish();
+  }
+
+  function clearOrphanedAccountId(accountId: string): void {
+    setOrphanedAccountIds(orphanedAccountIds.filter((id) => id !== accountId));
+  }
+
   async function endSession(session: Session, status: 'signedOut' | 'expired' | 'deleted'): Promise<void> {
-    await trackLocalCopy(services, session.accountId);
+    await trackLocalCopy(services, { accountId: session.accountId, isDiscarded: status !== 'expired' });
     await deleteSession(services);
     services.changeChannel.publish({ type: 'session', senderId });
     await setState({ status });
   }
 
-  async function checkForDeletedAccounts(): Promise<void> {
-    try {
-      if ((await deleteOrphanedCopies(services)) && state.status === 'expired') {
-        await setState({ status: 'deleted' });
-      }
-    } catch (error) {
-      reportUnexpectedError(services, error);
-    }
+  async function checkForOrphanedCopies(): Promise<void> {
+    await listOrphanedAccountIds(services).then(setOrphanedAccountIds, reportError);
   }
 
-  /** Keeps the database while the account exists, so its queued changes upload after the next sign-in. */
+  async function deleteOrphanedCopy(accountId: string): Promise<void> {
+    await deleteLocalCopy(services, accountId);
+    clearOrphanedAccountId(accountId);
+  }
+
+  /** Keeps the database, so its queued changes upload after the next sign-in. */
   function expireSession(session: Session): void {
     deletionMutex
       .runExclusive(async () => {
         // A 401 can arrive late, for a session that has already been replaced.
         if (state.status === 'signedIn' && state.account.session === session) {
           await endSession(session, 'expired');
-          await checkForDeletedAccounts();
+          await checkForOrphanedCopies();
         }
       })
       .catch(services.reportError);
   }
 
   async function openSession(session: Session, { isNew = false } = {}): Promise<void> {
+    // The account exists again when the operator has restored it.
+    clearOrphanedAccountId(session.accountId);
     const runningAccount = await startAccount(services, session, () => expireSession(session));
     if (isNew) {
       // The subscription decides between Onboarding and Today.
       const { account } = runningAccount;
-      await refreshSubscription(account, account.api).catch((error: unknown) =>
-        reportUnexpectedError(services, error),
-      );
+      await refreshSubscription(account, account.api).catch(reportError);
     }
     await setState({ status: 'signedIn', ...runningAccount });
   }
@@ -102,7 +113,7 @@ export function createSessionManager(services: Services) {
     }
     const { api, session } = state.account;
     await endSession(session, 'signedOut');
-    api.call(signOutEndpoint, {}).catch((error: unknown) => reportUnexpectedError(services, error));
+    api.call(signOutEndpoint, {}).catch(reportError);
     await deleteLocalCopy(services, session.accountId);
   }
 
@@ -120,7 +131,8 @@ export function createSessionManager(services: Services) {
 
   /** Restores the stored session, and again when another browser tab changes it. Returns the stop function. */
   function startSession(): () => void {
-    void restoreSession().then(checkForDeletedAccounts);
+    // The removal comes first, so that it cannot overlap a sign-in to the same account.
+    void deleteDiscardedCopies(services).catch(reportError).then(restoreSession).then(checkForOrphanedCopies);
     const unsubscribe = services.changeChannel.subscribe((message) => {
       if (message.type === 'session' && message.senderId !== senderId) {
         void restoreSession();
@@ -134,11 +146,13 @@ export function createSessionManager(services: Services) {
 
   return {
     getState: () => state,
+    getOrphanedAccountId: (): string | undefined => orphanedAccountIds[0],
     subscribe: stateChanges.subscribe,
     startSession,
     restoreSession,
     signIn,
     signOut,
     deleteAccount,
+    deleteOrphanedCopy,
   };
 }

@@ -15,5 +15,6 @@ export function SessionProvider({ children }: PropsWithChildren) {
 export function useSession() {
   const manager = useRequiredContext(SessionContext, 'SessionContext');
   const state = useSyncExternalStore(manager.subscribe, manager.getState);
-  return { ...manager, state };
+  const orphanedAccountId = useSyncExternalStore(manager.subscribe, manager.getOrphanedAccountId);
+  return { ...manager, state, orphanedAccountId };
 }

@@ -45,7 +45,7 @@ export function DeleteAccountScreen() {
       <View style={styles.introduction}>
         <Text>
           This permanently deletes your notes, tasks and logs from our servers and this device. Your other
-          devices remove their copy when they next connect.
+          devices are signed out and offer to remove their copy.
         </Text>
         <Card>
           <ExportRow />

@@ -1,3 +1,4 @@
+import { createNote } from '@planner/core/notes/create-note';
 import { createTask } from '@planner/core/tasks/create-task';
 import { createStubFetch } from '@planner/test/create-stub-fetch';
 import { createTestServices } from '@planner/test/create-test-services';
@@ -6,7 +7,9 @@ import { advanceTime, launchApp, renderApp } from '@planner/test/render-app';
 import { pressButton } from '@planner/test/screen-actions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { trackLocalCopy } from './local-copies';
 
+const ORPHANED_COPY_TITLE = 'Your previous account no longer exists';
 const refuseSession = () => ({ status: 401, code: 'unauthorized', message: 'The session is unknown' });
 const ENDED_SESSION_ROUTES = { '/api/sync/push': refuseSession, '/api/sync/pull': refuseSession };
 const DELETED_ACCOUNT_ROUTES = { ...ENDED_SESSION_ROUTES, '/api/account/status': () => ({ exists: false }) };
@@ -60,7 +63,7 @@ describe('the device that deletes the account', () => {
     expect(hasLocalDatabase(services)).toBe(true);
   });
 
-  test('needs no second confirmation when a 401 precedes the response', async () => {
+  test('removes its database when a 401 precedes the response', async () => {
     const response = Promise.withResolvers();
     const routes = { '/api/account': () => response.promise };
     const services = await openConfirmation(routes);
@@ -75,17 +78,28 @@ describe('the device that deletes the account', () => {
 });
 
 describe('another device', () => {
-  test('removes the database of a deleted account', async () => {
+  test('keeps a fully synced copy of an account that the server does not know', async () => {
     const { services } = await renderWithRoutes(DELETED_ACCOUNT_ROUTES);
 
-    await screen.findByText('Your account was deleted.');
+    await screen.findByText(ORPHANED_COPY_TITLE);
 
-    expect(hasLocalDatabase(services)).toBe(false);
+    expect(hasLocalDatabase(services)).toBe(true);
   });
 
-  test('keeps the database when only the session has ended', async () => {
+  test('exports that copy without a session', async () => {
+    const { services } = await renderWithRoutes(DELETED_ACCOUNT_ROUTES, {
+      seed: (context) => createNote(context, { title: 'Trip plan' }),
+    });
+
+    await pressButton('Export the old planner');
+
+    await waitFor(() => expect(services.archiveSaver.savedArchives).toHaveLength(1));
+    expect(Buffer.from(services.archiveSaver.savedArchives[0].bytes).includes('Trip plan.md')).toBe(true);
+  });
+
+  test('offers no removal when only the session has ended', async () => {
     const statusRoute = jest.fn(() => ({ exists: true }));
-    const { services } = await renderWithRoutes({
+    await renderWithRoutes({
       ...ENDED_SESSION_ROUTES,
       '/api/account/status': statusRoute,
     });
@@ -93,15 +107,15 @@ describe('another device', () => {
     await waitFor(() => expect(statusRoute).toHaveBeenCalled());
     await advanceTime(0);
 
-    expect(hasLocalDatabase(services)).toBe(true);
+    expect(screen.queryByText(ORPHANED_COPY_TITLE)).toBeNull();
   });
 
   test.each([
     ['Remove', false],
     ['Cancel', true],
-  ])('asks about unsent changes and follows %s', async (label, isDatabaseExpected) => {
-    const { services } = await renderWithRoutes(DELETED_ACCOUNT_ROUTES, { seed: createUnsentTask });
-    await waitFor(() => expect(getAlertMessage()).toMatch('changes to 1 item that never synced'));
+  ])('asks before a removal and follows %s', async (label, isDatabaseExpected) => {
+    const { services } = await renderWithRoutes(DELETED_ACCOUNT_ROUTES);
+    await pressButton('Remove it from this device');
 
     await pressAlertButton(label);
 
@@ -117,6 +131,19 @@ describe('another device', () => {
 
     await launchApp(services);
 
-    await waitFor(() => expect(hasLocalDatabase(services)).toBe(false));
+    expect(await screen.findByText(ORPHANED_COPY_TITLE)).toBeOnTheScreen();
+  });
+
+  test('offers the copy in the Settings of a new account', async () => {
+    await renderWithRoutes(
+      { '/api/account/status': () => ({ exists: false }) },
+      {
+        url: '/settings',
+        seed: ({ services }) =>
+          trackLocalCopy(services, { accountId: services.createId(), isDiscarded: false }),
+      },
+    );
+
+    expect(await screen.findByText(ORPHANED_COPY_TITLE)).toBeOnTheScreen();
   });
 });

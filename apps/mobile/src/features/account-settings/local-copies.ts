@@ -1,30 +1,31 @@
 import { getAccountStatusEndpoint } from '@planner/core/api/account-endpoints';
-import { countUnsentChanges } from '@planner/core/sync/count-unsent-changes';
-import { formatCount } from '@planner/core/text/format-count';
+import { type } from 'arktype';
 import { getDatabaseFileName, openAccount } from '../../account/open-account';
 import { loadSession } from '../../account/stored-session';
 import type { Services } from '../../platform/services';
-import { confirmAction } from '../../ui/confirm-action';
+import { saveExport } from '../export/export-api';
 import { stopNotifications } from '../reminders/stop-notifications';
 import { createPublicApi } from '../sign-in/sign-in-flow';
 
-// The ids of the accounts whose session has ended while their database is still on this device.
 const LOCAL_COPIES_KEY = 'localCopies';
 
-async function listLocalCopies({ secureStore }: Services): Promise<string[]> {
-  return (await secureStore.getValue(LOCAL_COPIES_KEY))?.split(',') ?? [];
+/** The database of an account whose session has ended. It is discarded only by the user's decision. */
+const localCopySchema = type({ accountId: 'string', isDiscarded: 'boolean' });
+type LocalCopy = typeof localCopySchema.infer;
+
+async function listCopiesExcept({ secureStore }: Services, accountId?: string): Promise<LocalCopy[]> {
+  const text = await secureStore.getValue(LOCAL_COPIES_KEY);
+  const copies = text === null ? [] : localCopySchema.array().assert(JSON.parse(text));
+  return copies.filter((copy) => copy.accountId !== accountId);
 }
 
-export async function trackLocalCopy(services: Services, accountId: string): Promise<void> {
-  const accountIds = new Set(await listLocalCopies(services)).add(accountId);
-  await services.secureStore.setValue(LOCAL_COPIES_KEY, Array.from(accountIds).join(','));
+async function listUnusedCopies(services: Services): Promise<LocalCopy[]> {
+  return listCopiesExcept(services, (await loadSession(services))?.accountId);
 }
 
-async function untrackLocalCopy(services: Services, accountId: string): Promise<void> {
-  const accountIds = (await listLocalCopies(services)).filter((id) => id !== accountId);
-  await (accountIds.length === 0
-    ? services.secureStore.deleteValue(LOCAL_COPIES_KEY)
-    : services.secureStore.setValue(LOCAL_COPIES_KEY, accountIds.join(',')));
+export async function trackLocalCopy(services: Services, copy: LocalCopy): Promise<void> {
+  const otherCopies = await listCopiesExcept(services, copy.accountId);
+  await services.secureStore.setValue(LOCAL_COPIES_KEY, JSON.stringify([...otherCopies, copy]));
 }
 
 /** Removes an account's data from this device. Its database must be closed. */
@@ -35,34 +36,35 @@ export async function deleteLocalCopy(services: Services, accountId: string): Pr
     services.archiveSaver.deleteArchive();
   }
   await services.databaseStorage.deleteDatabase(getDatabaseFileName(accountId));
-  await untrackLocalCopy(services, accountId);
+  const otherCopies = await listCopiesExcept(services, accountId);
+  await services.secureStore.setValue(LOCAL_COPIES_KEY, JSON.stringify(otherCopies));
 }
 
-/** A server that runs on the wrong database also knows no account, so unsent changes need the user's consent. */
-async function confirmUnsentChangeLoss(services: Services, accountId: string): Promise<boolean> {
-  const account = await openAccount(services, { accountId, token: null });
-  const unsentCount = await countUnsentChanges(account).finally(() => account.database.destroy());
-  if (unsentCount === 0) {
-    return true;
-  }
-  return confirmAction({
-    title: 'Remove the deleted account’s planner?',
-    message: `An account used on this device no longer exists. Its planner here has changes to ${formatCount(unsentCount, 'item')} that never synced.`,
-    confirmLabel: 'Remove',
-  });
-}
-
-/** Deletes each tracked copy whose account the server no longer has. Returns true when it deleted one. */
-export async function deleteOrphanedCopies(services: Services): Promise<boolean> {
-  const session = await loadSession(services);
-  const accountIds = (await listLocalCopies(services)).filter((id) => id !== session?.accountId);
-  let hasDeletedCopy = false;
-  for (const accountId of accountIds) {
-    const { exists } = await createPublicApi(services).call(getAccountStatusEndpoint, { accountId });
-    if (!exists && (await confirmUnsentChangeLoss(services, accountId))) {
+/** Completes the removals that a termination, or a background task's open connection, has interrupted. */
+export async function deleteDiscardedCopies(services: Services): Promise<void> {
+  for (const { accountId, isDiscarded } of await listUnusedCopies(services)) {
+    if (isDiscarded) {
       await deleteLocalCopy(services, accountId);
-      hasDeletedCopy = true;
     }
   }
-  return hasDeletedCopy;
+}
+
+/**
+ * Returns the accounts that have a copy here and that the server does not know. A server restored from an
+ * older backup gives the same answer as a deletion, so such a copy can be the only one.
+ */
+export async function listOrphanedAccountIds(services: Services): Promise<string[]> {
+  const accountIds = [];
+  for (const { accountId } of await listUnusedCopies(services)) {
+    const { exists } = await createPublicApi(services).call(getAccountStatusEndpoint, { accountId });
+    if (!exists) {
+      accountIds.push(accountId);
+    }
+  }
+  return accountIds;
+}
+
+export async function exportLocalCopy(services: Services, accountId: string): Promise<void> {
+  const account = await openAccount(services, { accountId, token: null });
+  await saveExport(account).finally(() => account.database.destroy());
 }

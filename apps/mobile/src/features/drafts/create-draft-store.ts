@@ -3,13 +3,25 @@ import { createCoalescingRunner } from '@planner/core/concurrency/create-coalesc
 import { getDeviceState, setDeviceState } from '@planner/core/database/device-state';
 import type { Account } from '../../account/open-account';
 
+const DRAFT_KEY_PREFIX = 'draft:';
+
+/** Returns the stored text of every field that has any. */
+export async function listDrafts({ database }: Account): Promise<string[]> {
+  const rows = await database
+    .selectFrom('deviceState')
+    .select('value')
+    .where('key', 'like', `${DRAFT_KEY_PREFIX}%`)
+    .execute();
+  return rows.map(({ value }) => value.trim()).filter((text) => text !== '');
+}
+
 function joinTexts(texts: string[]): string {
   return texts.filter((text) => text !== '').join(' ');
 }
 
 /** Holds a field's text and keeps a copy on the device until that text has been saved. */
 export function createDraftStore(account: Account, name: string) {
-  const key = `draft:${name}`;
+  const key = DRAFT_KEY_PREFIX + name;
   const changes = createEmitter<void>();
   const unsavedSubmissions: string[] = [];
   let text = '';

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { useSession } from '../../account/session-provider';
 import { Card } from '../../ui/card';
 import { FormScreen } from '../../ui/form-screen';
 import { Row } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { AccountSettingsSection } from '../account-settings/account-settings-section';
+import { OrphanedCopyCard } from '../account-settings/orphaned-copy-card';
 import { BackupSettingsSection } from '../backup/backup-settings-section';
 import { CalendarSettingsSection } from '../calendar-accounts/calendar-settings-section';
 import { DataSettingsSection } from '../export/data-settings-section';
@@ -16,8 +18,10 @@ import { formatTimeZone } from './search-time-zones';
 
 export function SettingsScreen() {
   const { timeZone } = useRegion();
+  const { orphanedAccountId } = useSession();
   return (
     <FormScreen title="Settings">
+      {orphanedAccountId !== undefined && <OrphanedCopyCard accountId={orphanedAccountId} />}
       <SubscriptionSettingsSection />
       <CalendarSettingsSection />
       <ReminderSettingsSection />

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { Text } from '../../ui/text';
 import { createStyles, spacing, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { ProviderLogo } from './provider-logo';
 
 const BUTTON_HEIGHT = 50;
 const LABELS = { apple: 'Continue with Apple', google: 'Continue with Google' };
@@ -19,7 +20,7 @@ interface SignInButtonProps {
 
 export function SignInButton({ provider, onPress }: SignInButtonProps) {
   const styles = useStyles();
-  const { isDark } = useTheme();
+  const { colors, isDark } = useTheme();
   const isApple = provider === 'apple';
   if (isApple && Platform.OS === 'ios') {
     return (
@@ -37,7 +38,8 @@ export function SignInButton({ provider, onPress }: SignInButtonProps) {
   }
   return (
     <Touchable style={[styles.button, isApple && styles.appleButton]} onPress={onPress}>
-      <Text variant="headline" color={isApple ? 'background' : 'text'}>
+      <ProviderLogo provider={provider} color={colors.background} />
+      <Text variant="headline" color={isApple ? 'background' : 'text'} style={styles.label}>
         {LABELS[provider]}
       </Text>
     </Touchable>
@@ -49,6 +51,8 @@ const useStyles = createStyles((colors) => ({
   button: {
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: spacing.large,
+    flexDirection: 'row',
+    gap: spacing.medium,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: BUTTON_HEIGHT / 2,
@@ -56,5 +60,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1, textAlign: 'center' },
   appleButton: { backgroundColor: colors.text, borderColor: colors.text },
 }));

@@ -5,12 +5,13 @@ import { Logo } from '../../ui/logo';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing, useTheme } from '../../ui/theme';
+import { OrphanedCopyCard } from '../account-settings/orphaned-copy-card';
 import { SignInButton } from './sign-in-button';
 import { useSignIn } from './use-sign-in';
 
 export function SignInScreen() {
   const { colors } = useTheme();
-  const { status } = useSession().state;
+  const { state, orphanedAccountId } = useSession();
   const { startSignIn, isPending, errorMessage } = useSignIn();
   return (
     <Screen>
@@ -24,8 +25,11 @@ export function SignInScreen() {
             Calendars, tasks, notes and a timed log. It works offline, with no ads and no AI.
           </Text>
         </View>
-        {status === 'deleted' && errorMessage === null && <Banner message="Your account was deleted." />}
-        {status === 'expired' && errorMessage === null && (
+        {orphanedAccountId !== undefined && <OrphanedCopyCard accountId={orphanedAccountId} />}
+        {state.status === 'deleted' && errorMessage === null && (
+          <Banner message="Your account was deleted." />
+        )}
+        {state.status === 'expired' && orphanedAccountId === undefined && errorMessage === null && (
           <Banner message="Please sign in again. Your changes are safe on this device." />
         )}
         {errorMessage !== null && (

@@ -18,6 +18,11 @@ export function createDatabaseStorage(): DatabaseStorage {
         close: () => database.closeAsync(),
       };
     },
-    deleteDatabase: deleteDatabaseAsync,
+    async deleteDatabase(fileName) {
+      // deleteDatabaseAsync throws for a missing file, which opening creates.
+      const database = await openDatabaseAsync(fileName, { useNewConnection: true });
+      await database.closeAsync();
+      await deleteDatabaseAsync(fileName);
+    },
   };
 }
