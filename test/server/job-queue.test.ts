@@ -7,6 +7,7 @@ import { startTestServer } from '../support/start-test-server.ts';
 
 const exampleJob = { name: 'example', data: type({ accountId: 'string' }) };
 const cronJob = { name: 'example-cron', data: type({}), cron: '* * * * *' };
+const concurrentJob = { ...exampleJob, name: 'example-concurrent', workerCount: 2 };
 const data = { accountId: 'first' };
 const handler = vi.fn();
 const cronHandler = vi.fn();
@@ -18,6 +19,7 @@ beforeAll(async () => {
   const { url, databaseName } = server.dependencies.postgres;
   jobs = createJobQueue({ ...server.context, connectionString: getDatabaseUrl(url, databaseName) });
   jobs.register(exampleJob, handler);
+  jobs.register(concurrentJob, handler);
   jobs.register(cronJob, cronHandler);
   await jobs.start();
 });
@@ -73,6 +75,15 @@ test('two jobs without a key both run', async () => {
   expect(handler).toHaveBeenCalledTimes(2);
 });
 
+test('enqueueForAccounts skips an account that has a waiting job', async () => {
+  await jobs.enqueue(exampleJob, data, { key: 'first' });
+
+  await jobs.enqueueForAccounts(exampleJob, [{ accountId: 'first' }, { accountId: 'second' }]);
+
+  await jobs.drain();
+  expect(handler.mock.calls.map(([{ accountId }]) => accountId).sort()).toEqual(['first', 'second']);
+});
+
 test('a job enqueued in a rolled-back transaction does not run', async () => {
   const transaction = await server.context.controlDatabase.startTransaction().execute();
   await jobs.enqueue(exampleJob, data, { transaction });
@@ -122,4 +133,34 @@ test('a job with a cron expression runs without being enqueued', async () => {
   await runJobsAfter(2 * MINUTE_MS);
 
   expect(cronHandler).toHaveBeenCalled();
+});
+
+test('a job claimed by a killed process runs again within 5 minutes', async () => {
+  await jobs.enqueue(exampleJob, data);
+  const now = server.clock.getNow();
+  await server.context.controlDatabase
+    .updateTable('pgboss.job')
+    .set({ state: 'active', started_on: now, heartbeat_on: now })
+    .where('name', '=', exampleJob.name)
+    .where('state', '=', 'created')
+    .execute();
+
+  await runJobsAfter(3 * MINUTE_MS);
+  // Fires the overdue timer of the queue's monitor.
+  await server.dependencies.jobClock.tick(1);
+  await runJobsAfter(2 * MINUTE_MS);
+
+  expect(handler.mock.calls).toEqual([[data]]);
+});
+
+test('with two workers, a batch that hangs does not block the next', async () => {
+  const { promise, resolve } = Promise.withResolvers();
+  handler.mockReturnValue(promise);
+  onTestFinished(() => resolve());
+  const items = Array.from({ length: 11 }, (_, index) => ({ accountId: String(index) }));
+  await jobs.enqueueForAccounts(concurrentJob, items);
+
+  await server.dependencies.jobClock.tick(2000);
+
+  await expect.poll(() => handler.mock.calls.length).toBe(11);
 });

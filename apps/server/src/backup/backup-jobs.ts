@@ -13,6 +13,7 @@ const jobDataSchema = type({ accountId: 'string' });
 export const runBackupJob = defineJob({
   name: 'run-backup',
   data: jobDataSchema,
+  workerCount: 3,
   queueOptions: { policy: 'stately' },
 });
 

@@ -25,6 +25,7 @@ const summaryRequestSchema = type({ accountId: 'string', date: 'string' });
 export const sendSummaryJob = defineJob({
   name: 'send-summary',
   data: summaryRequestSchema,
+  workerCount: 3,
   // One job per account and date runs at a time, so nothing sends between sendOnce's check and its record.
   queueOptions: { policy: 'stately' },
 });

@@ -25,12 +25,8 @@ function selectOverduePurchases({ controlDatabase, clock }: ServerContext) {
 }
 
 export async function enqueuePurchaseRefreshes(context: ServerContext): Promise<void> {
-  for (const { accountId } of await selectOverduePurchases(context)
-    .select('accountId')
-    .distinct()
-    .execute()) {
-    await context.jobs.enqueue(refreshOverduePurchasesJob, { accountId });
-  }
+  const accounts = await selectOverduePurchases(context).select('accountId').distinct().execute();
+  await context.jobs.enqueueForAccounts(refreshOverduePurchasesJob, accounts);
 }
 
 export async function refreshOverduePurchases(context: ServerContext, accountId: string): Promise<void> {
