@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { filterEventsInRange } from '../calendar/date-range.ts';
 import { listEvents } from '../calendar/list-events.ts';
 import type { CoreContext } from '../core-context.ts';
 import { getSettings } from '../settings/get-settings.ts';
@@ -46,16 +47,28 @@ function listSnoozedTasks(context: CoreContext) {
     .execute();
 }
 
-async function getDayOverview(context: CoreContext, date: LocalDate, timeZone: string): Promise<DayOverview> {
-  const events = await listEvents(context, { startDate: date, endDate: addDays(date, 1), timeZone });
+/** Reads all days with two queries, because it runs after every change to a task. */
+async function listDayOverviews(
+  context: CoreContext,
+  firstDate: LocalDate,
+  timeZone: string,
+): Promise<DayOverview[]> {
+  const endDate = addDays(firstDate, SUMMARY_DAY_COUNT);
+  const events = await listEvents(context, { startDate: firstDate, endDate, timeZone });
   const taskCounts = await selectOpenTasks(context)
-    .select(({ fn }) => [
-      fn.countAll<number>().filterWhere('dueDate', '=', date).as('dueTaskCount'),
-      fn.countAll<number>().filterWhere('dueDate', '<', date).as('overdueTaskCount'),
-    ])
-    .where('dueDate', '<=', date)
-    .executeTakeFirstOrThrow();
-  return { date, events, ...taskCounts };
+    .select(({ fn }) => ['dueDate', fn.countAll<number>().as('taskCount')])
+    .where('dueDate', '<', endDate)
+    .$narrowType<{ dueDate: LocalDate }>()
+    .groupBy('dueDate')
+    .execute();
+  const sumCounts = (rows: typeof taskCounts) => rows.reduce((sum, { taskCount }) => sum + taskCount, 0);
+  const dates = Array.from({ length: SUMMARY_DAY_COUNT }, (_value, index) => addDays(firstDate, index));
+  return dates.map((date) => ({
+    date,
+    events: filterEventsInRange(events, { startDate: date, endDate: addDays(date, 1), timeZone }),
+    dueTaskCount: sumCounts(taskCounts.filter(({ dueDate }) => dueDate === date)),
+    overdueTaskCount: sumCounts(taskCounts.filter(({ dueDate }) => dueDate < date)),
+  }));
 }
 
 async function listSummaries(
@@ -67,14 +80,12 @@ async function listSummaries(
   const now = context.clock.getNow();
   const firstDate = getNextSummary(summaryTime, new Date(now.getTime() - MAX_DELIVERY_DELAY_MS)).date;
   const summaries = [];
-  for (let dayIndex = 0; dayIndex < SUMMARY_DAY_COUNT; dayIndex++) {
-    const date = addDays(firstDate, dayIndex);
-    const id = getSummaryId(date);
-    const fireAt = toInstant({ date, time: summaryTime.morningSummaryTime }, format.timeZone);
+  for (const day of await listDayOverviews(context, firstDate, format.timeZone)) {
+    const id = getSummaryId(day.date);
+    const fireAt = toInstant({ date: day.date, time: summaryTime.morningSummaryTime }, format.timeZone);
     // Moving the time later in the day must not repeat a summary that was delivered.
     const isRepeat = fireAt > now && deliveredIds.has(id);
     if (!isRepeat) {
-      const day = await getDayOverview(context, date, format.timeZone);
       summaries.push({ id, fireAt: fireAt.toISOString(), ...formatMorningSummary(day, format) });
     }
   }

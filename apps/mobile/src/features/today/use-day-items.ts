@@ -1,6 +1,7 @@
 import { removeDuplicateEvents } from '@planner/core/calendar/remove-duplicate-events';
 import { addDays, type LocalDate } from '@planner/core/time/local-date';
 import { buildSchedule } from '@planner/core/today/build-schedule';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useLocalNow, useNowMs, useRegion } from '../time/time-hooks';
 import { buildDayItems, type DayItem } from './build-day-items';
@@ -16,10 +17,13 @@ export function useDayItems(date: LocalDate): DayItem[] {
   const now = useLocalNow();
   const nowMs = useNowMs();
   const { locale, timeZone } = useRegion();
-  const { data: events } = useListDayEventsQuery({ startDate: date, endDate: addDays(date, 1), timeZone });
-  const { data: tasks } = useListDayTasksQuery({ date, includesEarlier: date === now.date });
-  const { data: logEntries } = useListLogEntriesQuery(date);
-  const { data: notes } = useListDayNotesQuery({ date, timeZone, locale });
+  // Today stays mounted, so it would read and render the day again behind every other screen's writes.
+  const options = { skip: !useIsFocused() };
+  const range = { startDate: date, endDate: addDays(date, 1), timeZone };
+  const { data: events } = useListDayEventsQuery(range, options);
+  const { data: tasks } = useListDayTasksQuery({ date, includesEarlier: date === now.date }, options);
+  const { data: logEntries } = useListLogEntriesQuery(date, options);
+  const { data: notes } = useListDayNotesQuery({ date, timeZone, locale }, options);
 
   return useMemo(() => {
     if (!events || !tasks || !logEntries || !notes) {
