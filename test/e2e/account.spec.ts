@@ -78,3 +78,20 @@ test("deletion leaves no text in the browser's files", async ({ page }) => {
 
   await expect(async () => expect(await hasStoredText()).toBe(false)).toPass();
 });
+
+test('an offline sign-out ends the session at the next page load', async ({ page }) => {
+  await signIn(page);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.context().setOffline(true);
+  page.once('dialog', (dialog) => dialog.accept());
+  const failedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/api/auth/session'),
+  );
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await failedRequest;
+
+  await page.context().setOffline(false);
+  await page.reload();
+
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+});

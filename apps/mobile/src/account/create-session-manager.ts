@@ -1,5 +1,5 @@
 import { deleteAccountEndpoint } from '@planner/core/api/account-endpoints';
-import { signOutEndpoint, type Session } from '@planner/core/api/auth-endpoints';
+import type { Session } from '@planner/core/api/auth-endpoints';
 import { createEmitter } from '@planner/core/collections/create-emitter';
 import { refreshSubscription } from '@planner/core/subscriptions/cached-subscription';
 import { Mutex } from 'async-mutex';
@@ -11,6 +11,7 @@ import {
 } from '../features/account-settings/local-copies';
 import type { Services } from '../platform/services';
 import { describeFailure, reportUnexpectedError } from '../store/describe-failure';
+import { queueRevocation, sendQueuedRevocation } from './session-revocation';
 import { startAccount, type RunningAccount } from './start-account';
 import { deleteSession, loadSession, saveSession } from './stored-session';
 
@@ -63,6 +64,9 @@ export function createSessionManager(services: Services) {
   async function deleteOrphanedCopy(accountId: string): Promise<void> {
     await deleteLocalCopy(services, accountId);
     clearOrphanedAccountId(accountId);
+    if (state.status === 'expired') {
+      await setState({ status: 'signedOut' });
+    }
   }
 
   /** Keeps the database, so its queued changes upload after the next sign-in. */
@@ -106,14 +110,19 @@ export function createSessionManager(services: Services) {
     await openSession(session, { isNew: true });
   }
 
-  /** Removes the account's data from this device. It works offline; the server's session then expires unused. */
+  function requestRevocation(): void {
+    sendQueuedRevocation(services).catch(reportError);
+  }
+
+  /** Removes the account's data from this device, without waiting for the network. */
   async function signOut(): Promise<void> {
     if (state.status !== 'signedIn') {
       return;
     }
-    const { api, session } = state.account;
+    const { session } = state.account;
     await endSession(session, 'signedOut');
-    api.call(signOutEndpoint, {}).catch(reportError);
+    await queueRevocation(services, session);
+    requestRevocation();
     await deleteLocalCopy(services, session.accountId);
   }
 
@@ -133,13 +142,16 @@ export function createSessionManager(services: Services) {
   function startSession(): () => void {
     // The removal comes first, so that it cannot overlap a sign-in to the same account.
     void deleteDiscardedCopies(services).catch(reportError).then(restoreSession).then(checkForOrphanedCopies);
-    const unsubscribe = services.changeChannel.subscribe((message) => {
+    requestRevocation();
+    const unsubscribeFromReconnection = services.device.subscribeToReconnection(requestRevocation);
+    const unsubscribeFromChanges = services.changeChannel.subscribe((message) => {
       if (message.type === 'session' && message.senderId !== senderId) {
         void restoreSession();
       }
     });
     return () => {
-      unsubscribe();
+      unsubscribeFromReconnection();
+      unsubscribeFromChanges();
       setState({ status: 'loading' }).catch(services.reportError);
     };
   }

@@ -85,6 +85,7 @@ export function OnboardingScreen() {
   const step = STEPS[Number(useLocalSearchParams().step)] ?? STEPS[0];
   const stepIndex = STEPS.indexOf(step);
   useExitAfterTrialStart();
+  useAndroidBackToPreviousStep(stepIndex);
 
   async function finishOnboarding(): Promise<void> {
     const { error } = await startTrial();

@@ -8,6 +8,7 @@ import {
 } from '@planner/core/api/auth-endpoints';
 import { createApiClient } from '@planner/core/api/create-api-client';
 import { UserError } from '@planner/core/user-error';
+import { sendQueuedRevocation } from '../../account/session-revocation';
 import type { Services } from '../../platform/services';
 import { createPkcePair } from './create-pkce-pair';
 
@@ -22,6 +23,8 @@ export function createPublicApi({ apiUrl, fetch }: Services) {
 /** Opens the provider's page. Returns what `AuthBrowser.openUrl` returns. */
 export async function startBrowserSignIn(services: Services, provider: AuthProvider) {
   const { authBrowser, secureStore } = services;
+  // In a browser, a later revocation would carry the cookie of the new session.
+  await sendQueuedRevocation(services);
   const { codeVerifier, codeChallenge } = await createPkcePair(services);
   // The page reloads on the web, and Android can terminate the app while the browser is open.
   await secureStore.setValue(CODE_VERIFIER_KEY, codeVerifier);

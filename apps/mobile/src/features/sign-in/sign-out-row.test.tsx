@@ -1,8 +1,8 @@
 import { createTask } from '@planner/core/tasks/create-task';
 import { getAlertMessage, pressAlertButton } from '@planner/test/native-dialogs';
 import { launchApp, renderApp } from '@planner/test/render-app';
-import { pressButton } from '@planner/test/screen-actions';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, typeText } from '@planner/test/screen-actions';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 
 const listDatabaseFiles = ({ databaseStorage }) =>
@@ -18,7 +18,7 @@ test('sign-out warns about unsent changes', async () => {
 
 test('sign-out warns about text that was typed and not added', async () => {
   await renderApp();
-  await fireEvent.changeText(await screen.findByLabelText('Log entry'), 'called the');
+  await typeText('Log entry', 'called the');
   await pressButton('Settings');
 
   await pressButton('Sign out');
