@@ -47,3 +47,13 @@ test("a listener's error is reported", async () => {
 
   await expect.poll(() => subscriber.reportedErrors).toMatchObject([{ source: 'signal changes' }]);
 });
+
+test("a subscriber in the publisher's process is called once", async () => {
+  const listener = vi.fn();
+  subscriber.context.signals.subscribe('fourth', 'changes', listener);
+
+  await subscriber.context.signals.publish('fourth', 'changes');
+  await publishAndWait('fourth', 'sessions');
+
+  expect(listener).toHaveBeenCalledOnce();
+});
