@@ -2,7 +2,7 @@ import { createNote } from '@planner/core/notes/create-note';
 import { createTask } from '@planner/core/tasks/create-task';
 import { createStubFetch } from '@planner/test/create-stub-fetch';
 import { createTestServices } from '@planner/test/create-test-services';
-import { getAlertMessage, pressAlertButton } from '@planner/test/native-dialogs';
+import { pressAlertButton } from '@planner/test/native-dialogs';
 import { advanceTime, launchApp, renderApp } from '@planner/test/render-app';
 import { pressButton } from '@planner/test/screen-actions';
 import { screen, waitFor } from '@testing-library/react-native';
