@@ -118,6 +118,29 @@ for (const [pointerName, dragElement] of Object.entries({ mouse: dragWithMouse, 
   });
 }
 
+test('a long press with a finger selects the task', async ({ page }) => {
+  await addTask(page, 'pack');
+  const { endTouch } = await startTouch(page, page.getByRole('button', { name: 'pack' }));
+  await page.getByText('1 selected').waitFor();
+
+  await endTouch();
+
+  await page.getByRole('button', { name: 'Complete', exact: true }).tap();
+  await expect(page.getByText('No open tasks')).toBeVisible();
+});
+
+test('a vertical drag with a finger on a task scrolls the list', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 480 });
+  for (const title of ['pack', 'dust', 'mop', 'iron', 'cook', 'shop']) {
+    await addTask(page, title);
+  }
+  await page.getByText('6 open').waitFor();
+
+  await dragWithFinger(page, page.getByRole('button', { name: 'dust' }), 0, -180);
+
+  await expect(page.getByRole('button', { name: 'pack' })).not.toBeInViewport();
+});
+
 test('notes typed just before going back are complete', async ({ page }) => {
   await addTask(page, 'pack');
   await page.getByRole('button', { name: 'pack' }).click();
