@@ -7,12 +7,12 @@ import { pressButton } from '@planner/test/screen-actions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-const checkpoint = { id: randomUUID(), sequence: 0 };
-const PUSH_RESULT = { rejections: [], previousSequence: 0, isFastForward: true, checkpoint };
+const checkpoint = { id: randomUUID(), sequence: 1 };
+const PUSH_RESULT = { rejections: [], previousSequence: 0, isFastForward: false, checkpoint };
 
 function createServer() {
   const pushRoute = jest.fn(() => PUSH_RESULT);
-  const pullRoute = jest.fn(() => ({ rows: [], cursor: 0, checkpoint }));
+  const pullRoute = jest.fn(() => ({ rows: [], cursor: 1, checkpoint }));
   const fetch = createStubFetch({ '/api/sync/push': pushRoute, '/api/sync/pull': pullRoute });
   return { pushRoute, pullRoute, services: createTestServices({ fetch, reportError: jest.fn() }) };
 }
