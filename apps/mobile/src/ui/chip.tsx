@@ -45,7 +45,7 @@ export function Chip({
         <Text variant="detail" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {Icon && <Icon aria-hidden size={14} color={colors[foreground]} />}
+        {Icon && <Icon aria-hidden size={14} color={colors[foreground]} style={styles.icon} />}
       </View>
     </Touchable>
   );
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   label: { flexShrink: 1, fontWeight: '500' },
+  icon: { flexShrink: 0 },
 });
