@@ -30,7 +30,9 @@ async function downloadExport(page) {
   return path;
 }
 
-test('acceptance 8: a second import of a directory marks every item as a duplicate', async ({ page }) => {
+test('acceptance check 8: a second import of a directory marks every item as a duplicate', async ({
+  page,
+}) => {
   const vault = writeVault();
   await signIn(page);
   await previewImport(page, 'markdown', 'Choose a folder', vault);
@@ -53,7 +55,7 @@ test('Done opens the imported notes', async ({ page }) => {
   await expect(page.getByText('Water the plants')).toBeVisible();
 });
 
-test('acceptance 12: the download has one .md file per note and a tasks file', async ({ page }) => {
+test('acceptance check 12: the download has one .md file per note and a tasks file', async ({ page }) => {
   await signIn(page);
   await previewImport(page, 'markdown', 'Choose a folder', writeVault());
   await confirmImport(page, 'Added 2 notes');

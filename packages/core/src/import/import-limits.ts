@@ -1,10 +1,10 @@
 import { UserError } from '../user-error.ts';
 
-export const MAX_IMPORT_BYTES = 2 * 1024 ** 3;
-export const MAX_IMPORT_ITEMS = 100_000;
+const MAX_IMPORT_BYTES = 2 * 1024 ** 3;
+const MAX_IMPORT_ITEMS = 100_000;
 export const MAX_ARCHIVE_DEPTH = 3;
 /** Higher than MAX_IMPORT_ITEMS, because an item can come with metadata files and attachments. */
-export const MAX_IMPORT_FILES = 500_000;
+const MAX_IMPORT_FILES = 500_000;
 
 /** Refuses the whole import. Any other UserError thrown while reading affects only the current file. */
 export class ImportLimitError extends UserError {}

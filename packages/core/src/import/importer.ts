@@ -9,5 +9,5 @@ export interface Importer {
   /** Returns whether the file belongs to this source. Throws a UserError when it is invalid. */
   readFile: (file: SourceFile) => Promise<boolean>;
   /** Adds the items that are assembled from several files. */
-  finish?: () => Promise<void>;
+  addAssembledItems?: () => Promise<void>;
 }

@@ -49,7 +49,7 @@ export async function parseImport({ source, files, ...options }: ImportRequest):
   });
 
   if (recognizedFileCount > 0) {
-    await importer.finish?.();
+    await importer.addAssembledItems?.();
   } else if (result.errors.length === 0) {
     result.errors.push({ path: files[0]?.path ?? '', message: importer.noFilesMessage });
   }

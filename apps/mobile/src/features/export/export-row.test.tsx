@@ -16,7 +16,7 @@ async function exportFromSettings(seed) {
   return unzipSync(savedArchives[0].bytes);
 }
 
-test('acceptance 12: the archive has one .md file per note and a tasks file', async () => {
+test('acceptance check 12: the archive has one .md file per note and a tasks file', async () => {
   const entries = await exportFromSettings(async (context) => {
     await createNote(context, { title: 'Plan' });
     await createNote(context, { title: 'Trip: Lisbon' });

@@ -38,7 +38,7 @@ function createPausedServices() {
   return { services, resume };
 }
 
-test('acceptance 8: a second import of a directory marks every item as a duplicate and adds nothing', async () => {
+test('acceptance check 8: a second import of a directory marks every item as a duplicate and adds nothing', async () => {
   const { context } = await previewDirectory(VAULT_FILES);
   await pressButton('Import 2 items');
   await screen.findByText('Added 2 notes');

@@ -60,7 +60,7 @@ export function createMarkdownImporter(collector: ImportCollector): Importer {
       await readNoteFile(file);
       return true;
     },
-    async finish() {
+    async addAssembledItems() {
       for (const bundle of bundlesByPath.values()) {
         await addTextBundle(bundle, collector);
       }

@@ -16,7 +16,7 @@ export function createNotionImporter(collector: ImportCollector): Importer {
     return rowDirectoryPaths.map((path) => pagesByDirectory.get(path)).find(Boolean) ?? [];
   }
 
-  async function finish(): Promise<void> {
+  async function addAssembledItems(): Promise<void> {
     const pagesByRow = new Map<CsvRow, NotionPage>();
     for (const database of databases) {
       const matches = await matchRowPages(database, listRowPages(database), yieldToEventLoop);
@@ -62,6 +62,6 @@ export function createNotionImporter(collector: ImportCollector): Importer {
       }
       return database !== null;
     },
-    finish,
+    addAssembledItems,
   };
 }

@@ -31,8 +31,9 @@ export function convertToDue(timestamp: Timestamp, timeZone: string): Due {
 
 /** Returns null for a missing or invalid date, and for the far-off years that apps write to mean "none". */
 export function convertToInstant(date: Date | null): Instant | null {
-  const isPlausible = date !== null && date.getUTCFullYear() >= MIN_YEAR && date.getUTCFullYear() <= MAX_YEAR;
-  return isPlausible ? date.toISOString() : null;
+  const isInYearRange =
+    date !== null && date.getUTCFullYear() >= MIN_YEAR && date.getUTCFullYear() <= MAX_YEAR;
+  return isInYearRange ? date.toISOString() : null;
 }
 
 function describeUnparsedDate(label: string, text: string): string {

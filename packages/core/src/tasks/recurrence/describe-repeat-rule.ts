@@ -28,7 +28,7 @@ function joinNames(names: string[]): string {
 }
 
 /** Returns "1st", "12th" or "23rd". */
-export function formatOrdinal(value: number): string {
+function formatOrdinal(value: number): string {
   const isTeen = value % 100 >= 11 && value % 100 <= 13;
   return `${value}${isTeen ? 'th' : (ORDINAL_SUFFIXES[value % 10] ?? 'th')}`;
 }

@@ -73,8 +73,11 @@ export function moveRepeatRule(rule: RepeatRule, fromDate: LocalDate, toDate: Lo
     (selector) => selector.ordinal !== null && !matchesDate({ ...rule, weekdays: [selector] }, fromDate),
   );
   const lastSelector = { weekday: getWeekday(toDate), ordinal: -1 };
-  const staysLast =
+  const shouldSelectLast =
     (rule.setPositions.includes(-1) || rule.weekdays.some(({ ordinal }) => ordinal === -1)) &&
     matchesDate({ ...baseRule, weekdays: [lastSelector] }, toDate);
-  return { ...baseRule, weekdays: [...otherSelectors, staysLast ? lastSelector : selectNthWeekday(toDate)] };
+  return {
+    ...baseRule,
+    weekdays: [...otherSelectors, shouldSelectLast ? lastSelector : selectNthWeekday(toDate)],
+  };
 }

@@ -5,7 +5,7 @@ import { createTask } from '@planner/core/tasks/create-task';
 import { getTaskDetail } from '@planner/core/tasks/get-task-detail';
 import { pressAlertButton, selectPickerValue } from '@planner/test/native-dialogs';
 import { advanceTime, renderApp } from '@planner/test/render-app';
-import { pressButton, submitText, typeText } from '@planner/test/screen-actions';
+import { pressButton, selectOption, submitText, typeText } from '@planner/test/screen-actions';
 import { EXPIRED_TRIAL } from '@planner/test/test-subscriptions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -20,10 +20,6 @@ async function openTaskDetail(fields = {}) {
   await pressButton(/Pack/);
   await screen.findByLabelText('Title');
   return { ...app, readTask: () => getTaskDetail(app.context, id) };
-}
-
-async function selectOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('text', () => {
@@ -84,7 +80,7 @@ describe('text', () => {
     expect(await screen.findByLabelText('Task notes')).toHaveProp('readOnly', true);
   });
 
-  test('left blank in the title gives way to the stored title', async () => {
+  test('left blank in the title is replaced by the stored title', async () => {
     await openTaskDetail();
     await typeText('Title', '');
 
