@@ -82,6 +82,8 @@ export function SwipeRow({
     testID: `swipe-${itemId}`,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    // @ts-expect-error Typed only on GestureDetector, which loses it when this configuration changes.
+    touchAction: 'pan-y',
     onActivate: () => {
       'worklet';
       swipedItemId.set(itemId);
