@@ -52,20 +52,20 @@ test('an invalid locale is refused', async () => {
   await expect(account.addDevice({ locale: 'not a locale' })).rejects.toMatchObject({ status: 400 });
 });
 
-test('an Expo token is removed when its receipt reports it dead', async () => {
-  const [deadPhone, livePhone] = [await account.addDevice(), await account.addDevice()];
-  server.dependencies.notificationSender.deadAddresses.add(deadPhone.target.token);
+test('an Expo token is removed when its receipt reports it unregistered', async () => {
+  const [unregisteredPhone, registeredPhone] = [await account.addDevice(), await account.addDevice()];
+  server.dependencies.notificationSender.unregisteredAddresses.add(unregisteredPhone.target.token);
   await sendNextSummary();
 
   server.clock.advanceTime(15 * MINUTE_MS);
   await server.runJobs();
 
-  expect([await isRegistered(deadPhone), await isRegistered(livePhone)]).toEqual([false, true]);
+  expect([await isRegistered(unregisteredPhone), await isRegistered(registeredPhone)]).toEqual([false, true]);
 });
 
 test('a Web Push subscription is removed when its service reports it gone', async () => {
   const browser = await account.addDevice({ target: createWebTarget() });
-  server.dependencies.notificationSender.deadAddresses.add(browser.target.endpoint);
+  server.dependencies.notificationSender.unregisteredAddresses.add(browser.target.endpoint);
 
   await sendNextSummary();
 

@@ -7,7 +7,11 @@ import { generateVAPIDKeys } from 'web-push';
 import { createPhoneTarget, createWebTarget } from './push-targets.ts';
 
 const SUMMARY = { alert: { id: 'summary:2027-03-08', title: 'Today', body: 'Dentist' }, lifetimeMs: 60_000 };
-const DEAD_TOKEN_ERROR = { status: 'error', message: 'Dead', details: { error: 'DeviceNotRegistered' } };
+const UNREGISTERED_TOKEN_ERROR = {
+  status: 'error',
+  message: 'Not registered',
+  details: { error: 'DeviceNotRegistered' },
+};
 
 const { publicKey, privateKey } = generateVAPIDKeys();
 const { notificationSender: sender } = createNotificationDependencies(
@@ -55,8 +59,8 @@ describe('Expo push', () => {
     ]);
   });
 
-  test('a ticket reports a dead token', async () => {
-    setExpoResponse([DEAD_TOKEN_ERROR]);
+  test('a ticket reports an unregistered token', async () => {
+    setExpoResponse([UNREGISTERED_TOKEN_ERROR]);
 
     expect(await sender.sendExpoPush(createPhoneTarget('phone'), SUMMARY)).toEqual({
       status: 'unregistered',
@@ -74,7 +78,7 @@ describe('Expo push', () => {
   test.each([
     ['delivered', { receipt: { status: 'ok' } }],
     ['pending', {}],
-    ['unregistered', { receipt: DEAD_TOKEN_ERROR }],
+    ['unregistered', { receipt: UNREGISTERED_TOKEN_ERROR }],
   ])('a receipt is %s', async (expectedStatus, receipts) => {
     setExpoResponse(receipts);
 
@@ -99,7 +103,7 @@ describe('Web Push', () => {
     expect(getRequest().body.includes('Dentist')).toBe(false);
   });
 
-  test.each([404, 410])('status %i reports a dead subscription', async (status) => {
+  test.each([404, 410])('status %i reports an unregistered subscription', async (status) => {
     fetchMock.mockResolvedValue(new Response(null, { status }));
 
     expect(await sender.sendWebPush(createWebTarget(), SUMMARY)).toEqual({ status: 'unregistered' });

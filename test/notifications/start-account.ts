@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { createSyncClient } from '../sync/create-sync-client.ts';
 import { createPhoneTarget } from './push-targets.ts';
 
-export const DEVICE_PREFERENCES = {
+const DEVICE_PREFERENCES = {
   locale: 'en-US',
   uses24HourClock: true,
   hasLocalSummary: false,

@@ -9,23 +9,24 @@ import type { DevEnvironment } from '../dev-environment.ts';
 function createRecordingSender() {
   const pushes: (PushMessage & { address: string })[] = [];
   const mails: Mail[] = [];
-  const deadAddresses = new Set<string>();
+  const unregisteredAddresses = new Set<string>();
   const sender: NotificationSender = {
     sendExpoPush({ token }, message) {
       pushes.push({ address: token, ...message });
       return Promise.resolve({ status: 'accepted', receiptId: token });
     },
-    getExpoReceipt: (token) => Promise.resolve(deadAddresses.has(token) ? 'unregistered' : 'delivered'),
+    getExpoReceipt: (token) =>
+      Promise.resolve(unregisteredAddresses.has(token) ? 'unregistered' : 'delivered'),
     sendWebPush({ endpoint }, message) {
       pushes.push({ address: endpoint, ...message });
-      return Promise.resolve({ status: deadAddresses.has(endpoint) ? 'unregistered' : 'accepted' });
+      return Promise.resolve({ status: unregisteredAddresses.has(endpoint) ? 'unregistered' : 'accepted' });
     },
     sendMail(mail) {
       mails.push(mail);
       return Promise.resolve();
     },
   };
-  return { ...sender, pushes, mails, deadAddresses };
+  return { ...sender, pushes, mails, unregisteredAddresses };
 }
 
 /** `/dev/notifications` lists the recorded messages. */

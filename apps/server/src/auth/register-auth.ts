@@ -5,9 +5,9 @@ import {
   signOutEndpoint,
   startSignInEndpoint,
 } from '@planner/core/api/auth-endpoints';
-import { MINUTE_MS } from '@planner/core/time/durations';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { findOrCreateAccount } from '../accounts/find-or-create-account.ts';
+import { limitRate } from '../http/limit-rate.ts';
 import { registerEndpoint, registerPublicEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
 import { startCodeFlow } from './code-flow.ts';
@@ -25,7 +25,7 @@ async function signIn(context: ServerContext, identity: VerifiedIdentity) {
 }
 
 export function getSignInRouteOptions(context: ServerContext): RouteShorthandOptions {
-  return { config: { rateLimit: { max: context.maxSignInRequestsPerMinute, timeWindow: MINUTE_MS } } };
+  return limitRate(context.maxSignInRequestsPerMinute);
 }
 
 export async function registerAuth(app: FastifyInstance, context: ServerContext): Promise<void> {

@@ -20,7 +20,7 @@ type ReceiptCheck = typeof receiptCheckSchema.infer;
 export const checkPushReceiptJob = defineJob({
   name: 'check-push-receipt',
   data: receiptCheckSchema,
-  // The next push to a dead token has another receipt.
+  // The next push to an unregistered token has another receipt.
   queueOptions: { retryLimit: 0 },
 });
 
@@ -28,7 +28,7 @@ function enqueueReceiptCheck({ jobs }: ServerContext, check: ReceiptCheck): Prom
   return jobs.enqueue(checkPushReceiptJob, check, { delayMs: RECEIPT_DELAY_MS });
 }
 
-/** Deletes the device when the push service reports it dead, now or in its receipt. */
+/** Deletes the device when the push service reports it unregistered, now or in its receipt. */
 export async function sendPush(
   context: ServerContext,
   device: PushDevice,

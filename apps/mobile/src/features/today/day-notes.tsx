@@ -1,8 +1,8 @@
 import type { DayNote } from '@planner/core/today/list-day-notes';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Chip } from '../../ui/chip';
 import { ChipGroup } from '../../ui/chip-group';
+import { openNote } from '../notes/note-navigation';
 
 // An import can give thousands of notes the same editedAt date.
 const PAGE_SIZE = 20;
@@ -13,7 +13,7 @@ export function DayNotes({ notes }: { notes: DayNote[] }) {
   return (
     <ChipGroup>
       {notes.slice(0, visibleCount).map(({ id, title }) => (
-        <Chip key={id} label={title || 'Untitled'} onPress={() => router.push(`/note/${id}`)} />
+        <Chip key={id} label={title || 'Untitled'} onPress={() => openNote(id)} />
       ))}
       {hiddenCount > 0 && (
         <Chip

@@ -1,11 +1,11 @@
 import type { LocalDate } from '@planner/core/time/local-date';
 import { getDailyLogId } from '@planner/core/today/daily-log';
 import type { LogEntry } from '@planner/core/today/log-entry';
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { openNote } from '../notes/note-navigation';
 import { useFormatters } from '../time/time-hooks';
 
 export function LogEntryRow({ entry, date }: { entry: LogEntry; date: LocalDate }) {
@@ -14,7 +14,7 @@ export function LogEntryRow({ entry, date }: { entry: LogEntry; date: LocalDate 
     <Touchable
       accessibilityHint="Opens the log as a note"
       style={styles.row}
-      onPress={() => router.push(`/note/${getDailyLogId(date)}`)}
+      onPress={() => openNote(getDailyLogId(date))}
     >
       <Text>
         {entry.time !== null && (

@@ -1,10 +1,9 @@
 import type { AuthProvider } from '@planner/core/api/auth-endpoints';
 import * as openid from 'openid-client';
 import { hasErrorCode } from '../../error-code.ts';
+import { createOpenidConfiguration } from '../../http/create-openid-configuration.ts';
 import { SignInRefusedError, type IdentityProvider, type VerifiedIdentity } from '../identity-provider.ts';
 import { createTokenVerifier, type TokenVerifier } from './token-verifier.ts';
-
-const REQUEST_TIMEOUT_SECONDS = 10;
 
 export type ProviderMetadata = openid.ServerMetadata & { jwks_uri: string };
 
@@ -39,23 +38,14 @@ export function createOidcClient(options: OidcClientOptions): OidcClient {
   const { provider, metadata, clientId, getClientSecret, authorizationParameters } = options;
   const verifyToken = createTokenVerifier({ issuer: metadata.issuer, jwksUrl: metadata.jwks_uri, clientId });
 
-  function createConfiguration(clientSecret?: string): openid.Configuration {
-    const configuration = new openid.Configuration(metadata, clientId, clientSecret);
-    configuration.timeout = REQUEST_TIMEOUT_SECONDS;
-    if (new URL(metadata.issuer).protocol === 'http:') {
-      openid.allowInsecureRequests(configuration);
-    }
-    return configuration;
-  }
-
   return {
     verifyToken,
     getAuthorizationUrl({ redirectUri, state, nonce }) {
       const parameters = { ...authorizationParameters, redirect_uri: redirectUri, state, nonce };
-      return openid.buildAuthorizationUrl(createConfiguration(), parameters).href;
+      return openid.buildAuthorizationUrl(createOpenidConfiguration(options), parameters).href;
     },
     async exchangeCode({ redirectUri, state, nonce }, callbackParameters): Promise<VerifiedIdentity> {
-      const configuration = createConfiguration(await getClientSecret());
+      const configuration = createOpenidConfiguration(options, await getClientSecret());
       const callbackUrl = new URL(`${redirectUri}?${callbackParameters.toString()}`);
       const tokens = await openid
         .authorizationCodeGrant(configuration, callbackUrl, { expectedState: state, expectedNonce: nonce })
@@ -65,14 +55,14 @@ export function createOidcClient(options: OidcClientOptions): OidcClient {
       return { provider, ...claims, clientId, refreshToken: tokens.refresh_token ?? null };
     },
     async exchangeNativeCode(code) {
-      const configuration = createConfiguration(await getClientSecret());
+      const configuration = createOpenidConfiguration(options, await getClientSecret());
       const tokens = await openid
         .genericGrantRequest(configuration, 'authorization_code', { code })
         .catch(rethrowGrantError);
       return { subject: tokens.claims()?.sub ?? null, refreshToken: tokens.refresh_token ?? null };
     },
     async revokeRefreshToken(refreshToken) {
-      const configuration = createConfiguration(await getClientSecret());
+      const configuration = createOpenidConfiguration(options, await getClientSecret());
       await openid.tokenRevocation(configuration, refreshToken, { token_type_hint: 'refresh_token' });
     },
   };

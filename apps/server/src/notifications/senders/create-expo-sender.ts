@@ -19,7 +19,7 @@ function toExpoMessage(
   return { ...envelope, title, body, collapseId: id, tag: id, channelId, sound: 'default', priority: 'high' };
 }
 
-/** Throws for every error except that of a dead token. */
+/** Throws for every error except that of an unregistered token. */
 function assertUnregistered({ details }: ExpoPushErrorReceipt): void {
   if (details?.error !== 'DeviceNotRegistered') {
     throw new DeliveryError(details?.error ?? 'ExpoError');
