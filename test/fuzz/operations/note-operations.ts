@@ -3,7 +3,8 @@ import { createNote } from '@planner/core/notes/create-note';
 import { saveNoteBody, saveNoteTitle } from '@planner/core/notes/edit-note';
 import { createLineTask } from '@planner/core/notes/line-tasks';
 import { deleteNote, restoreNote, setNoteArchived } from '@planner/core/notes/note-status';
-import { defineRowOperation, editText } from './operation-helpers.ts';
+import { defineRowOperation } from './define-row-operation.ts';
+import { editText } from './edit-text.ts';
 
 export const noteOperations = {
   createNote: (client, { model }) =>

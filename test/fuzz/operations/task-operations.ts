@@ -8,7 +8,8 @@ import { deleteTaskList } from '@planner/core/tasks/lists/edit-task-lists';
 import { setTaskRepeat, setTaskTime } from '@planner/core/tasks/series/edit-schedule';
 import { skipOccurrences } from '@planner/core/tasks/series/skip-occurrences';
 import { moveTasks, rescheduleTasks } from '@planner/core/tasks/update-tasks';
-import { defineRowOperation, editText } from './operation-helpers.ts';
+import { defineRowOperation } from './define-row-operation.ts';
+import { editText } from './edit-text.ts';
 
 export const taskOperations = {
   createTask: (client, { model }) => createTask(client, { title: model.createWord() }),

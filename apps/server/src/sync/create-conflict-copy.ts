@@ -1,3 +1,4 @@
+import { buildDefaultNoteFields } from '@planner/core/notes/create-note';
 import type { NoteFields } from '@planner/core/notes/note';
 import { getText } from '@planner/core/sync/entities';
 import type { Instant } from '@planner/core/time/time-zone';
@@ -8,20 +9,9 @@ import type { SyncRow } from './sync-tables.ts';
 /** Returns a new note that holds the text of `row`, a note or a task. */
 export function createConflictCopy(row: SyncRow, now: Instant): SyncRow {
   const fields: NoteFields = {
+    ...buildDefaultNoteFields(now),
     title: `${String(row.fields.title)} (conflict copy)`.trim(),
     bodyMarkdown: getText(row.entity, row.fields) ?? '',
-    tags: [],
-    kind: 'plain',
-    eventKey: null,
-    eventTitle: null,
-    eventStart: null,
-    logDate: null,
-    archived: false,
-    importKey: null,
-    createdAt: now,
-    editedAt: now,
-    deleted: false,
-    deletedAt: null,
   };
   return createSyncRow({ entity: 'notes', id: randomUUID(), fields, updatedAt: now });
 }

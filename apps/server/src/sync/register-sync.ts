@@ -1,8 +1,8 @@
 import websocket from '@fastify/websocket';
 import { pullEndpoint, pushEndpoint, SIGNALS_PATH } from '@planner/core/api/sync-endpoints';
-import { MINUTE_MS } from '@planner/core/time/durations';
 import type { FastifyInstance } from 'fastify';
 import { getSession } from '../auth/require-sessions.ts';
+import { limitRate } from '../http/limit-rate.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
 import { createPushLimiter } from './create-push-limiter.ts';
@@ -15,10 +15,6 @@ import { readPullPage } from './read-pull-page.ts';
 const MAX_PUSH_BYTES = 26 * 1024 * 1024;
 // Devices send no messages.
 const MAX_SOCKET_MESSAGE_BYTES = 128;
-
-function limitRate(requestsPerMinute: number) {
-  return { config: { rateLimit: { max: requestsPerMinute, timeWindow: MINUTE_MS } } };
-}
 
 export async function registerSync(app: FastifyInstance, context: ServerContext): Promise<void> {
   context.jobs.register(purgeTrashJob, ({ accountId }) => purgeTrash(context, accountId));
