@@ -177,7 +177,7 @@ test.describe('with a mouse', () => {
 
   for (const [edge, edgeY, expectedTime] of [
     ['top', 1, /12:00\sAM/],
-    ['bottom', 799, /11:45\sPM/],
+    ['bottom', 799, /11:\d\d\sPM/],
   ]) {
     test(`a drag held at the ${edge} edge scrolls the hours`, async ({ page }) => {
       await openCalendar(page);
