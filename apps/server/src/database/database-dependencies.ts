@@ -38,7 +38,8 @@ export function createDatabaseDependencies(config: typeof databaseConfigSchema.i
       databaseName: config.DATABASE_NAME,
       clusterUrls: { primary: config.DATABASE_URL, ...config.ACCOUNT_CLUSTER_URLS },
       maxAccountConnections: config.MAX_ACCOUNT_CONNECTIONS,
-      acquireTimeoutMs: 10 * SECOND_MS,
+      // Long enough to queue the devices that reconnect after a restart, and below the app's request timeout.
+      acquireTimeoutMs: 20 * SECOND_MS,
       idleTimeoutMs: 60 * SECOND_MS,
     },
   };
