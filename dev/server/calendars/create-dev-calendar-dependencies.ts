@@ -10,7 +10,7 @@ import { createFakeProvider, type FakeAccount, type FakeCalendar } from './creat
 import { createSampleCalendars } from './create-sample-calendars.ts';
 
 /** The fake iCloud accepts every other password. */
-export const REFUSED_PASSWORD = 'wrong';
+const REFUSED_PASSWORD = 'wrong';
 
 /** Reads the account's file, or creates it with sample events in this computer's time zone. */
 function loadAccount(

@@ -8,8 +8,8 @@ import {
   removeConnectionEndpoint,
   setCalendarVisibilityEndpoint,
 } from '@planner/core/api/calendar-endpoints';
-import { MINUTE_MS } from '@planner/core/time/durations';
-import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+import { limitRate } from '../http/limit-rate.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
 import { assertChangesAllowed } from '../subscriptions/assert-can-edit.ts';
@@ -29,23 +29,19 @@ import {
 import { loadMonth, refreshCalendars } from './refresh-calendars.ts';
 
 /** Routes that call a provider are limited for each account, since all accounts share the vendor quota. */
-function limitRequestsPerMinute(max: number): RouteShorthandOptions {
-  return { config: { rateLimit: { max, timeWindow: MINUTE_MS } } };
-}
-
 export function registerCalendars(app: FastifyInstance, context: ServerContext): void {
   registerEndpoint(
     app,
     connectOAuthCalendarEndpoint,
     ({ session, input }) => connectOAuthCalendar(context, session, input),
-    limitRequestsPerMinute(10),
+    limitRate(10),
   );
 
   registerEndpoint(
     app,
     connectICloudEndpoint,
     ({ session, input }) => connectICloud(context, session.accountId, input),
-    limitRequestsPerMinute(10),
+    limitRate(10),
   );
 
   registerEndpoint(app, removeConnectionEndpoint, async ({ session, input }) => {
@@ -65,14 +61,14 @@ export function registerCalendars(app: FastifyInstance, context: ServerContext):
       await refreshCalendars(context, session.accountId);
       return {};
     },
-    limitRequestsPerMinute(30),
+    limitRate(30),
   );
 
   registerEndpoint(
     app,
     loadMonthEndpoint,
     ({ session, input }) => loadMonth(context, session.accountId, input.month),
-    limitRequestsPerMinute(120),
+    limitRate(120),
   );
 
   registerEndpoint(app, pullCalendarsEndpoint, ({ session, input }) =>
@@ -87,7 +83,7 @@ export function registerCalendars(app: FastifyInstance, context: ServerContext):
       await assertChangesAllowed(context, session.accountId, [createdAt]);
       return { event: await applyEventChange(context, session.accountId, input) };
     },
-    limitRequestsPerMinute(120),
+    limitRate(120),
   );
 
   context.jobs.register(enqueueCalendarRefreshesJob, () => enqueueCalendarRefreshes(context));

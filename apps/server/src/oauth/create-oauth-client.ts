@@ -1,8 +1,7 @@
 import * as openid from 'openid-client';
+import { createOpenidConfiguration } from '../http/create-openid-configuration.ts';
 import type { OAuthClient, OAuthTokens } from './oauth-client.ts';
 import { ReauthRequiredError } from './reauth-required-error.ts';
-
-const REQUEST_TIMEOUT_SECONDS = 10;
 
 export interface OAuthClientOptions {
   metadata: openid.ServerMetadata;
@@ -35,15 +34,10 @@ function parseTokens(response: openid.TokenEndpointResponse): OAuthTokens {
 }
 
 export function createOAuthClient(options: OAuthClientOptions): OAuthClient {
-  const { metadata, clientId, clientSecret, scopes } = options;
+  const { metadata, clientSecret, scopes } = options;
 
   function createConfiguration(clientAuthentication?: openid.ClientAuth): openid.Configuration {
-    const configuration = new openid.Configuration(metadata, clientId, clientSecret, clientAuthentication);
-    configuration.timeout = REQUEST_TIMEOUT_SECONDS;
-    if (metadata.issuer.startsWith('http:')) {
-      openid.allowInsecureRequests(configuration);
-    }
-    return configuration;
+    return createOpenidConfiguration(options, clientSecret, clientAuthentication);
   }
 
   return {

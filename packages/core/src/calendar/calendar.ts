@@ -1,5 +1,7 @@
 import { type } from 'arktype';
 
+export const DEFAULT_CALENDAR_COLOR = '#3B6FD4';
+
 export const connectionSchema = type({
   id: 'string',
   provider: "'google' | 'icloud' | 'outlook'",

@@ -5,7 +5,7 @@ import { createTestServices } from '@planner/test/create-test-services';
 import { insertTestEvent } from '@planner/test/insert-test-event';
 import { selectPickerValue } from '@planner/test/native-dialogs';
 import { advanceTime, launchApp, renderApp } from '@planner/test/render-app';
-import { pressButton } from '@planner/test/screen-actions';
+import { pressButton, selectOption } from '@planner/test/screen-actions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { HOUR_HEIGHT } from './grid-metrics';
@@ -19,10 +19,6 @@ const DENTIST = {
 
 function renderCalendar(options = {}) {
   return renderApp({ url: '/calendar', seed: (context) => insertTestEvent(context, DENTIST), ...options });
-}
-
-async function selectView(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function performPan(testId, translation, finalStep = 'end') {
@@ -51,7 +47,7 @@ describe('an all-day event on 2027-03-10 in America/Los_Angeles', () => {
   });
 
   test('is on that day only in the day view', async () => {
-    await selectView('Day');
+    await selectOption('Day');
     const eventCounts = [];
 
     for (const dateLabel of [
@@ -75,7 +71,7 @@ describe('an all-day event on 2027-03-10 in America/Los_Angeles', () => {
   });
 
   test('is on that day only in the month view', async () => {
-    await selectView('Month');
+    await selectOption('Month');
 
     expect(await screen.findByLabelText(/Holiday/)).toHaveAccessibleName(
       'Wednesday, March 10, 1 item, Holiday',
@@ -172,7 +168,7 @@ test("a calendar's badge hides its events", async () => {
 
 test('the selected view is restored at the next launch', async () => {
   const { services, view } = await renderCalendar();
-  await selectView('Month');
+  await selectOption('Month');
   await advanceTime(0);
   await view.unmount();
 

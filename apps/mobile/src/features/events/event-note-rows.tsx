@@ -1,21 +1,17 @@
 import type { Occurrence } from '@planner/core/calendar/notes/event-notes';
 import { isLocalDate } from '@planner/core/time/local-date';
 import { toLocalDateTime } from '@planner/core/time/time-zone';
-import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
+import { openNote } from '../notes/note-navigation';
 import { useFormatters, useRegion } from '../time/time-hooks';
 import {
   useEnsureEventNoteMutation,
   useFindEventNoteQuery,
   useFindPreviousEventNoteQuery,
 } from './events-api';
-
-function openNote(id: string): void {
-  router.push({ pathname: '/note/[id]', params: { id } });
-}
 
 export function EventNoteRows({ event }: { event: Occurrence }) {
   const { formatRelativeDate } = useFormatters();

@@ -1,3 +1,4 @@
+import { DEFAULT_CALENDAR_COLOR } from '@planner/core/calendar/calendar';
 import { filterEventsInRange } from '@planner/core/calendar/date-range';
 import {
   DEVICE_KEY_PREFIX,
@@ -20,8 +21,6 @@ import {
 import { updateEventAsync } from 'expo-calendar/legacy';
 import type { Device } from '../device/device';
 import { toDeviceEvent, toNativeFields } from './native-event';
-
-const DEFAULT_CALENDAR_COLOR = '#3B6FD4';
 
 // Covers the difference between any two time zones.
 const SEARCH_MARGIN_MS = 2 * DAY_MS;

@@ -1,11 +1,10 @@
+import { DEFAULT_CALENDAR_COLOR } from '@planner/core/calendar/calendar';
 import { UNTITLED_EVENT_TITLE } from '@planner/core/calendar/calendar-event';
 import type { DateRange } from '@planner/core/calendar/date-range';
 import { findMeetingUrl } from '@planner/core/calendar/find-meeting-url';
 import { sanitizeText } from '@planner/core/text/sanitize-text';
 import { addDays } from '@planner/core/time/local-date';
 import type { ProviderEvent } from '../calendar-provider.ts';
-
-const DEFAULT_CALENDAR_COLOR = '#3B6FD4';
 
 type OptionalText = string | null | undefined;
 type EventText = Pick<ProviderEvent, 'title' | 'location' | 'description' | 'meetingUrl'>;
