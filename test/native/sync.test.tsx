@@ -53,7 +53,7 @@ async function waitUntil(isDone) {
 
 const waitForUpload = ({ context }) => waitUntil(async () => (await countUnsentChanges(context)) === 0);
 
-async function launchDevice({ token = user.token, seed = undefined } = {}) {
+async function launchDevice({ token = user.token, seedDatabase = undefined } = {}) {
   const network = { isOnline: true };
   const services = createTestServices({
     apiUrl: server.url,
@@ -63,7 +63,7 @@ async function launchDevice({ token = user.token, seed = undefined } = {}) {
   });
   return {
     network,
-    ...(await renderApp({ now: NOW, services, session: { accountId: user.accountId, token }, seed })),
+    ...(await renderApp({ now: NOW, services, session: { accountId: user.accountId, token }, seedDatabase })),
   };
 }
 
@@ -74,7 +74,7 @@ async function createOtherClient() {
 
 test('a note edit and a task made offline reach a second device after reconnecting', async () => {
   const phone = await launchDevice({
-    seed: (context) => createNote(context, { title: 'Trip', bodyMarkdown: 'Pack' }),
+    seedDatabase: (context) => createNote(context, { title: 'Trip', bodyMarkdown: 'Pack' }),
   });
   await waitForUpload(phone);
   phone.network.isOnline = false;
@@ -97,7 +97,9 @@ test('a note edit and a task made offline reach a second device after reconnecti
 });
 
 test("another device's task appears through the WebSocket", async () => {
-  await waitForUpload(await launchDevice({ seed: (context) => createTask(context, { title: 'First' }) }));
+  await waitForUpload(
+    await launchDevice({ seedDatabase: (context) => createTask(context, { title: 'First' }) }),
+  );
   const laptop = await createOtherClient();
 
   await createTask(laptop, { title: 'Pay rent', dueDate: '2027-03-08' });
@@ -110,7 +112,7 @@ test("another device's task appears through the WebSocket", async () => {
 test('five queued edits upload after a 401 and a new sign-in', async () => {
   const { services, context } = await launchDevice({
     token: 'revoked',
-    seed: (account) =>
+    seedDatabase: (account) =>
       Promise.all([1, 2, 3, 4, 5].map((index) => createTask(account, { title: `Task ${index}` }))),
   });
   services.authBrowser.openUrl.mockImplementation(async (url) => {

@@ -21,19 +21,19 @@ export async function launchApp(services, url = '/') {
 }
 
 /**
- * Launches the app signed in, at `url`, with fake timers set to `now`. `seed` receives the returned
- * `context`, a second connection to the account's database, before the launch.
+ * Launches the app signed in, at `url`, with fake timers set to `now`. `seedDatabase` receives the
+ * returned `context`, a second connection to the account's database, before the launch.
  */
 export async function renderApp({
   url = '/',
   now = '2027-03-08T10:30:00Z',
   services = createTestServices(),
   session = TEST_SESSION,
-  seed = undefined,
+  seedDatabase = undefined,
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   await saveSession(services, session);
   const context = await openAccount(services, session);
-  await seed?.(context);
+  await seedDatabase?.(context);
   return { context, services, view: await launchApp(services, url) };
 }

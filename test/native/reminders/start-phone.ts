@@ -41,7 +41,7 @@ export async function startPhone({
   settings = {},
   hasPush = false,
   session = undefined,
-  seed = undefined,
+  seedDatabase = undefined,
   ...serviceOverrides
 } = {}) {
   Constants.expoConfig.extra = hasPush ? { eas: { projectId: 'test' } } : {};
@@ -55,12 +55,12 @@ export async function startPhone({
     now,
     services,
     session,
-    async seed(account) {
+    async seedDatabase(account) {
       await updateSettings(account, { isMorningSummaryEnabled: false, ...settings });
       for (const task of tasks) {
         taskIds.push((await createTask(account, { title: 'Pay rent', dueDate: TODAY, ...task })).id);
       }
-      await seed?.(account);
+      await seedDatabase?.(account);
     },
   });
   return {

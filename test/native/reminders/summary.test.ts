@@ -30,7 +30,7 @@ async function startPhoneAtDawn(options = {}) {
 test('a device without push schedules the summary itself', async () => {
   await startPhoneAtDawn({
     tasks: [{}, {}, { dueDate: '2027-03-01' }, { dueDate: '2027-03-09' }],
-    seed: (context) =>
+    seedDatabase: (context) =>
       insertTestEvent(context, {
         title: 'Dentist',
         start: `${TODAY}T09:00:00.000Z`,
@@ -90,7 +90,7 @@ test('a recovered server is told that the device showed the summary', async () =
 test('a device calendar moves the summary from the server to the device', async () => {
   const { context, registerDevice } = await startPhoneAtDawn({
     hasPush: true,
-    seed: (account) => insertTestEvent(account, { allDay: true, start: TODAY, end: '2027-03-09' }),
+    seedDatabase: (account) => insertTestEvent(account, { allDay: true, start: TODAY, end: '2027-03-09' }),
   });
 
   await runAndSettle(() =>

@@ -12,7 +12,7 @@ import type { FastifyInstance } from 'fastify';
 import { limitRate } from '../http/limit-rate.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import type { ServerContext } from '../server-context.ts';
-import { assertChangesAllowed } from '../subscriptions/assert-can-edit.ts';
+import { assertChangesAllowed } from '../subscriptions/assert-changes-allowed.ts';
 import { applyEventChange } from './apply-event-change.ts';
 import {
   enqueueCalendarRefreshes,

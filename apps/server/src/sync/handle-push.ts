@@ -1,7 +1,7 @@
 import type { PushRequest, PushResult } from '@planner/core/api/sync-endpoints';
 import type { ActiveSession } from '../auth/sessions.ts';
 import type { ServerContext } from '../server-context.ts';
-import { assertChangesAllowed } from '../subscriptions/assert-can-edit.ts';
+import { assertChangesAllowed } from '../subscriptions/assert-changes-allowed.ts';
 import { announcePush } from './announce-push.ts';
 import { applyPush } from './apply-push.ts';
 import { runSyncTransaction } from './checkpoints.ts';

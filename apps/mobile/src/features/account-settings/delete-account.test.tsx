@@ -28,7 +28,7 @@ describe('the device that deletes the account', () => {
   async function openConfirmation(routes) {
     const { services } = await renderWithRoutes(routes, {
       url: '/settings/delete-account',
-      seed: createUnsentTask,
+      seedDatabase: createUnsentTask,
     });
     await pressButton('Delete my account');
     return services;
@@ -88,7 +88,7 @@ describe('another device', () => {
 
   test('exports that copy without a session', async () => {
     const { services } = await renderWithRoutes(DELETED_ACCOUNT_ROUTES, {
-      seed: (context) => createNote(context, { title: 'Trip plan' }),
+      seedDatabase: (context) => createNote(context, { title: 'Trip plan' }),
     });
 
     await pressButton('Export the old planner');
@@ -139,7 +139,7 @@ describe('another device', () => {
       { '/api/account/status': () => ({ exists: false }) },
       {
         url: '/settings',
-        seed: ({ services }) =>
+        seedDatabase: ({ services }) =>
           trackLocalCopy(services, { accountId: services.createId(), isDiscarded: false }),
       },
     );

@@ -109,7 +109,7 @@ test('hiding a calendar is sent to the server', async () => {
   const services = createTestServices({
     fetch: createStubFetch({ '/api/calendars/visibility': setVisibility }),
   });
-  await renderApp({ url, services, seed: (context) => insertTestEvent(context, DENTIST) });
+  await renderApp({ url, services, seedDatabase: (context) => insertTestEvent(context, DENTIST) });
 
   await fireEvent(await screen.findByLabelText('Work'), 'valueChange', false);
 

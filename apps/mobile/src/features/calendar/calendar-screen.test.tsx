@@ -18,7 +18,11 @@ const DENTIST = {
 };
 
 function renderCalendar(options = {}) {
-  return renderApp({ url: '/calendar', seed: (context) => insertTestEvent(context, DENTIST), ...options });
+  return renderApp({
+    url: '/calendar',
+    seedDatabase: (context) => insertTestEvent(context, DENTIST),
+    ...options,
+  });
 }
 
 async function performPan(testId, translation, finalStep = 'end') {
@@ -42,7 +46,7 @@ describe('an all-day event on 2027-03-10 in America/Los_Angeles', () => {
     await renderCalendar({
       services,
       now: '2027-03-09T20:00:00Z',
-      seed: (context) => insertTestEvent(context, event),
+      seedDatabase: (context) => insertTestEvent(context, event),
     });
   });
 
@@ -81,7 +85,7 @@ describe('an all-day event on 2027-03-10 in America/Los_Angeles', () => {
 
 test('an event that crosses midnight has two blocks', async () => {
   const event = { title: 'Night train', start: '2027-03-08T22:00:00.000Z', end: '2027-03-09T06:00:00.000Z' };
-  await renderCalendar({ seed: (context) => insertTestEvent(context, event) });
+  await renderCalendar({ seedDatabase: (context) => insertTestEvent(context, event) });
 
   expect(await screen.findAllByLabelText(/^Night train/)).toHaveLength(2);
 });
@@ -139,7 +143,7 @@ test('a cancelled drag changes nothing', async () => {
 
 test('a screen-reader action moves a task', async () => {
   const task = { title: 'Pay rent', dueDate: '2027-03-09', dueTime: '09:00' };
-  await renderCalendar({ seed: (context) => createTask(context, task) });
+  await renderCalendar({ seedDatabase: (context) => createTask(context, task) });
 
   await fireEvent(await screen.findByLabelText(/^Pay rent, Task/), 'accessibilityAction', {
     nativeEvent: { actionName: 'later' },

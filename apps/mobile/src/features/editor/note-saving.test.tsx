@@ -15,7 +15,7 @@ const EDITED_AT = '2027-03-01T08:00:00.000Z';
 
 async function openNote() {
   const app = await renderApp({
-    seed: (context) => createNote(context, { id, bodyMarkdown: 'Plan\n', editedAt: EDITED_AT }),
+    seedDatabase: (context) => createNote(context, { id, bodyMarkdown: 'Plan\n', editedAt: EDITED_AT }),
   });
   await act(async () => router.push(`/note/${id}`));
   return { ...app, editor: await connectEditor() };

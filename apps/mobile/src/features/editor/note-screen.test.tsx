@@ -12,7 +12,7 @@ const id = '0d3f6c1a-52b7-4e0c-8a19-7c4e2b9d5f60';
 async function openNote(fields = {}, query = '') {
   const { context } = await renderApp({
     url: `/note/${id}${query}`,
-    seed: (seedContext) =>
+    seedDatabase: (seedContext) =>
       createNote(seedContext, { id, title: 'Trip plan', bodyMarkdown: 'Lisbon', ...fields }),
   });
   return { context, editor: await connectEditor() };

@@ -21,16 +21,16 @@ const STAND_UP = {
 };
 
 /** `changesRoute` answers a pushed change. Without it the server is unreachable. */
-function renderEvent({ seed = undefined, changesRoute = undefined } = {}) {
+function renderEvent({ seedDatabase = undefined, changesRoute = undefined } = {}) {
   const routes = {
     '/api/calendars/changes': (input) => (input.kind ? changesRoute(input) : Promise.reject(new TypeError())),
   };
   return renderApp({
     url: '/event/standup',
     services: createTestServices({ fetch: createStubFetch(changesRoute ? routes : {}) }),
-    async seed(context) {
+    async seedDatabase(context) {
       await insertTestEvent(context, STAND_UP);
-      await seed?.(context);
+      await seedDatabase?.(context);
     },
   });
 }
@@ -64,7 +64,7 @@ describe('Event detail', () => {
 
   test('a read-only event has no Edit or Delete', async () => {
     await renderEvent({
-      seed: ({ database }) => database.updateTable('calendars').set({ writable: false }).execute(),
+      seedDatabase: ({ database }) => database.updateTable('calendars').set({ writable: false }).execute(),
     });
 
     await screen.findByText('Read-only');
@@ -84,7 +84,8 @@ describe('Event detail', () => {
   test("the previous occurrence's note is linked with its date", async () => {
     const start = '2027-03-02T09:00:00.000Z';
     await renderEvent({
-      seed: (context) => ensureEventNote(context, { ...STAND_UP, start, eventKey: `series/${start}` }),
+      seedDatabase: (context) =>
+        ensureEventNote(context, { ...STAND_UP, start, eventKey: `series/${start}` }),
     });
 
     expect(await screen.findByRole('button', { name: /Previous note.*Tue, Mar 2/ })).toBeOnTheScreen();

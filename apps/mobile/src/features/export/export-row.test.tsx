@@ -8,8 +8,8 @@ import { EXPIRED_TRIAL } from '@planner/test/test-subscriptions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
-async function exportFromSettings(seed) {
-  const { services } = await renderApp({ url: '/settings', seed });
+async function exportFromSettings(seedDatabase) {
+  const { services } = await renderApp({ url: '/settings', seedDatabase });
   const { savedArchives } = services.archiveSaver;
   await pressButton(/^Export \.zip/);
   await waitFor(() => expect(savedArchives).toHaveLength(1));

@@ -116,7 +116,7 @@ test('files past the size limit are refused with the limit named', async () => {
 test('a read-only account gets the paywall before it picks files', async () => {
   await renderApp({
     url: '/import?source=evernote',
-    seed: (context) => cacheSubscription(context, EXPIRED_TRIAL),
+    seedDatabase: (context) => cacheSubscription(context, EXPIRED_TRIAL),
   });
 
   await pressButton('Choose files');

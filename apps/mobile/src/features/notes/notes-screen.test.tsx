@@ -16,7 +16,7 @@ describe('the list', () => {
   beforeEach(() =>
     renderApp({
       url: '/notes',
-      async seed(context) {
+      async seedDatabase(context) {
         await createNote(context, {
           title: 'Note A',
           bodyMarkdown: 'Lisbon #travel',
@@ -103,7 +103,7 @@ describe('a new note', () => {
 });
 
 test('New note shows a read-only account the paywall', async () => {
-  await renderApp({ url: '/notes', seed: (context) => cacheSubscription(context, EXPIRED_TRIAL) });
+  await renderApp({ url: '/notes', seedDatabase: (context) => cacheSubscription(context, EXPIRED_TRIAL) });
   await advanceTime(1000);
 
   await pressButton('New note');

@@ -33,7 +33,7 @@ test('an existing account is sent from Onboarding to Today', async () => {
   expect(await findHeading('Today')).toBeOnTheScreen();
 });
 
-test('passing over all three steps opens Today', async () => {
+test('skipping all three steps opens Today', async () => {
   await renderOnboarding();
 
   await pressButton('Next');

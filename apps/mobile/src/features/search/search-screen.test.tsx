@@ -4,7 +4,7 @@ import { renderApp } from '@planner/test/render-app';
 import { pressButton, submitText, typeText } from '@planner/test/screen-actions';
 import { screen } from '@testing-library/react-native';
 
-const seed = (context) => createTask(context, { title: 'Pay the landlord', status: 'done' });
+const seedDatabase = (context) => createTask(context, { title: 'Pay the landlord', status: 'done' });
 
 test("acceptance check 6: search finds today's log, which has both time-stamped entries", async () => {
   await renderApp({ now: '2027-03-08T14:05:00Z' });
@@ -19,7 +19,7 @@ test("acceptance check 6: search finds today's log, which has both time-stamped 
 });
 
 test('the matching part of a word is highlighted', async () => {
-  await renderApp({ url: '/search', seed });
+  await renderApp({ url: '/search', seedDatabase });
 
   await typeText('Search everything', 'LAND');
 
@@ -27,7 +27,7 @@ test('the matching part of a word is highlighted', async () => {
 });
 
 test('a completed task opens from its result', async () => {
-  await renderApp({ url: '/search', seed });
+  await renderApp({ url: '/search', seedDatabase });
 
   await typeText('Search everything', 'landlord');
   await pressButton(/Completed task/);
@@ -36,7 +36,7 @@ test('a completed task opens from its result', async () => {
 });
 
 test('a query without matches says so', async () => {
-  await renderApp({ url: '/search', seed });
+  await renderApp({ url: '/search', seedDatabase });
 
   await typeText('Search everything', '"(');
 

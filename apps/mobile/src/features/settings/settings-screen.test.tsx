@@ -8,7 +8,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { searchTimeZones } from './search-time-zones';
 
 test('the subscription status opens the paywall', async () => {
-  await renderApp({ url: '/settings', seed: (context) => cacheSubscription(context, TRIAL) });
+  await renderApp({ url: '/settings', seedDatabase: (context) => cacheSubscription(context, TRIAL) });
 
   await pressButton(/5 days left in your trial/);
 
@@ -29,7 +29,7 @@ test('choosing a time zone fixes it', async () => {
 test('Set automatically returns to the device time zone', async () => {
   const { context } = await renderApp({
     url: '/settings/time-zone',
-    seed: (context) => updateSettings(context, { timeZone: 'Asia/Tokyo', isTimeZoneFixed: true }),
+    seedDatabase: (context) => updateSettings(context, { timeZone: 'Asia/Tokyo', isTimeZoneFixed: true }),
   });
 
   await fireEvent(await screen.findByLabelText('Set automatically'), 'valueChange', true);

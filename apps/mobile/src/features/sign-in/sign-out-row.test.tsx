@@ -9,7 +9,10 @@ const listDatabaseFiles = ({ databaseStorage }) =>
   readdirSync(databaseStorage.directory).filter((name) => name.endsWith('.db'));
 
 test('sign-out warns about unsent changes', async () => {
-  await renderApp({ url: '/settings', seed: (context) => createTask(context, { title: 'Pay rent' }) });
+  await renderApp({
+    url: '/settings',
+    seedDatabase: (context) => createTask(context, { title: 'Pay rent' }),
+  });
 
   await pressButton('Sign out');
 

@@ -15,13 +15,13 @@ async function seedExpiredAccount(context) {
 const findPaywall = () => screen.findByRole('heading', { name: 'Your trial has ended' });
 
 test('an expired account sees its data', async () => {
-  await renderApp({ seed: seedExpiredAccount });
+  await renderApp({ seedDatabase: seedExpiredAccount });
 
   expect(await screen.findByText('Pay rent')).toBeOnTheScreen();
 });
 
 test('an attempted edit opens the paywall instead of a toast', async () => {
-  await renderApp({ seed: seedExpiredAccount });
+  await renderApp({ seedDatabase: seedExpiredAccount });
 
   await fireEvent.press(await screen.findByRole('checkbox', { name: /Pay rent/ }));
 
@@ -30,7 +30,7 @@ test('an attempted edit opens the paywall instead of a toast', async () => {
 });
 
 test('typed text is still in its field after the paywall', async () => {
-  await renderApp({ seed: seedExpiredAccount });
+  await renderApp({ seedDatabase: seedExpiredAccount });
   await submitText('Log entry', 'called the landlord');
   await findPaywall();
 
@@ -40,7 +40,10 @@ test('typed text is still in its field after the paywall', async () => {
 });
 
 test('the read-only banner appears when the trial ends while the app is open', async () => {
-  await renderApp({ now: '2027-03-13T08:59:00Z', seed: (context) => cacheSubscription(context, TRIAL) });
+  await renderApp({
+    now: '2027-03-13T08:59:00Z',
+    seedDatabase: (context) => cacheSubscription(context, TRIAL),
+  });
   await screen.findByRole('heading', { name: 'Today' });
   expect(screen.queryByText(/read-only/)).toBeNull();
 

@@ -17,10 +17,10 @@ function createServer() {
   return { pushRoute, pullRoute, services: createTestServices({ fetch, reportError: jest.fn() }) };
 }
 
-const seed = (context) => createTask(context, { title: 'Pay rent' });
+const seedDatabase = (context) => createTask(context, { title: 'Pay rent' });
 
 test('a long time offline shows a quiet status and no banner', async () => {
-  await renderApp({ seed });
+  await renderApp({ seedDatabase });
 
   await advanceTime(30 * MINUTE_MS);
 
@@ -31,7 +31,7 @@ test('a long time offline shows a quiet status and no banner', async () => {
 test('repeated server errors show a banner, which a successful Retry removes', async () => {
   const { services, pushRoute } = createServer();
   pushRoute.mockReturnValue({ status: 503 });
-  await renderApp({ services, seed });
+  await renderApp({ services, seedDatabase });
   await advanceTime(10 * MINUTE_MS);
   expect(screen.getByText(/Can’t sync right now/)).toBeOnTheScreen();
 
@@ -47,7 +47,7 @@ test('a rejected change is named in the banner until Retry uploads it', async ()
     ...PUSH_RESULT,
     rejections: [{ opId: ops.at(-1).id, reason: 'invalid' }],
   }));
-  await renderApp({ services, seed });
+  await renderApp({ services, seedDatabase });
   expect(await screen.findByText(/Changes to “Pay rent” couldn’t sync/)).toBeOnTheScreen();
 
   await pressButton('Retry');

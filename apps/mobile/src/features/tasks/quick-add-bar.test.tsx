@@ -7,7 +7,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 async function renderQuickAdd({ listName = 'Home', url = '/tasks' } = {}) {
   const { context } = await renderApp({
     url,
-    seed: (account) => createTaskList(account, { name: listName }),
+    seedDatabase: (account) => createTaskList(account, { name: listName }),
   });
   return { listOpenTasks: () => listTasks(context, { type: 'all' }) };
 }

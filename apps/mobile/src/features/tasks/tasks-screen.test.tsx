@@ -12,12 +12,12 @@ import * as taskRowTextModule from './task-row-text';
 const PACK_TASK = { id: '0b9c6f0e-52c1-4f6b-8d0a-3f1e2a4b5c6d', title: 'Pack', dueDate: '2027-03-10' };
 
 async function renderTasks(tasks) {
-  async function seed(context) {
+  async function seedDatabase(context) {
     for (const task of tasks) {
       await createTask(context, task);
     }
   }
-  const app = await renderApp({ url: '/tasks', seed });
+  const app = await renderApp({ url: '/tasks', seedDatabase });
   await screen.findByRole('checkbox', { name: tasks[0].title });
   return { ...app, listOpenTasks: () => listTasks(app.context, { type: 'all' }) };
 }
@@ -175,13 +175,13 @@ describe('multi-select', () => {
 describe('with 5,000 open tasks', () => {
   beforeEach(async () => {
     const inputs = Array.from({ length: 5000 }, (_value, index) => ({ title: `Task ${index}` }));
-    const seed = (context) =>
+    const seedDatabase = (context) =>
       insertEntities(
         context,
         'tasks',
         inputs.map((input) => buildTask(context, input)),
       );
-    await renderApp({ url: '/tasks', seed });
+    await renderApp({ url: '/tasks', seedDatabase });
     await screen.findByText('5,000 open');
     await advanceTime(1000);
   });

@@ -34,7 +34,7 @@ test('a selected day that has become today rolls over at the next midnight', asy
 
 test('the previous day shows its own notes', async () => {
   const note = { title: 'Trip plan', editedAt: '2027-03-07T12:00:00.000Z' };
-  await renderApp({ seed: (context) => createNote(context, note) });
+  await renderApp({ seedDatabase: (context) => createNote(context, note) });
 
   await pressButton('Previous day');
 

@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 
 const now = '2027-03-08T10:30:00Z';
 
-async function seed(context) {
+async function seedDatabase(context) {
   await insertTestEvent(context, {
     title: 'Design review',
     start: '2027-03-08T10:00:00.000Z',
@@ -20,7 +20,7 @@ async function seed(context) {
 
 describe('acceptance check 2', () => {
   test('the current event is highlighted', async () => {
-    await renderApp({ now, seed });
+    await renderApp({ now, seedDatabase });
 
     const row = await screen.findByRole('button', { name: /Design review.*Now/ });
 
@@ -28,14 +28,14 @@ describe('acceptance check 2', () => {
   });
 
   test('the next event shows "in 60 min"', async () => {
-    await renderApp({ now, seed });
+    await renderApp({ now, seedDatabase });
 
     expect(await screen.findByRole('button', { name: /Dentist/ })).toHaveTextContent(/in 60 min/);
   });
 });
 
 test('the countdown decreases each minute', async () => {
-  await renderApp({ now, seed });
+  await renderApp({ now, seedDatabase });
 
   await advanceTime(60_000);
 
@@ -43,13 +43,13 @@ test('the countdown decreases each minute', async () => {
 });
 
 test('a countdown over 90 minutes is shown in hours and minutes', async () => {
-  await renderApp({ now: '2027-03-08T07:45:00Z', seed });
+  await renderApp({ now: '2027-03-08T07:45:00Z', seedDatabase });
 
   expect(await screen.findByText('in 2 h 15 min')).toBeOnTheScreen();
 });
 
 test('times follow a time zone that changed while the app was in the background', async () => {
-  const { services } = await renderApp({ now, seed });
+  const { services } = await renderApp({ now, seedDatabase });
 
   services.device.setRegion({ timeZone: 'America/New_York' });
   await act(async () => services.device.emitForeground());
@@ -61,7 +61,7 @@ test("times follow the device's 12-hour clock", async () => {
   const services = createTestServices();
   services.device.setRegion({ uses24HourClock: false });
 
-  await renderApp({ now, seed, services });
+  await renderApp({ now, seedDatabase, services });
 
   expect(await screen.findByText(/^11:30\sAM$/)).toBeOnTheScreen();
 });

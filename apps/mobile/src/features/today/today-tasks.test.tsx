@@ -9,7 +9,7 @@ const OVERDUE_TASKS = [
   { title: 'Send the invoice', dueDate: '2027-03-07', dueTime: '17:00' },
 ];
 
-async function seed(context) {
+async function seedDatabase(context) {
   for (const task of OVERDUE_TASKS) {
     await createTask(context, task);
   }
@@ -21,7 +21,7 @@ function listTasks({ database }) {
 
 describe('acceptance check 3', () => {
   test('"Move all to today" makes the three overdue tasks due today at their times', async () => {
-    const { context } = await renderApp({ seed });
+    const { context } = await renderApp({ seedDatabase });
 
     await pressButton('Move all to today');
 
@@ -33,7 +33,7 @@ describe('acceptance check 3', () => {
   });
 
   test('Undo restores the due dates', async () => {
-    const { context } = await renderApp({ seed });
+    const { context } = await renderApp({ seedDatabase });
     await pressButton('Move all to today');
 
     await pressButton('Undo');
@@ -46,7 +46,7 @@ test.each([
   [4900, 1],
   [5000, 0],
 ])('%i ms after the move there are %i Undo buttons', async (elapsedMs, buttonCount) => {
-  await renderApp({ seed });
+  await renderApp({ seedDatabase });
   await pressButton('Move all to today');
 
   await advanceTime(elapsedMs);
@@ -56,7 +56,8 @@ test.each([
 
 test('a task becomes overdue when its time passes', async () => {
   await renderApp({
-    seed: (context) => createTask(context, { title: 'Call', dueDate: '2027-03-08', dueTime: '10:30' }),
+    seedDatabase: (context) =>
+      createTask(context, { title: 'Call', dueDate: '2027-03-08', dueTime: '10:30' }),
   });
   await screen.findByText('Call');
   expect(screen.queryByRole('heading', { name: 'Overdue' })).toBeNull();
@@ -87,7 +88,9 @@ test('a task added on another day is due on that day', async () => {
 });
 
 test('the checkbox completes a task', async () => {
-  await renderApp({ seed: (context) => createTask(context, { title: 'Pack', dueDate: '2027-03-08' }) });
+  await renderApp({
+    seedDatabase: (context) => createTask(context, { title: 'Pack', dueDate: '2027-03-08' }),
+  });
 
   await fireEvent.press(await screen.findByRole('checkbox', { name: 'Pack' }));
 

@@ -14,7 +14,7 @@ test.each([
 ])('a restored %s leaves Trash and is searchable again', async (kind, createItem) => {
   const { context } = await renderApp({
     url: '/trash',
-    seed: (seedContext) => createItem(seedContext, fields),
+    seedDatabase: (seedContext) => createItem(seedContext, fields),
   });
 
   await pressButton('Restore Lease');
@@ -26,7 +26,7 @@ test.each([
 test('a note can be read before it is restored', async () => {
   await renderApp({
     url: '/trash',
-    seed: (context) => createNote(context, { ...fields, bodyMarkdown: 'Ends in May' }),
+    seedDatabase: (context) => createNote(context, { ...fields, bodyMarkdown: 'Ends in May' }),
   });
 
   await pressButton(/^Lease/);

@@ -15,8 +15,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 const id = '0b9c6f0e-52c1-4f6b-8d0a-3f1e2a4b5c6d';
 
 async function openTaskDetail(fields = {}) {
-  const seed = (context) => createTask(context, { id, title: 'Pack', dueDate: '2027-03-10', ...fields });
-  const app = await renderApp({ url: '/tasks', seed });
+  const seedDatabase = (context) =>
+    createTask(context, { id, title: 'Pack', dueDate: '2027-03-10', ...fields });
+  const app = await renderApp({ url: '/tasks', seedDatabase });
   await pressButton(/Pack/);
   await screen.findByLabelText('Title');
   return { ...app, readTask: () => getTaskDetail(app.context, id) };
@@ -70,12 +71,12 @@ describe('text', () => {
   });
 
   test('cannot be typed in a read-only account', async () => {
-    async function seed(context) {
+    async function seedDatabase(context) {
       await createTask(context, { id, title: 'Pack' });
       await cacheSubscription(context, EXPIRED_TRIAL);
     }
 
-    await renderApp({ url: `/task/${id}`, seed });
+    await renderApp({ url: `/task/${id}`, seedDatabase });
 
     expect(await screen.findByLabelText('Task notes')).toHaveProp('readOnly', true);
   });

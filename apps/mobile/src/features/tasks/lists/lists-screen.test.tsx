@@ -6,7 +6,7 @@ import { renderApp } from '@planner/test/render-app';
 import { pressButton, submitText } from '@planner/test/screen-actions';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-async function seed(context) {
+async function seedDatabase(context) {
   await createTask(context, { title: 'Pay rent', listName: 'Home' });
   await createTask(context, { title: 'Send the invoice', listName: 'Work' });
 }
@@ -21,7 +21,7 @@ test('a list created on the Tasks page becomes the selected one', async () => {
 });
 
 test('the editor changes the name and the color', async () => {
-  const { context } = await renderApp({ url: '/lists', seed });
+  const { context } = await renderApp({ url: '/lists', seedDatabase });
   await pressButton('Home');
 
   await fireEvent.press(screen.getByRole('radio', { name: 'Teal' }));
@@ -31,7 +31,7 @@ test('the editor changes the name and the color', async () => {
 });
 
 test('a name in use is refused inside the editor', async () => {
-  await renderApp({ url: '/lists', seed });
+  await renderApp({ url: '/lists', seedDatabase });
   await pressButton('Home');
 
   await submitText('List name', 'work');
@@ -41,7 +41,7 @@ test('a name in use is refused inside the editor', async () => {
 });
 
 test('the handle’s menu reorders the lists', async () => {
-  const { context } = await renderApp({ url: '/lists', seed });
+  const { context } = await renderApp({ url: '/lists', seedDatabase });
 
   await pressButton('Reorder Work');
   await pressButton('Move up');
@@ -50,7 +50,7 @@ test('the handle’s menu reorders the lists', async () => {
 });
 
 test('deleting a list moves its tasks to the Inbox', async () => {
-  const { context } = await renderApp({ url: '/lists', seed });
+  const { context } = await renderApp({ url: '/lists', seedDatabase });
   await pressButton('Home');
 
   await pressButton('Delete list');
