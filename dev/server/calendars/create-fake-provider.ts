@@ -44,7 +44,11 @@ function getObject({ objects }: FakeCalendar, externalId: string): string {
 
 function expandObjects(account: FakeAccount, calendarId: string, range: DateRange): ProviderEvent[] {
   return Object.entries(findCalendar(account, calendarId).objects).flatMap(([externalId, icsText]) =>
-    expandCalendarEvents(icsText, range, [account.email]).map((event) => ({ ...event, externalId, etag: null })),
+    expandCalendarEvents(icsText, range, [account.email]).map((event) => ({
+      ...event,
+      externalId,
+      etag: null,
+    })),
   );
 }
 
@@ -69,8 +73,7 @@ export function createFakeProvider(authenticate: () => Promise<FakeAccount>, clo
 
     listCalendars: async () => (await authenticate()).calendars.map(({ objects, ...calendar }) => calendar),
 
-    listEvents: async (calendarId, range) =>
-      expandObjects(await authenticate(), calendarId, range),
+    listEvents: async (calendarId, range) => expandObjects(await authenticate(), calendarId, range),
 
     async syncEvents(calendarId, range, previousToken) {
       const account = await authenticate();
