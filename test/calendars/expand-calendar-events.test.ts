@@ -69,6 +69,14 @@ test('an unquoted TZID can contain a colon', () => {
   expect(listStarts(icsText)).toEqual(['03-10T01:00']);
 });
 
+test.each([
+  'DTSTART;VALUE=DATETIME:20270310T010000Z',
+  'DTSTART;VALUE=DATETIME;TZID=Asia/Tokyo:20270310T100000',
+  'DTSTART;TZID="(UTC+09:00) Osaka, Sapporo, Tokyo";VALUE=DATETIME:20270310T100000',
+])('%s is read as a DATE-TIME', (line) => {
+  expect(listStarts(formatIcs([line]))).toEqual(['03-10T01:00']);
+});
+
 test('the UNTIL of an all-day series is read in the defined zone where it is midnight', () => {
   const icsText = formatIcs(['DTSTART;VALUE=DATE:20270301', 'RRULE:FREQ=DAILY;UNTIL=20270301T200000Z']);
 

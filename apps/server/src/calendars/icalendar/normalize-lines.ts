@@ -3,6 +3,9 @@ import ICAL from 'ical.js';
 // Matches the zone in `DTSTART;TZID=(UTC+01:00) Amsterdam:20270308T090000`, whose colon requires quotes.
 const UNQUOTED_TZID_PATTERN = /^([A-Z-]+;TZID=)([^";:]*:[^";:]*)(?=:\d{8})/;
 
+// Matches `DTSTART;VALUE=DATETIME`, a misspelling of DATE-TIME.
+const DATETIME_TYPE_PATTERN = /^((?:[^":]|"[^"]*")*;VALUE=)DATETIME(?=[;:])/i;
+
 /** Drops empty parts and a COUNT of 0 or -1, which some producers write for a rule without a count. */
 function normalizeRule(line: string): string {
   const parts = line.toUpperCase().replaceAll(' ', '').split(';');
@@ -12,7 +15,7 @@ function normalizeRule(line: string): string {
 function normalizeLine(line: string): string {
   return /^(RRULE|EXRULE):/i.test(line)
     ? normalizeRule(line)
-    : line.trimEnd().replace(UNQUOTED_TZID_PATTERN, '$1"$2"');
+    : line.trimEnd().replace(UNQUOTED_TZID_PATTERN, '$1"$2"').replace(DATETIME_TYPE_PATTERN, '$1DATE-TIME');
 }
 
 function isValidLine(line: string): boolean {
