@@ -174,6 +174,17 @@ test.each([
   expect(listStarts(icsText)).toEqual(expected);
 });
 
+test.each([
+  [':20270305T100000Z/PT3H', '2027-03-05T13:00:00.000Z'],
+  [':20270305T100000Z/20270305T101500Z', '2027-03-05T10:15:00.000Z'],
+  [';TZID=Asia/Tokyo:20270305T100000/20270305T120000', '2027-03-05T03:00:00.000Z'],
+  [':20270105T100000Z/PT2H,20270201T100000Z/P30D', '2027-03-03T10:00:00.000Z'],
+])('RDATE;VALUE=PERIOD%s ends at %s', (period, end) => {
+  const icsText = formatIcs(['DTSTART:20270101T090000Z', 'DURATION:PT1H', `RDATE;VALUE=PERIOD${period}`]);
+
+  expect(expandCalendarEvents(icsText, MARCH)).toMatchObject([{ end }]);
+});
+
 describe('an override', () => {
   const master = ['UID:1', 'DTSTART:20270301T090000Z', 'RRULE:FREQ=DAILY;COUNT=3'];
   const override = ['UID:1', 'RECURRENCE-ID:20270302T090000Z', 'DTSTART:20270302T110000Z'];

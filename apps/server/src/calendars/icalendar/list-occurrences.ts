@@ -4,7 +4,7 @@ import { DAY_MS } from '@planner/core/time/durations';
 import { readTimes, type IcsTime } from './ics-time.ts';
 import { listSeriesStarts, toSeriesWallClockMs } from './list-series-starts.ts';
 import { getParameter, getText, type IcsCalendar } from './parse-calendars.ts';
-import { getOccurrenceTime, readEvent, type IcsEvent } from './read-event.ts';
+import { getOccurrenceTime, readEvent, readPeriods, type IcsEvent } from './read-event.ts';
 
 // Two zones differ by at most 26 hours.
 const ZONE_MARGIN_MS = 2 * DAY_MS;
@@ -59,6 +59,9 @@ function expandSeries(
   const overridesByStart = new Map(
     overrides.map((event) => [toStartMs(event.recurrenceId ?? event.start), event]),
   );
+  const durationsByStart = new Map(
+    readPeriods(calendar, master).map(({ start, duration }) => [toStartMs(start), duration]),
+  );
   const rangeOverrides = [...overridesByStart]
     .filter(([, event]) => isRangeOverride(event))
     .map(([startMs, event]) => ({ startMs, event, shiftMs: event.start.wallClockMs - startMs }))
@@ -71,15 +74,17 @@ function expandSeries(
     endMs: Date.parse(range.endDate) + marginMs,
   });
 
-  return [...new Set([...generatedStarts, ...overridesByStart.keys()])]
+  // A period or override can overlap `range` although its start is outside the generated bounds.
+  return [...new Set([...generatedStarts, ...durationsByStart.keys(), ...overridesByStart.keys()])]
     .filter((originalStartMs) => !excludedStarts.has(originalStartMs))
     .map((originalStartMs) => {
       const override = overridesByStart.get(originalStartMs);
       const rangeOverride = rangeOverrides.findLast(({ startMs }) => startMs <= originalStartMs);
       const source = override ?? rangeOverride?.event ?? master;
       const startMs = override?.start.wallClockMs ?? originalStartMs + (rangeOverride?.shiftMs ?? 0);
+      const duration = override?.duration ?? durationsByStart.get(originalStartMs) ?? source.duration;
       return {
-        ...getOccurrenceTime(source, startMs),
+        ...getOccurrenceTime({ ...source, duration }, startMs),
         eventKey: getOccurrenceKey(master.uid, getOccurrenceTime(master, originalStartMs).start),
         seriesKey: master.uid,
         source,

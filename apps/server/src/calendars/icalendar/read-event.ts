@@ -6,10 +6,11 @@ import {
   formatLocalDate,
   getEpochMs,
   parseDuration,
+  parseTime,
   readTimes,
   type IcsTime,
 } from './ics-time.ts';
-import { getText, type IcsCalendar } from './parse-calendars.ts';
+import { getParameter, getText, type IcsCalendar } from './parse-calendars.ts';
 
 /** A VEVENT: a single event, the master of a series, or an override of one occurrence. */
 export interface IcsEvent {
@@ -22,17 +23,14 @@ export interface IcsEvent {
   duration: { dayCount: number; exactMs: number };
 }
 
-function readDuration(
-  component: ICAL.Component,
-  start: IcsTime,
-  end: IcsTime | undefined,
-): IcsEvent['duration'] {
-  if (end !== undefined) {
+/** `durationText` applies only when `end` is null. */
+function getDuration(start: IcsTime, end: IcsTime | null, durationText: string): IcsEvent['duration'] {
+  if (end !== null) {
     return start.isDate
       ? { dayCount: Math.ceil((end.wallClockMs - start.wallClockMs) / DAY_MS), exactMs: 0 }
       : { dayCount: 0, exactMs: Math.max(getEpochMs(end) - getEpochMs(start), 0) };
   }
-  const duration = parseDuration(String(component.getFirstProperty('duration')?.jCal[3]));
+  const duration = parseDuration(durationText);
   if (duration === null || duration.isNegative) {
     return { dayCount: 0, exactMs: 0 };
   }
@@ -51,14 +49,33 @@ export function readEvent(calendar: IcsCalendar, component: ICAL.Component, inde
   const isFlaggedAllDay =
     getText(component, 'x-microsoft-cdo-alldayevent') === 'TRUE' && writtenStart.wallClockMs % DAY_MS === 0;
   const start = { ...writtenStart, isDate: writtenStart.isDate || isFlaggedAllDay };
+  const [end = null] = readTimes(calendar, component, 'dtend');
   return {
     component,
     uid: getText(component, 'uid') || `event-${index}`,
     sequence: Number(getText(component, 'sequence')) || 0,
     start,
     recurrenceId,
-    duration: readDuration(component, start, readTimes(calendar, component, 'dtend')[0]),
+    duration: getDuration(start, end, String(component.getFirstProperty('duration')?.jCal[3])),
   };
+}
+
+/** Returns the RDATE values of type PERIOD, each of which has its own duration. */
+export function readPeriods(
+  calendar: IcsCalendar,
+  { component }: IcsEvent,
+): Pick<IcsEvent, 'start' | 'duration'>[] {
+  const properties = component.getAllProperties('rdate').filter(({ type }) => type === 'period');
+  return properties.flatMap((property) => {
+    const zone = calendar.getZone(getParameter(property, 'tzid'));
+    const periods = property.jCal.slice(3) as [string, string][];
+    return periods.flatMap(([startText, endOrDuration]) => {
+      const start = parseTime(startText, zone);
+      return start
+        ? { start, duration: getDuration(start, parseTime(endOrDuration, zone), endOrDuration) }
+        : [];
+    });
+  });
 }
 
 /** Returns the bounds of the occurrence of `event` that starts at `wallClockMs` in the event's zone. */
