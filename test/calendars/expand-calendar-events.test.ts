@@ -185,6 +185,21 @@ test.each([
   expect(expandCalendarEvents(icsText, MARCH)).toMatchObject([{ end }]);
 });
 
+test.each([
+  ['Asia/Tokyo', { start: '0001-01-01T00:00:00.000Z' }],
+  ['America/New_York', { end: '9999-12-31T23:59:59.000Z' }],
+])('an event from year 1 to year 9999 in %s is clamped to %j', (tzid, expected) => {
+  const icsText = formatIcs([`DTSTART;TZID=${tzid}:00010101T000000`, `DTEND;TZID=${tzid}:99991231T235959`]);
+
+  expect(expandCalendarEvents(icsText, MARCH)).toMatchObject([expected]);
+});
+
+test('an event that ends after year 9999 does not hide the others', () => {
+  const icsText = formatIcs(['DTSTART:99991231T235959', 'DURATION:P2D'], ['DTSTART:20270310T090000Z']);
+
+  expect(listStarts(icsText)).toEqual(['03-10T09:00']);
+});
+
 describe('an override', () => {
   const master = ['UID:1', 'DTSTART:20270301T090000Z', 'RRULE:FREQ=DAILY;COUNT=3'];
   const override = ['UID:1', 'RECURRENCE-ID:20270302T090000Z', 'DTSTART:20270302T110000Z'];

@@ -12,6 +12,10 @@ import {
 } from './ics-time.ts';
 import { getParameter, getText, type IcsCalendar } from './parse-calendars.ts';
 
+// Instants and dates are compared as strings, which requires four-digit years.
+const MIN_TIME_MS = Date.parse('0001-01-01T00:00:00Z');
+const MAX_TIME_MS = Date.parse('9999-12-31T23:59:59Z');
+
 /** A VEVENT: a single event, the master of a series, or an override of one occurrence. */
 export interface IcsEvent {
   component: ICAL.Component;
@@ -78,19 +82,24 @@ export function readPeriods(
   });
 }
 
+function clampTimeMs(timeMs: number): number {
+  return Math.min(Math.max(timeMs, MIN_TIME_MS), MAX_TIME_MS);
+}
+
 /** Returns the bounds of the occurrence of `event` that starts at `wallClockMs` in the event's zone. */
 export function getOccurrenceTime({ start, duration }: IcsEvent, wallClockMs: number): EventTime {
   if (start.isDate) {
     const dayCount = Math.max(duration.dayCount + Math.ceil(duration.exactMs / DAY_MS), 1);
     return {
       allDay: true,
-      start: formatLocalDate(wallClockMs),
-      end: formatLocalDate(wallClockMs + dayCount * DAY_MS),
+      start: formatLocalDate(clampTimeMs(wallClockMs)),
+      end: formatLocalDate(clampTimeMs(wallClockMs + dayCount * DAY_MS)),
     };
   }
+  const endMs = start.zone.toEpochMs(wallClockMs + duration.dayCount * DAY_MS) + duration.exactMs;
   return {
     allDay: false,
-    start: formatInstant(start.zone.toEpochMs(wallClockMs)),
-    end: formatInstant(start.zone.toEpochMs(wallClockMs + duration.dayCount * DAY_MS) + duration.exactMs),
+    start: formatInstant(clampTimeMs(start.zone.toEpochMs(wallClockMs))),
+    end: formatInstant(clampTimeMs(endMs)),
   };
 }

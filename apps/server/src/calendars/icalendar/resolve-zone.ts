@@ -12,6 +12,9 @@ export interface Zone {
 // Matches "(UTC-05:00) Eastern Time (US & Canada)" and "GMT+0100".
 const DISPLAY_NAME_PATTERN = /^\(?(?:UTC|GMT) ?(?:([+-])(\d{1,2})[:.]?(\d{2})?)?\)?\s*(.*)$/;
 
+const MIN_REFERENCE_MS = Date.parse('1000-01-01');
+const MAX_REFERENCE_MS = Date.parse('9999-01-01');
+
 function createFixedZone(offsetMs: number): Zone {
   return {
     toEpochMs: (wallClockMs) => wallClockMs - offsetMs,
@@ -21,20 +24,24 @@ function createFixedZone(offsetMs: number): Zone {
 
 export const UTC_ZONE = createFixedZone(0);
 
+/** Returns the whole minute whose offset applies to `timeMs`, within the years that the core converts. */
+function getReferenceDate(timeMs: number): Date {
+  const minuteMs = Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
+  return new Date(Math.min(Math.max(minuteMs, MIN_REFERENCE_MS), MAX_REFERENCE_MS));
+}
+
 export function createIanaZone(timeZone: string): Zone {
-  // The core's conversions have a precision of one minute.
-  const getSecondsMs = (timeMs: number) => new Date(timeMs).getUTCSeconds() * SECOND_MS;
   return {
     toEpochMs(wallClockMs) {
-      const text = new Date(wallClockMs).toISOString();
-      return (
-        toInstant({ date: text.slice(0, 10), time: text.slice(11, 16) }, timeZone).getTime() +
-        getSecondsMs(wallClockMs)
-      );
+      const reference = getReferenceDate(wallClockMs);
+      const text = reference.toISOString();
+      const instant = toInstant({ date: text.slice(0, 10), time: text.slice(11, 16) }, timeZone);
+      return wallClockMs + instant.getTime() - reference.getTime();
     },
     toWallClockMs(epochMs) {
-      const { date, time } = toLocalDateTime(new Date(epochMs), timeZone);
-      return Date.parse(`${date}T${time}Z`) + getSecondsMs(epochMs);
+      const reference = getReferenceDate(epochMs);
+      const { date, time } = toLocalDateTime(reference, timeZone);
+      return epochMs + Date.parse(`${date}T${time}Z`) - reference.getTime();
     },
   };
 }
