@@ -233,6 +233,32 @@ describe('an override', () => {
   });
 });
 
+describe('an override without a UID', () => {
+  const daily = ['DTSTART:20270301T090000Z', 'RRULE:FREQ=DAILY;COUNT=2'];
+  const weekly = ['DTSTART:20270301T090000Z', 'RRULE:FREQ=WEEKLY'];
+  const override = ['RECURRENCE-ID:20270302T090000Z', 'DTSTART:20270302T110000Z'];
+
+  test.each([
+    ['replaces the occurrence that has its title', daily, 'Gym', ['Class', 'Gym']],
+    ['replaces the only occurrence at its RECURRENCE-ID', weekly, 'Swim', ['Swim']],
+    ['replaces neither of two occurrences that have other titles', daily, 'Swim', ['Gym', 'Class', 'Swim']],
+  ])('%s', (_name, classSeries, title, expected) => {
+    const icsText = formatIcs(
+      ['SUMMARY:Gym', ...daily],
+      ['SUMMARY:Class', ...classSeries],
+      [`SUMMARY:${title}`, ...override],
+    );
+
+    const events = expandCalendarEvents(icsText, {
+      ...MARCH,
+      startDate: '2027-03-02',
+      endDate: '2027-03-03',
+    });
+
+    expect(events.map((event) => event.title)).toEqual(expected);
+  });
+});
+
 test.each([
   ['a byte order mark', (text) => `\uFEFF${text}`],
   ['LF line ends', (text) => text.replaceAll('\r\n', '\n')],

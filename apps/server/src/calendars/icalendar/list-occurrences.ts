@@ -2,9 +2,10 @@ import { getOccurrenceKey, type EventTime } from '@planner/core/calendar/calenda
 import type { DateRange } from '@planner/core/calendar/date-range';
 import { DAY_MS } from '@planner/core/time/durations';
 import { readTimes, type IcsTime } from './ics-time.ts';
+import { linkOverrides } from './link-overrides.ts';
 import { listSeriesStarts, toSeriesWallClockMs } from './list-series-starts.ts';
 import { getParameter, getText, type IcsCalendar } from './parse-calendars.ts';
-import { getOccurrenceTime, readEvent, readPeriods, type IcsEvent } from './read-event.ts';
+import { getOccurrenceTime, isRecurring, readEvent, readPeriods, type IcsEvent } from './read-event.ts';
 
 // Two zones differ by at most 26 hours.
 const ZONE_MARGIN_MS = 2 * DAY_MS;
@@ -22,10 +23,6 @@ export interface Occurrence extends EventTime {
 
 function isCancelled({ component }: IcsEvent): boolean {
   return getText(component, 'status')?.toUpperCase() === 'CANCELLED';
-}
-
-function isRecurring({ component }: IcsEvent): boolean {
-  return component.hasProperty('rrule') || component.hasProperty('rdate');
 }
 
 export function isRangeOverride({ component }: IcsEvent): boolean {
@@ -116,7 +113,7 @@ export function listOccurrences(calendar: IcsCalendar, range: DateRange): Occurr
   const events = calendar.component
     .getAllSubcomponents('vevent')
     .flatMap((component, index) => readEvent(calendar, component, index) ?? []);
-  return [...Map.groupBy(events, (event) => event.uid).values()]
+  return [...Map.groupBy(linkOverrides(calendar, events), (event) => event.uid).values()]
     .flatMap((group) => expandEventGroup(calendar, group, range))
     .filter((occurrence) => !isCancelled(occurrence.source));
 }

@@ -64,6 +64,10 @@ export function readEvent(calendar: IcsCalendar, component: ICAL.Component, inde
   };
 }
 
+export function isRecurring({ component }: IcsEvent): boolean {
+  return component.hasProperty('rrule') || component.hasProperty('rdate');
+}
+
 /** Returns the RDATE values of type PERIOD, each of which has its own duration. */
 export function readPeriods(
   calendar: IcsCalendar,
