@@ -175,9 +175,22 @@ test.describe('with a mouse', () => {
     await expect(block).toHaveAccessibleName(/March 8, 2037, 10:00\sAM/);
   });
 
+  test('a fast drag moves an event as far as the pointer', async ({ page }) => {
+    await openCalendar(page);
+    const block = await createEvent(page);
+    const { x, y } = await getCenter(block);
+
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y + 256, { steps: 4 });
+    await page.mouse.up();
+
+    await expect(block).toHaveAccessibleName(/March 8, 2037, 12:00\sPM/);
+  });
+
   for (const [edge, edgeY, expectedTime] of [
     ['top', 1, /12:00\sAM/],
-    ['bottom', 799, /11:\d\d\sPM/],
+    ['bottom', 799, /11:45\sPM/],
   ]) {
     test(`a drag held at the ${edge} edge scrolls the hours`, async ({ page }) => {
       await openCalendar(page);

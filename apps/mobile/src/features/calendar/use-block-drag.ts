@@ -50,6 +50,9 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, viewport, on
   const laterStepCount = Math.floor((MINUTES_PER_DAY - 1 - block.startMinute) / SNAP_MINUTES);
   const blockTop = GRID_PADDING + block.startMinute * MINUTE_HEIGHT;
   const dragState = useSharedValue(INITIAL_DRAG_STATE);
+  const pressPosition = useSharedValue({ x: 0, y: 0 });
+  // A pan's translation restarts at activation, so it omits the pointer movement that activated it.
+  const activationDistance = useSharedValue({ x: 0, y: 0 });
   const offset = useSharedValue(ZERO_OFFSET);
   const [dragOffset, setDragOffset] = useState<GridOffset | null>(null);
   useTouchScrollLock(dragOffset !== null);
@@ -97,13 +100,23 @@ export function useBlockDrag({ block, dayIndex, dayCount, dayWidth, viewport, on
     minDistance: activation.minDistance,
     // @ts-expect-error Typed only on GestureDetector, which loses it when this configuration changes.
     touchAction: 'pan-y',
-    onActivate: ({ y }) => {
+    onBegin: ({ x, y }) => {
+      pressPosition.set({ x, y });
+    },
+    onActivate: ({ x, y }) => {
+      const press = pressPosition.get();
+      // A long press activates in place, and a finger's drift during it is not a move.
+      activationDistance.set(
+        activation.longPressMs > 0 ? { x: 0, y: 0 } : { x: x - press.x, y: y - press.y },
+      );
       const startScrollOffset = scrollOffset.get();
-      dragState.set({ ...INITIAL_DRAG_STATE, startScrollOffset, startY: blockTop + y - startScrollOffset });
+      const startY = blockTop + y - activationDistance.get().y - startScrollOffset;
+      dragState.set({ ...INITIAL_DRAG_STATE, startScrollOffset, startY });
       scheduleOnRN(showOffset, ZERO_OFFSET);
     },
     onUpdate: ({ translationX, translationY }) => {
-      updateDrag({ translationX, translationY });
+      const { x, y } = activationDistance.get();
+      updateDrag({ translationX: translationX + x, translationY: translationY + y });
     },
     onDeactivate: ({ canceled }) => {
       scheduleOnRN(dropBlock, canceled ? ZERO_OFFSET : offset.get());
