@@ -188,6 +188,19 @@ test.describe('with a mouse', () => {
     await expect(block).toHaveAccessibleName(/March 8, 2037, 12:00\sPM/);
   });
 
+  test('the hours keep their scroll offset when the sidebar disappears and reappears', async ({ page }) => {
+    await openCalendar(page);
+    const slot = getButton(page, /^Add event, \w+, March 8, 10:00\sPM/);
+    await slot.scrollIntoViewIfNeeded();
+    await page.setViewportSize({ width: 700, height: 800 });
+    await expect.poll(async () => (await slot.boundingBox()).x).toBeLessThan(100);
+
+    await page.setViewportSize({ width: 1200, height: 800 });
+
+    await expect.poll(async () => (await slot.boundingBox()).x).toBeGreaterThan(200);
+    await expect(slot).toBeInViewport();
+  });
+
   for (const [edge, edgeY, expectedTime] of [
     ['top', 1, /12:00\sAM/],
     ['bottom', 799, /11:45\sPM/],

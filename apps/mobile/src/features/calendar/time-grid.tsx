@@ -51,18 +51,21 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
   const today = useToday();
   const pager = usePager(pageIndex, showPage);
   const viewport = useGridViewport();
-  const { scrollViewRef, height } = viewport;
+  const { scrollViewRef, scrollOffset, height } = viewport;
   const hasScrolledRef = useRef(false);
 
-  function scrollToInitialTime(): void {
-    if (hasScrolledRef.current) {
-      return;
-    }
-    hasScrolledRef.current = true;
+  function getInitialScrollOffset(): number {
     const minute = listDates(getPageRange(pageIndex)).includes(today)
       ? getMinuteOfDay(toLocalDateTime(clock.getNow(), timeZone).time) - VISIBLE_PAST_MINUTES
       : DEFAULT_SCROLL_MINUTE;
-    scrollViewRef.current?.scrollTo({ y: Math.max(minute, 0) * MINUTE_HEIGHT, animated: false });
+    return Math.max(minute, 0) * MINUTE_HEIGHT;
+  }
+
+  // A browser resets the offset of a reinserted element, and the tabs reinsert a screen to show the sidebar.
+  function restoreScrollOffset(): void {
+    const y = hasScrolledRef.current ? scrollOffset.get() : getInitialScrollOffset();
+    hasScrolledRef.current = true;
+    scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 
   const formatDay = (date: LocalDate) => `${formatDate(date, 'shortWeekday')} ${Number(date.slice(8))}`;
@@ -105,7 +108,7 @@ export function TimeGrid({ navigation }: { navigation: CalendarNavigation }) {
           style={VERTICAL_SCROLL_STYLE}
           contentContainerStyle={styles.scrollContent}
           onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}
-          onContentSizeChange={scrollToInitialTime}
+          onContentSizeChange={restoreScrollOffset}
         >
           <View style={[styles.row, styles.pages]}>
             <HourLines />
