@@ -9,6 +9,7 @@ import {
   WORKDAY_WORDS,
 } from './vocabulary.ts';
 
+const SEPARATOR_PATTERN = /[/.\d-]/;
 const WEEKDAY_NAMES = [...WEEKDAYS_BY_NAME.keys()];
 
 const WORDS_BY_CLASS = {
@@ -54,7 +55,7 @@ export function classifyWord(text: string): string {
   if (initial === '@' || initial === '!') {
     return 'TAG';
   }
-  // A compound such as "mon/wed" or "twenty-one" has the class of its first part.
-  const separatorOffset = text.includes('/') ? text.indexOf('/') : text.indexOf('-');
-  return CLASSES_BY_WORD.get(separatorOffset > 0 ? text.slice(0, separatorOffset) : text) ?? text;
+  // A compound such as "mon/wed", "twenty-one" or "jan15" has the class of its first part.
+  const separatorOffset = text.search(SEPARATOR_PATTERN);
+  return separatorOffset > 0 ? (CLASSES_BY_WORD.get(text.slice(0, separatorOffset)) ?? text) : text;
 }

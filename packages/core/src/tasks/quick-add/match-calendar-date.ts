@@ -10,6 +10,8 @@ import { MONTHS_BY_NAME } from './vocabulary.ts';
 type MonthAndDay = Omit<DateParts, 'year'>;
 
 const LEAP_YEAR = 2000;
+const COMPACT_DATE_PATTERN =
+  /^(?:([a-z]{3,})[.-]?)?(\d\d?)(?:st|nd|rd|th)?(?:-?([a-z]{3,}))?(?:-?(20\d\d))?$/;
 
 /** Returns true when `month` has `day` in `year`, or without `year` in any year. */
 export function isDayOfMonth(day: number, month: number, year = LEAP_YEAR): boolean {
@@ -84,6 +86,18 @@ export function matchNamedDate(context: MatchContext, index: number): Match<Loca
   const hasYear = /^20\d\d$/.test(yearText);
   const date = resolveDate(monthAndDay.value, hasYear ? Number(yearText) : null, context);
   return date ? { value: date, endIndex: hasYear ? yearIndex + 1 : monthAndDay.endIndex } : null;
+}
+
+/** Matches a date with a month name in one word: "jan15", "15jan", "jan.15th" or "15-jan-2028". */
+export function matchCompactDate(context: MatchContext, index: number): Match<LocalDate> | null {
+  const groups = COMPACT_DATE_PATTERN.exec(getText(context, index));
+  if (groups === null) {
+    return null;
+  }
+  const { 1: leadingName = '', 2: day, 3: trailingName = '', 4: year } = groups;
+  const month = leadingName && trailingName ? undefined : MONTHS_BY_NAME.get(leadingName || trailingName);
+  const date = month && resolveDate({ month, day: Number(day) }, year ? Number(year) : null, context);
+  return date ? { value: date, endIndex: index + 1 } : null;
 }
 
 function isMonthFirst(locale: string): boolean {

@@ -1,7 +1,12 @@
 import { getWeekdayIndex, type LocalDate } from '../../time/local-date.ts';
 import { WEEKDAYS } from '../recurrence/repeat-rule.ts';
 import { indexByHead } from './index-by-head.ts';
-import { matchNamedDate, matchNumericDate, matchOrdinalDate } from './match-calendar-date.ts';
+import {
+  matchCompactDate,
+  matchNamedDate,
+  matchNumericDate,
+  matchOrdinalDate,
+} from './match-calendar-date.ts';
 import { getHead, getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import {
   matchDateOffset,
@@ -24,6 +29,7 @@ function matchDateWithWeekday(context: MatchContext, index: number): Match<Local
   const date = matchNumericDate(context, dateIndex) ?? matchOrdinalDate(context, dateIndex);
   return (
     matchNamedDate(context, dateIndex) ??
+    matchCompactDate(context, dateIndex) ??
     (date && WEEKDAYS[getWeekdayIndex(date.value)] === weekday ? date : null)
   );
 }
@@ -35,6 +41,7 @@ const DATE_RULES = [
   { heads: 'WEEKDAY this next', notation: 'weekday', match: matchWeekdayDate },
   { heads: 'MONTH CARDINAL ORDINAL TENS', notation: 'monthName', match: matchNamedDate },
   { heads: 'NUMERIC', notation: 'numeric', match: matchNumericDate },
+  { heads: 'MONTH NUMERIC', notation: 'compact', match: matchCompactDate },
   { heads: 'in within a CARDINAL TENS', notation: 'phrase', match: matchDateOffset },
   { heads: 'a', notation: 'phrase', match: matchWeekAfter },
   { heads: 'this next', notation: 'phrase', match: matchPeriodStart },

@@ -16,6 +16,9 @@ import { createWordSet, DAY_PARTS, TODAY_WORDS, TOMORROW_WORDS, WEEKDAYS_BY_NAME
 const VERBS_WITH_BY = createWordSet('come drop pop stop swing');
 const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun');
 const AMBIGUOUS_MONTHS = createWordSet('jan mar march april may june august');
+const IDENTIFIER_LABELS = createWordSet(
+  'branch called code coupon file folder named password promo tag username version voucher',
+);
 const FRACTIONS = createWordSet('1/2 1/3 2/3 1/4 3/4 1/8 3/8 5/8 7/8 24/7');
 const IDIOM_PREFIXES = new Map([
   ['monday', createWordSet('blue cyber easter manic')],
@@ -28,14 +31,17 @@ const IDIOM_PREFIXES = new Map([
 ]);
 const SUNDAY_IDIOM_SUFFIXES = createWordSet('best paper roast school');
 
+function isAcronym(context: MatchContext, index: number): boolean {
+  return /^[A-Z\d]+$/.test(getOriginalText(context, index)) && /[a-z]/.test(context.input);
+}
+
 /** Tells "tennis sat with Omar" from "buy sun cream" and "take the SAT". */
 function isWeekdayAbbreviation(context: MatchContext, index: number): boolean {
-  const isAcronym = /^[A-Z]+$/.test(getOriginalText(context, index)) && /[a-z]/.test(context.input);
   const endsDate =
     index === 0
       ? isPhraseBoundary(context, index + 1)
       : isTokenBoundary(context, index + 1) || ['with', 'about'].includes(getText(context, index + 1));
-  return endsDate && !isAcronym;
+  return endsDate && !isAcronym(context, index);
 }
 
 /** `isIntroduced` is true when a preposition or a time of day precedes the date at `index`. */
@@ -65,6 +71,11 @@ function isDueDate(
         AMBIGUOUS_MONTHS.has(text) ||
         AMBIGUOUS_MONTHS.has(getText(context, endIndex - 1));
       return !isAmbiguous || isIntroduced || endsPhrase || index === 0;
+    }
+    case 'compact': {
+      // "use JAN20", "merge branch dec10".
+      const isIdentifier = isAcronym(context, index) || IDENTIFIER_LABELS.has(getText(context, index - 1));
+      return endsPhrase && (isIntroduced || !isIdentifier);
     }
     case 'weekday':
       if (AMBIGUOUS_WEEKDAYS.has(text) && endIndex === index + 1) {
