@@ -1,5 +1,5 @@
 import { indexByHead, matchByHead } from './index-by-head.ts';
-import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
+import { getOriginalText, getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchCardinal } from './match-number.ts';
 import { CARDINALS_BY_NAME, createWordSet } from './vocabulary.ts';
 
@@ -8,8 +8,11 @@ export interface ClockTime {
   minute: number;
   /** True when `hour` is 1–12 and the text does not say which half of the day it is in. */
   needsMeridiem: boolean;
-  /** 'time' can only be a time ("5pm"); 'colon' may be a ratio or verse; 'number' may be any quantity. */
-  notation: 'time' | 'colon' | 'number';
+  /**
+   * 'time' can only be a time ("5pm"); 'colon' may be a ratio or verse; 'letter' may be a price or a seat
+   * ("5p", "9a"); 'number' may be any quantity.
+   */
+  notation: 'time' | 'colon' | 'letter' | 'number';
 }
 
 const HOURS_BY_NAME = new Map(Object.entries({ noon: 12, midday: 12, midnight: 0 }));
@@ -18,6 +21,8 @@ const AM_WORDS = createWordSet('am a.m');
 const PM_WORDS = createWordSet('pm p.m');
 const OCLOCK_WORDS = createWordSet("o'clock o’clock oclock");
 const DIGITS_PATTERN = /^@?(\d{1,2})(?:([:.h]?)([0-5]\d))?([ap]\.?m)?$/;
+const LETTER_TIME_PATTERN = /^@?([1-9]|1[0-2])(?::?([0-5]\d))?([ap])$/;
+const VIDEO_RESOLUTIONS = createWordSet('144p 240p 540p 720p');
 
 export function applyMeridiem(hour: number, isAfterNoon: boolean): number {
   return (hour % 12) + (isAfterNoon ? 12 : 0);
@@ -47,7 +52,7 @@ function matchNamedTime(context: MatchContext, index: number): Match<ClockTime> 
     : { value: { hour, minute: 0, needsMeridiem: false, notation: 'time' }, endIndex: nameIndex + 1 };
 }
 
-/** Matches "5", "5:45", "5.45pm", "545pm", "0545" or "17:45". */
+/** Matches "5", "5:45", "5.45pm", "545pm", "545 pm", "0545" or "17:45". */
 function matchDigits(context: MatchContext, index: number): Match<ClockTime> | null {
   const groups = DIGITS_PATTERN.exec(getText(context, index));
   if (groups === null) {
@@ -65,15 +70,31 @@ function matchDigits(context: MatchContext, index: number): Match<ClockTime> | n
       : null;
   }
   const isZeroPadded = hourText.startsWith('0');
+  const nextText = getText(context, endIndex);
+  const precedesMeridiem =
+    hour <= 12 && minute % 5 === 0 && (AM_WORDS.has(nextText) || PM_WORDS.has(nextText));
   if (
     hour > 23 ||
-    (separator === '' && !isZeroPadded) ||
+    (separator === '' && !isZeroPadded && !precedesMeridiem) ||
     (separator === undefined && (hour > 12 || hour === 0))
   ) {
     return null;
   }
   const notation = separator === ':' ? 'colon' : 'number';
   return { value: { hour, minute, needsMeridiem: hour <= 12 && !isZeroPadded, notation }, endIndex };
+}
+
+/** Matches "5p", "930a" or "5:30p". */
+function matchLetterTime(context: MatchContext, index: number): Match<ClockTime> | null {
+  const text = getText(context, index);
+  const groups = LETTER_TIME_PATTERN.exec(text);
+  // In uppercase, "4A" is a room or a current.
+  if (groups === null || text !== getOriginalText(context, index) || VIDEO_RESOLUTIONS.has(text)) {
+    return null;
+  }
+  const hour = applyMeridiem(Number(groups[1]), groups[3] === 'p');
+  const minute = Number(groups[2] ?? 0);
+  return { value: { hour, minute, needsMeridiem: false, notation: 'letter' }, endIndex: index + 1 };
 }
 
 /** Matches "five" or "five thirty". */
@@ -130,6 +151,7 @@ function matchHourFraction(context: MatchContext, index: number): Match<ClockTim
 const RULES_BY_HEAD = indexByHead([
   { heads: 'CARDINAL noon midday midnight', match: matchNamedTime },
   { heads: 'CARDINAL NUMERIC TAG', match: matchHourWithSuffix },
+  { heads: 'NUMERIC TAG', match: matchLetterTime },
   { heads: 'half quarter', match: matchHourFraction },
 ]);
 

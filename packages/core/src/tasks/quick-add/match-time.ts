@@ -16,6 +16,9 @@ const TIME_PREPOSITIONS = createWordSet('at @ by around before for');
 const RANGE_WORDS = createWordSet('to - – or');
 const DURATION_PREPOSITIONS = createWordSet('in under sub');
 const CITATION_VERBS = createWordSet('read study memorize memorise');
+const LETTER_NUMBER_LABELS = createWordSet(
+  'apartment apt charge cost costs flat gate is only owe pay room save seat size suite unit worth',
+);
 const MINUTE_UNITS = createWordSet('m min mins minute minutes');
 const HOUR_UNITS = createWordSet('h hr hrs hour hours');
 
@@ -31,6 +34,21 @@ function isBareColonTime(
     !isCitation &&
     !DURATION_PREPOSITIONS.has(getText(context, index - 1)) &&
     (index === 0 || isPhraseBoundary(context, endIndex))
+  );
+}
+
+/** Tells "call Sam 5p" from "flat 2a" and "bags cost 5p". Outside the US, a bare "5p" may be pence. */
+function isBareLetterTime(context: MatchContext, index: number, time: Match<ClockTime>): boolean {
+  const text = getText(context, index);
+  if (text.includes(':')) {
+    return time.value.minute % 5 === 0 && isBareColonTime(context, index, time);
+  }
+  return (
+    text.endsWith('p') &&
+    context.locale.includes('-US') &&
+    !TIME_PREPOSITIONS.has(getText(context, index - 1)) &&
+    !LETTER_NUMBER_LABELS.has(getText(context, index - 1)) &&
+    isTokenBoundary(context, time.endIndex)
   );
 }
 
@@ -70,6 +88,13 @@ export function matchTime(
     }
     case 'colon':
       return hasAt || followsDate || isBareColonTime(context, index, time) ? time : null;
+    case 'letter': {
+      const isIntroduced = hasAt || ((hasPreposition || followsDate) && preposition !== 'for');
+      const isTime = isIntroduced
+        ? !isQuantity(context, index) && isPhraseBoundary(context, time.endIndex)
+        : isBareLetterTime(context, index, time);
+      return isTime ? time : null;
+    }
     case 'number': {
       const isIntroduced = hasAt || preposition === 'by' || (followsDate && preposition !== 'for');
       return isIntroduced && !isQuantity(context, index) && isPhraseBoundary(context, time.endIndex)
