@@ -6,6 +6,7 @@ import {
   TODAY_WORDS,
   TOMORROW_WORDS,
   WEEKDAYS_BY_NAME,
+  WORDS_BY_SHORTHAND,
   WORKDAY_WORDS,
 } from './vocabulary.ts';
 
@@ -27,6 +28,7 @@ const WORDS_BY_CLASS = {
   ],
   RELATIVE_DAY: [...TODAY_WORDS, ...TOMORROW_WORDS],
   LEAD_IN: ['due', 'on', 'by', 'at', '@', 'around', 'before', 'for', 'the'],
+  SHORTHAND: [...WORDS_BY_SHORTHAND.keys()],
   DASH: ['-', '–', '—'],
 };
 

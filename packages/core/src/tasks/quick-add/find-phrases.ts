@@ -41,6 +41,7 @@ interface PhraseRule {
   match: (context: MatchContext, index: number, phrases: Phrases) => Match<unknown> | null;
 }
 
+const END_OF_DAY_WORDS = createWordSet('eod day');
 const TOPIC_WORDS = createWordSet('for before');
 
 /** Returns true when at most a comma or dash stands between `phrase` and `index`. */
@@ -79,7 +80,9 @@ function matchDatePhrase(
   // In "tomorrow buy tickets for friday", the second date is the topic.
   const isTopic =
     date && (TOPIC_WORDS.has(getText(context, index - 1)) || TOPIC_WORDS.has(getText(context, index)));
-  return isTopic ? null : matchDueDate(context, index, followsPhrase(context, index, time));
+  const match = isTopic ? null : matchDueDate(context, index, followsPhrase(context, index, time));
+  // In "friday by eod" and "friday by end of day", the day is Friday and not today.
+  return date && match && END_OF_DAY_WORDS.has(getText(context, match.endIndex - 1)) ? null : match;
 }
 
 function matchTimePhrase(

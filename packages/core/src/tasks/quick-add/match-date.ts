@@ -11,6 +11,7 @@ import { getHead, getText, skipWord, type Match, type MatchContext } from './mat
 import {
   matchDateOffset,
   matchDayInMonth,
+  matchDeadlineAcronym,
   matchPeriodEnd,
   matchPeriodStart,
   matchRelativeDay,
@@ -46,6 +47,7 @@ const DATE_RULES = [
   { heads: 'a', notation: 'phrase', match: matchWeekAfter },
   { heads: 'this next', notation: 'phrase', match: matchPeriodStart },
   { heads: 'end', notation: 'phrase', match: matchPeriodEnd },
+  { heads: 'eod eow eom', notation: 'deadline', match: matchDeadlineAcronym },
   { heads: 'ORDINAL TENS', notation: 'phrase', match: matchDayInMonth },
   { heads: 'ORDINAL TENS', notation: 'ordinal', match: matchOrdinalDate },
 ] as const;

@@ -59,6 +59,10 @@ function isDueDate(
   const endsName = endIndex - index > 2 && isCapitalized(context, endIndex - 1);
   switch (notation) {
     case 'relativeDay':
+      // "2day shipping" takes two days.
+      if (text === '2day') {
+        return endsPhrase && !continuesTitle(context, index);
+      }
       return !endsName && (index === 0 || !startsName) && (endsPhrase || !continuesName(context, index));
     case 'phrase':
       return (
@@ -77,6 +81,8 @@ function isDueDate(
       const isIdentifier = isAcronym(context, index) || IDENTIFIER_LABELS.has(getText(context, index - 1));
       return endsPhrase && (isIntroduced || !isIdentifier);
     }
+    case 'deadline':
+      return isIntroduced && endsPhrase && getText(context, index - 1) !== 'on';
     case 'weekday':
       if (AMBIGUOUS_WEEKDAYS.has(text) && endIndex === index + 1) {
         return isIntroduced ? endsPhrase : isWeekdayAbbreviation(context, index);

@@ -1,6 +1,6 @@
 import { getText, skipWord, type Match, type MatchContext } from './match-context.ts';
 import { matchCardinal, matchOrdinal } from './match-number.ts';
-import { matchPeriodUnit, type Period } from './match-period.ts';
+import { matchCompactPeriod, matchPeriodUnit, type Period } from './match-period.ts';
 import { continuesName, continuesTitle, isWordGroupBoundary } from './phrase-boundaries.ts';
 import { DAY_PARTS, EVERY_WORDS } from './vocabulary.ts';
 
@@ -50,5 +50,5 @@ export function matchFrequency(context: MatchContext, index: number): Match<Peri
   const { value: interval, endIndex } = matchOrdinal(context, every.endIndex) ?? every;
   return DAY_PARTS.has(getText(context, endIndex))
     ? { value: { frequency: 'DAILY', interval }, endIndex: endIndex + 1 }
-    : matchPeriodUnit(context, endIndex, interval);
+    : (matchPeriodUnit(context, endIndex, interval) ?? matchCompactPeriod(context, index + 1));
 }

@@ -144,6 +144,17 @@ export function matchPeriodEnd(context: MatchContext, startIndex: number): Match
   return date ? { value: date, endIndex: unitIndex + 1 } : null;
 }
 
+/** Matches "eod", "eow" or "eom": the end of the day, week or month. */
+export function matchDeadlineAcronym(context: MatchContext, index: number): Match<LocalDate> | null {
+  const today = getToday(context);
+  const date = new Map([
+    ['eod', today],
+    ['eow', getWeekdayOnOrAfter(today, 'FR')],
+    ['eom', addMonths(today, 0, 31)],
+  ]).get(getText(context, index));
+  return date ? { value: date, endIndex: index + 1 } : null;
+}
+
 /** Matches "the last friday of the month", "the 15th of next month" or "first monday in march". */
 export function matchDayInMonth(context: MatchContext, index: number): Match<LocalDate> | null {
   const days = matchMonthDays(context, index);

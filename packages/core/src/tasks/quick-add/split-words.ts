@@ -1,9 +1,9 @@
 import { classifyWord } from './classify-word.ts';
-import { createWordSet, MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './vocabulary.ts';
+import { createWordSet, MONTHS_BY_NAME, WEEKDAYS_BY_NAME, WORDS_BY_SHORTHAND } from './vocabulary.ts';
 
 /** A word or a run of punctuation. `start` and the exclusive `end` are UTF-16 offsets in the input. */
 export interface Word {
-  /** Lowercase, without the period of an abbreviation. */
+  /** Lowercase, without the period of an abbreviation, and with a shorthand such as "nxt" spelled out. */
   text: string;
   /** The classifyWord symbol of the first word from here that is not a lead-in: ORDINAL for "on the 5th". */
   head: string;
@@ -20,10 +20,11 @@ const PLAIN_WORD = /[^\s,;()]+(?:,\d{3}\b[^\s,;()]*)*/;
 const WORD_PATTERN = new RegExp(`${QUOTATION.source}|${URL.source}|${PLAIN_WORD.source}|\\S`, 'g');
 
 const PUNCTUATION = createWordSet(', ; ( ) . : ! ? …');
+const ABBREVIATIONS = createWordSet('tmr tmrw tmw tmro wk wks wknd');
 
 function isAbbreviation(text: string): boolean {
   const isName = MONTHS_BY_NAME.has(text) || WEEKDAYS_BY_NAME.has(text);
-  return (isName && text.length <= 4) || text.endsWith('.m');
+  return (isName && text.length <= 4) || ABBREVIATIONS.has(text) || text.endsWith('.m');
 }
 
 /** Gives each lead-in word the head of the word after it. */
@@ -38,6 +39,10 @@ function assignLeadInHeads(words: Word[]): void {
 
 function createWord(text: string, start: number, end: number): Word {
   const head = classifyWord(text);
+  const fullText = head === 'SHORTHAND' && WORDS_BY_SHORTHAND.get(text);
+  if (fullText) {
+    return createWord(fullText, start, end);
+  }
   return { text, head, start, end, isPunctuation: head === 'DASH' };
 }
 

@@ -67,8 +67,25 @@ export const ORDINALS_BY_NAME: ReadonlyMap<string, number> = new Map([
   ['thirtieth', 30],
 ]);
 
-export const TODAY_WORDS = createWordSet('today tonight tonite');
-export const TOMORROW_WORDS = createWordSet('tomorrow tmr tmrw tmw tomorow tommorow tommorrow');
+/** splitWords replaces each key with its value. */
+export const WORDS_BY_SHORTHAND: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    '2nite': 'tonight',
+    morn: 'morning',
+    mth: 'month',
+    nite: 'night',
+    nxt: 'next',
+    wk: 'week',
+    wkdays: 'weekdays',
+    wknd: 'weekend',
+    yr: 'year',
+  }),
+);
+
+export const TODAY_WORDS = createWordSet('today tonight tonite 2day');
+export const TOMORROW_WORDS = createWordSet(
+  'tomorrow tmr tmrw tmw tomorow tommorow tommorrow tmro tomoro tomoz 2moro 2morro 2morrow 2mrw',
+);
 export const DAY_PARTS = createWordSet('morning afternoon evening night');
 export const EVERY_WORDS = createWordSet('every each');
 export const WORKDAY_WORDS = createWordSet('weekday weekdays workday workdays weeknight weeknights');
