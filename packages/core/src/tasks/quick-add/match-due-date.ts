@@ -19,6 +19,7 @@ const AMBIGUOUS_MONTHS = createWordSet('jan mar march april may june august');
 const IDENTIFIER_LABELS = createWordSet(
   'branch called code coupon file folder named password promo tag username version voucher',
 );
+const DAY_PART_ACRONYMS = createWordSet('am pm eod');
 const FRACTIONS = createWordSet('1/2 1/3 2/3 1/4 3/4 1/8 3/8 5/8 7/8 24/7');
 const IDIOM_PREFIXES = new Map([
   ['monday', createWordSet('blue cyber easter manic')],
@@ -141,6 +142,12 @@ function isBoundToTitle(context: MatchContext, index: number, { notation }: Date
   );
 }
 
+/** An acronym counts only as the last word: in "friday PM sync" it is title text. */
+function isDayPart(context: MatchContext, index: number): boolean {
+  const text = getText(context, index);
+  return DAY_PARTS.has(text) || (DAY_PART_ACRONYMS.has(text) && index === context.words.length - 1);
+}
+
 /** Matches a date with its preposition and part of day, unless its neighbors show that it is title text. */
 export function matchDueDate(
   context: MatchContext,
@@ -158,8 +165,7 @@ export function matchDueDate(
   if (isBare && isBoundToTitle(context, index, date)) {
     return null;
   }
-  const hasDayPart = DAY_PARTS.has(getText(context, date.endIndex));
-  const match = hasDayPart ? { ...date, endIndex: date.endIndex + 1 } : date;
+  const match = isDayPart(context, date.endIndex) ? { ...date, endIndex: date.endIndex + 1 } : date;
   // "for" also precedes nouns: "slides for monday meeting", "study for SAT".
   const isIntroduced = followsTime || (!isBare && preposition !== 'for');
   return isDueDate(context, dateIndex, match, isIntroduced) ? match : null;
