@@ -16,6 +16,9 @@ export type ChangeListener = (tables: TableName[]) => void;
 const WRITTEN_TABLE_PATTERN =
   /(?:^|\) )\s*(?:insert (?:or \w+ )?into|replace into|update|delete from) "?(\w+)/i;
 
+// Random ids spread a bulk write over whole indexes, which outgrow SQLite's default cache of 2 MB.
+const PAGE_CACHE_KIB = 16 * 1024;
+
 function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Driver {
   const writtenTables = new Set<TableName>();
 
@@ -37,6 +40,7 @@ function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Drive
   return {
     async init() {
       await sqlite.execute('pragma foreign_keys = on', []);
+      await sqlite.execute(`pragma cache_size = -${PAGE_CACHE_KIB}`, []);
     },
     // Kysely serializes connection use for SQLite, so no query joins another caller's transaction.
     acquireConnection: () => Promise.resolve(connection),
