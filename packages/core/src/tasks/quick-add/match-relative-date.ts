@@ -147,12 +147,17 @@ export function matchPeriodEnd(context: MatchContext, startIndex: number): Match
 /** Matches "eod", "eow" or "eom": the end of the day, week or month. */
 export function matchDeadlineAcronym(context: MatchContext, index: number): Match<LocalDate> | null {
   const today = getToday(context);
-  const date = new Map([
-    ['eod', today],
-    ['eow', getWeekdayOnOrAfter(today, 'FR')],
-    ['eom', addMonths(today, 0, 31)],
-  ]).get(getText(context, index));
-  return date ? { value: date, endIndex: index + 1 } : null;
+  const endIndex = index + 1;
+  switch (getText(context, index)) {
+    case 'eod':
+      return { value: today, endIndex };
+    case 'eow':
+      return { value: getWeekdayOnOrAfter(today, 'FR'), endIndex };
+    case 'eom':
+      return { value: addMonths(today, 0, 31), endIndex };
+    default:
+      return null;
+  }
 }
 
 /** Matches "the last friday of the month", "the 15th of next month" or "first monday in march". */
