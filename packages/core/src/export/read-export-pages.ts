@@ -6,14 +6,17 @@ const PAGE_SIZE = 200;
 
 /** Returns the next notes outside Trash whose id sorts after `afterId`. */
 export function readNotePage({ database }: CoreContext, afterId: string): Promise<Note[]> {
-  return database
-    .selectFrom('notes')
-    .selectAll()
-    .where('id', '>', afterId)
-    .where('deleted', '!=', true)
-    .orderBy('id')
-    .limit(PAGE_SIZE)
-    .execute();
+  return (
+    database
+      .selectFrom('notes')
+      .selectAll()
+      .where('id', '>', afterId)
+      // With an equality, SQLite could use an index on `deleted` and sort every page.
+      .where('deleted', '!=', true)
+      .orderBy('id')
+      .limit(PAGE_SIZE)
+      .execute()
+  );
 }
 
 export function readExportedLists({ database }: CoreContext): Promise<ExportedList[]> {
