@@ -16,6 +16,8 @@ function copyWebFiles(projectDirectory) {
 module.exports = function createMetroConfig(projectDirectory) {
   copyWebFiles(projectDirectory);
   const config = getDefaultConfig(projectDirectory);
+  // Checkouts share Metro's cache, and the transform of a DOM component embeds its absolute path.
+  config.cacheVersion = __dirname;
   // With inlineRequires, a module is evaluated when one of its exports is first used, not at start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
