@@ -1,16 +1,23 @@
+import { createCachingConnection } from '@planner/core/database/create-caching-connection';
 import { DatabaseSync } from 'node:sqlite';
 
-/** Implements SqliteConnection on node:sqlite. */
+/** Implements SqliteConnection on node:sqlite, with the statement cache that phones use. */
 export function openNodeSqlite(path = ':memory:') {
   const database = new DatabaseSync(path);
-  database.exec('pragma journal_mode = wal');
-  return {
-    async execute(sql, parameters) {
-      // node:sqlite returns rows without a prototype.
-      return { rows: Array.from(database.prepare(sql).all(...parameters), (row) => ({ ...row })) };
+  // expo-sqlite is compiled with this temp_store.
+  database.exec('pragma journal_mode = wal; pragma temp_store = memory');
+  return createCachingConnection({
+    async prepare(sql) {
+      const statement = database.prepare(sql);
+      return {
+        // node:sqlite returns rows without a prototype.
+        execute: async (parameters) => ({
+          rows: Array.from(statement.all(...parameters), (row) => ({ ...row })),
+        }),
+        // node:sqlite finalizes a statement on garbage collection.
+        async finalize() {},
+      };
     },
-    async close() {
-      database.close();
-    },
-  };
+    close: async () => database.close(),
+  });
 }

@@ -4,8 +4,8 @@ import type { CoreContext } from '../core-context.ts';
 import { indexEntities } from '../search/index-entities.ts';
 import { listEntityColumns, type Entity, type EntityName } from '../sync/entities.ts';
 
-// Keeps each statement below SQLite's limit of 32,766 parameters.
-const ROWS_PER_STATEMENT = 1000;
+// Preparing a statement takes as long as running it, so a bulk write repeats a small one.
+const ROWS_PER_STATEMENT = 100;
 
 /** Returns the rows with the given ids, deleted ones included, in no particular order. */
 export async function readEntityRows<Name extends EntityName>(
@@ -13,6 +13,9 @@ export async function readEntityRows<Name extends EntityName>(
   entity: Name,
   ids: string[],
 ): Promise<Entity<Name>[]> {
+  if (ids.length === 0) {
+    return [];
+  }
   const query = sql<Entity<Name>>`
     select * from ${sql.table(entity)} where id in (select value from json_each(${JSON.stringify(ids)}))`;
   return (await query.execute(database)).rows;
@@ -26,10 +29,16 @@ function compileUpsert<Name extends EntityName>(entity: Name, rows: Entity<Name>
   const assignments = columnNames
     .filter((name) => name !== '"id"')
     .map((name) => `${name} = excluded.${name}`);
+  const parameters: unknown[] = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      parameters.push(row[column]);
+    }
+  }
   return CompiledQuery.raw(
     `insert into ${entity} (${columnNames.join()}) values ${rows.map(() => placeholders).join()}
      on conflict (id) do update set ${assignments.join()}`,
-    rows.flatMap((row) => columns.map((column) => row[column])),
+    parameters,
   );
 }
 
@@ -44,6 +53,6 @@ export async function storeEntityRows<Name extends EntityName>(
 ): Promise<void> {
   for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
     await transaction.database.executeQuery(compileUpsert(entity, batch));
-    await indexEntities(transaction, entity, batch);
   }
+  await indexEntities(transaction, entity, rows);
 }

@@ -1,7 +1,22 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  createCachingConnection,
+  type PreparedStatement,
+} from '@planner/core/database/create-caching-connection';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseStorage } from './database-storage';
 
 const BUSY_TIMEOUT_MS = 5000;
+
+async function prepareStatement(database: SQLiteDatabase, sql: string): Promise<PreparedStatement> {
+  const statement = await database.prepareAsync(sql);
+  return {
+    async execute(parameters) {
+      const cursor = await statement.executeAsync<Record<string, unknown>>(parameters);
+      return { rows: await cursor.getAllAsync() };
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
+}
 
 export function createDatabaseStorage(): DatabaseStorage {
   return {
@@ -13,10 +28,10 @@ export function createDatabaseStorage(): DatabaseStorage {
         finalizeUnusedStatementsBeforeClosing: false,
       });
       await database.execAsync(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}; pragma journal_mode = wal`);
-      return {
-        execute: async (sql, parameters) => ({ rows: await database.getAllAsync(sql, parameters) }),
+      return createCachingConnection({
+        prepare: (sql) => prepareStatement(database, sql),
         close: () => database.closeAsync(),
-      };
+      });
     },
     async deleteDatabase(fileName) {
       // deleteDatabaseAsync throws for a missing file, which opening creates.
