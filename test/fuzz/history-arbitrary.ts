@@ -32,6 +32,12 @@ const editStep = fc.record({
 
 const plainSyncStep = fc.record({ type: fc.constant('sync'), clientIndex });
 
+const receiveCommitsStep = fc.record({
+  type: fc.constant('receiveCommits'),
+  clientIndex,
+  commitCount: fc.integer({ min: 1, max: 4 }),
+});
+
 /** A nested sync of the same client acts as a second browser tab. */
 const interruptedSyncStep = fc.record({
   type: fc.constant('interruptedSync'),
@@ -45,7 +51,7 @@ const interruptedSyncStep = fc.record({
     'repeatRequest',
     'restartClient',
   ),
-  concurrentSteps: fc.array(fc.oneof(editStep, plainSyncStep), { maxLength: 4 }),
+  concurrentSteps: fc.array(fc.oneof(editStep, plainSyncStep, receiveCommitsStep), { maxLength: 4 }),
 });
 
 const serverStep = fc.record({ type: fc.constantFrom('purgeTrash', 'saveBackup', 'restoreBackup') });
@@ -54,6 +60,7 @@ const step = fc.oneof(
   { arbitrary: editStep, weight: 24 },
   { arbitrary: plainSyncStep, weight: 4 },
   { arbitrary: interruptedSyncStep, weight: 7 },
+  { arbitrary: receiveCommitsStep, weight: 4 },
   { arbitrary: serverStep, weight: 2 },
 );
 

@@ -1,5 +1,6 @@
 import { NetworkError } from '@planner/core/api/api-errors';
 import { openLocalDatabase } from '@planner/core/database/open-local-database';
+import { storeCommit } from '@planner/core/sync/store-commit';
 import { syncChanges } from '@planner/core/sync/sync-changes';
 import { DAY_MS, MINUTE_MS } from '@planner/core/time/durations';
 import { purgeTrash } from '@planner/server/sync/purge-trash';
@@ -62,6 +63,12 @@ const STEP_RUNNERS = {
     OPERATIONS[step.operationName](clients[step.clientIndex], { ...step, model }),
   sync: ({ clients }, step) => syncChanges(clients[step.clientIndex]),
   interruptedSync: runInterruptedSync,
+  // The client receives the latest WebSocket messages, of which some can be repeated or follow a lost one.
+  async receiveCommits({ clients, commits }, step) {
+    for (const commit of commits.slice(-step.commitCount)) {
+      await storeCommit(clients[step.clientIndex], commit);
+    }
+  },
   async purgeTrash(history) {
     history.hasServerLostRows = true;
     await expireTrash(history);
@@ -94,7 +101,13 @@ const SETUP_STEPS = [
 export async function runHistory(server, user, { clockOffsetDays, steps }) {
   const directory = mkdtempSync(join(tmpdir(), 'planner-fuzz-'));
   const clients = [];
-  const history = { server, user, clients, model: createTextModel(), hasServerLostRows: false };
+  const commits = [];
+  const history = { server, user, clients, commits, model: createTextModel(), hasServerLostRows: false };
+  const unsubscribe = server.context.signals.subscribe(user.accountId, 'sync', ({ message }) => {
+    if (message !== undefined) {
+      commits.push(JSON.parse(message));
+    }
+  });
   // Sequential ids make a seed reproducible.
   let idCount = 0;
   const createId = () => `10000000-0000-4000-8000-${String(idCount++).padStart(12, '0')}`;
@@ -115,6 +128,7 @@ export async function runHistory(server, user, { clockOffsetDays, steps }) {
       await assertEditsAppliedOnce(clients[0], history.model);
     }
   } finally {
+    unsubscribe();
     await Promise.all(clients.map(({ database }) => database.destroy()));
     rmSync(directory, { recursive: true });
   }

@@ -1,25 +1,11 @@
-import { pullEndpoint, pushEndpoint, SIGNAL_TOPICS, SIGNALS_PATH } from '@planner/core/api/sync-endpoints';
+import { pullEndpoint, pushEndpoint } from '@planner/core/api/sync-endpoints';
 import { signOutEndpoint } from '@planner/core/api/auth-endpoints';
 import { createNote } from '@planner/core/notes/create-note';
 import { createSession } from '@planner/server/auth/sessions';
-import { once } from 'node:events';
 import { WebSocket } from 'ws';
+import { connectSocket, getHeaders } from './connect-socket.ts';
 import { createSyncClient, listRows, signInWithTrial, syncClients } from './create-sync-client.ts';
 import { test } from './fixtures.ts';
-
-/** Resolves after the server's initial messages. `topics` collects the later ones. */
-async function connectSocket(server, headers) {
-  const socket = new WebSocket(server.url + SIGNALS_PATH, { headers });
-  onTestFinished(() => socket.terminate());
-  const topics = [];
-  socket.on('message', (data) => topics.push(String(data)));
-  await once(socket, 'open');
-  await expect.poll(() => topics).toEqual(SIGNAL_TOPICS);
-  topics.length = 0;
-  return { socket, topics };
-}
-
-const getHeaders = ({ token }) => ({ authorization: `Bearer ${token}` });
 
 test.for([pushEndpoint, pullEndpoint])('$path requires a session', async (endpoint, { server }) => {
   await expect(server.publicApi.call(endpoint, {})).rejects.toMatchObject({ status: 401 });
@@ -45,32 +31,32 @@ test('two accounts that use one id keep separate rows', async ({ server, phone }
 
 test("the WebSocket omits another account's signals", async ({ server, phone }) => {
   const otherUser = await server.signIn();
-  const { topics } = await connectSocket(server, getHeaders(otherUser));
+  const { messages } = await connectSocket(server, getHeaders(otherUser));
 
   await syncClients(phone);
   await server.context.signals.publish(otherUser.accountId, 'calendars');
 
-  await expect.poll(() => topics).toEqual(['calendars']);
+  await expect.poll(() => messages).toEqual(['calendars']);
 });
 
 test("a push signals another session's WebSocket on another server", async ({ server, user, phone }) => {
   const secondServer = await server.startSecondServer();
   onTestFinished(secondServer.stop);
   const token = await createSession(server.context, user.accountId);
-  const { topics } = await connectSocket(secondServer, getHeaders({ token }));
+  const { messages } = await connectSocket(secondServer, getHeaders({ token }));
 
   await syncClients(phone);
 
-  await expect.poll(() => topics).toEqual(['sync']);
+  await expect.poll(() => messages).toEqual(['sync']);
 });
 
 test('a push does not signal its own session', async ({ server, user, phone }) => {
-  const { topics } = await connectSocket(server, getHeaders(user));
+  const { messages } = await connectSocket(server, getHeaders(user));
 
   await syncClients(phone);
   await server.context.signals.publish(user.accountId, 'calendars');
 
-  await expect.poll(() => topics).toEqual(['calendars']);
+  await expect.poll(() => messages).toEqual(['calendars']);
 });
 
 test("signing out closes the session's WebSocket", async ({ server, user }) => {

@@ -7,10 +7,17 @@ import { createChannelListener, type ChannelListener } from './channel-listener.
 
 const CHANNEL = 'account_signals';
 
-/** Tells every server process that something of an account may have changed. A signal carries no data. */
+export interface SignalDetails {
+  /** The session that made the change. */
+  sessionId?: string;
+  /** The change itself. It stays in the publishing process, because the control database receives no content. */
+  message?: string;
+}
+
+/** Tells every server process that something of an account may have changed. */
 export interface AccountSignals extends ChannelListener {
-  /** Call after the change has committed. Listeners receive `sessionId`, the session that made it. */
-  publish: (accountId: string, topic: string, sessionId?: string) => Promise<void>;
+  /** Call after the change has committed. */
+  publish: (accountId: string, topic: string, details?: SignalDetails) => Promise<void>;
   /**
    * Returns the unsubscribe function. `listener` is also called after a reconnection to PostgreSQL, since
    * signals may have been missed.
@@ -18,7 +25,7 @@ export interface AccountSignals extends ChannelListener {
   subscribe: (
     accountId: string,
     topic: string,
-    listener: (sessionId?: string) => void | Promise<void>,
+    listener: (details: SignalDetails) => void | Promise<void>,
   ) => () => void;
 }
 
@@ -46,7 +53,7 @@ export function createAccountSignals(options: AccountSignalsOptions): AccountSig
   function handleNotification(payload: string): void {
     const signal = JSON.parse(payload) as Signal;
     if (signal.publisherId !== publisherId) {
-      emitter.emit(signal.eventName, signal.sessionId);
+      emitter.emit(signal.eventName, { sessionId: signal.sessionId });
     }
   }
 
@@ -55,27 +62,27 @@ export function createAccountSignals(options: AccountSignalsOptions): AccountSig
     channel: CHANNEL,
     onNotification: handleNotification,
     onDisconnect: (error) => reportError(error, 'account signals'),
-    onReconnect: () => emitter.eventNames().forEach((eventName) => emitter.emit(eventName)),
+    onReconnect: () => emitter.eventNames().forEach((eventName) => emitter.emit(eventName, {})),
   });
 
   return {
     ...channelListener,
-    async publish(accountId, topic, sessionId) {
+    async publish(accountId, topic, { sessionId, message } = {}) {
       const signal: Signal = { eventName: formatEventName(accountId, topic), sessionId, publisherId };
       // This process's listeners do not wait for the round trip through PostgreSQL.
-      emitter.emit(signal.eventName, sessionId);
+      emitter.emit(signal.eventName, { sessionId, message });
       await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(controlDatabase);
     },
     subscribe(accountId, topic, listener) {
-      async function runListener(sessionId?: string): Promise<void> {
+      async function runListener(details: SignalDetails): Promise<void> {
         try {
-          await listener(sessionId);
+          await listener(details);
         } catch (error) {
           reportError(error, `signal ${topic}`);
         }
       }
       const eventName = formatEventName(accountId, topic);
-      const handleSignal = (sessionId?: string) => void runListener(sessionId);
+      const handleSignal = (details: SignalDetails) => void runListener(details);
       emitter.on(eventName, handleSignal);
       return () => emitter.off(eventName, handleSignal);
     },

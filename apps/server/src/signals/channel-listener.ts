@@ -17,6 +17,8 @@ interface ChannelListenerOptions {
 export interface ChannelListener {
   start: () => Promise<void>;
   stop: () => Promise<void>;
+  /** Returns false while notifications are being missed. */
+  isListening: () => boolean;
 }
 
 /** Holds one LISTEN connection, and reconnects until stopped. */
@@ -66,6 +68,7 @@ export function createChannelListener(options: ChannelListenerOptions): ChannelL
 
   return {
     start: connect,
+    isListening: () => activeClient !== null,
     async stop() {
       isStopped = true;
       await reconnection;

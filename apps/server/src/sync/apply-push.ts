@@ -1,28 +1,21 @@
-import type { PushedOp, PushRequest, PushResult, Rejection } from '@planner/core/api/sync-endpoints';
+import type { Commit, PushResult } from '@planner/core/api/sync-endpoints';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { AccountDatabase } from '../database/account-tables.ts';
 import type { AppliedChange } from './applied-change.ts';
 import { applyOps } from './apply-ops.ts';
 import { assertCheckpointKnown, selectLatestCheckpoint } from './checkpoints.ts';
 import { commitChanges } from './commit-changes.ts';
-import { parseOp, type ValidOp } from './parse-op.ts';
+import type { ValidOp } from './parse-op.ts';
+import type { ParsedPush } from './parse-push.ts';
 import { createProcessedOps, listNewOps, listRejections, selectProcessedOps } from './processed-ops.ts';
 import { restoreParentTasks } from './restore-parent-tasks.ts';
-import { getRowKey, selectSyncRowsById } from './sync-rows.ts';
+import { getRowKey, selectSyncRowsById, toPulledRow } from './sync-rows.ts';
 import type { SyncRow } from './sync-tables.ts';
 
-function validateOps(ops: PushedOp[]) {
-  const validOps: ValidOp[] = [];
-  const rejections: Rejection[] = [];
-  for (const op of ops) {
-    const result = parseOp(op);
-    if (typeof result === 'string') {
-      rejections.push({ opId: op.id, reason: result });
-    } else {
-      validOps.push(result);
-    }
-  }
-  return { validOps, rejections };
+export interface AppliedPush {
+  result: PushResult;
+  changes: AppliedChange[];
+  commit: Commit;
 }
 
 function listChanges(storedRows: Map<string, SyncRow>, rows: Map<string, SyncRow>): AppliedChange[] {
@@ -52,10 +45,9 @@ async function readStoredState(database: AccountDatabase, ops: ValidOp[], checkp
  */
 export async function applyPush(
   transaction: AccountDatabase,
-  { checkpointId, ops }: PushRequest,
+  { checkpointId, validOps, parseRejections }: ParsedPush,
   now: Date,
-): Promise<{ result: PushResult; changes: AppliedChange[] }> {
-  const { validOps, rejections } = validateOps(ops);
+): Promise<AppliedPush> {
   const { previousCheckpoint, storedRows, repeatedOps } = await readStoredState(
     transaction,
     validOps,
@@ -71,11 +63,12 @@ export async function applyPush(
   const processedOps = createProcessedOps(newOps, batch.rejections);
   const checkpoint = await commitChanges(transaction, previousCheckpoint, { rows, processedOps }, now);
 
-  rejections.push(...listRejections(repeatedOps), ...batch.rejections);
+  const rejections = [...parseRejections, ...listRejections(repeatedOps), ...batch.rejections];
   const isFastForward =
     batch.isFastForward && repeatedOps.length === 0 && rejections.length === 0 && restoredTasks.length === 0;
   return {
     result: { rejections, previousSequence: previousCheckpoint.sequence, isFastForward, checkpoint },
     changes: listChanges(storedRows, batch.rows),
+    commit: { previousCheckpoint, checkpoint, rows: rows.map(toPulledRow) },
   };
 }

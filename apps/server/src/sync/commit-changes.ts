@@ -12,16 +12,25 @@ function buildOpInsert(processedOps: ProcessedOp[]) {
 }
 
 function buildRowUpsert(rows: SyncRow[], previousSequence: number, now: Date) {
-  const records = rows.map((row, index) => ({
-    sequence: previousSequence + index + 1,
-    purgeAt: getPurgeTime(row, now),
-    ...row,
-  }));
+  // PostgreSQL would parse a JSON array of rows three times. JSON text has no line break, so lines are parsed once.
+  const fieldLines = rows.map((row) => JSON.stringify(row.fields)).join('\n');
   return sql`
     insert into "syncRows"
-    select entity, id, sequence, fields, "updatedAt", "fieldTimes", "initialLineHashes", "lastCreatedAt",
-      "isWithdrawn", "isPurged", octet_length(fields::text), "purgeAt"
-    from json_populate_recordset(null::"syncRows", ${JSON.stringify(records)})
+    select entity, id, ${previousSequence} + ordinality, fields::json, "updatedAt", "fieldTimes",
+      "initialLineHashes", "lastCreatedAt", "isWithdrawn", "isPurged", octet_length(fields), "purgeAt"
+    from unnest(
+      ${rows.map((row) => row.entity)}::text[],
+      ${rows.map((row) => row.id)}::text[],
+      string_to_array(${fieldLines}, chr(10)),
+      ${rows.map((row) => row.updatedAt)}::text[],
+      ${rows.map((row) => row.fieldTimes)}::json[],
+      ${rows.map((row) => row.initialLineHashes && JSON.stringify(row.initialLineHashes))}::json[],
+      ${rows.map((row) => row.lastCreatedAt)}::text[],
+      ${rows.map((row) => row.isWithdrawn)}::boolean[],
+      ${rows.map((row) => row.isPurged)}::boolean[],
+      ${rows.map((row) => getPurgeTime(row, now))}::timestamptz[]
+    ) with ordinality as "changedRows" (entity, id, fields, "updatedAt", "fieldTimes", "initialLineHashes",
+      "lastCreatedAt", "isWithdrawn", "isPurged", "purgeAt")
     on conflict (id, entity) do update set
       sequence = excluded.sequence,
       fields = excluded.fields,

@@ -1,17 +1,40 @@
-import { HEARTBEAT_INTERVAL_MS, SIGNAL_TOPICS } from '@planner/core/api/sync-endpoints';
+import { HEARTBEAT_INTERVAL_MS, SIGNAL_TOPICS, type SignalTopic } from '@planner/core/api/sync-endpoints';
 import type { WebSocket } from '@fastify/websocket';
 import { isSessionActive, SESSIONS_TOPIC, type ActiveSession } from '../auth/sessions.ts';
 import type { ServerContext } from '../server-context.ts';
+import type { SignalDetails } from '../signals/account-signals.ts';
 
 const POLICY_VIOLATION_CODE = 1008;
 
 /** Sends the account's signals to `socket` until it closes, stops answering pings or loses its session. */
 export function forwardSignals(context: ServerContext, session: ActiveSession, socket: WebSocket): void {
+  /** The revocations in this account that may have ended this session. */
+  let uncheckedRevocationCount = 0;
+
   async function closeIfSessionEnded(): Promise<void> {
+    uncheckedRevocationCount++;
     if (!(await isSessionActive(context, session.id))) {
       // The pull that follows gets 401, which signs the device out.
       socket.send('sync');
       socket.close(POLICY_VIOLATION_CODE);
+    }
+    uncheckedRevocationCount--;
+  }
+
+  /** Content goes only to a session that is known to be valid, on a socket that has no backlog. */
+  function canSendContent(): boolean {
+    return (
+      uncheckedRevocationCount === 0 &&
+      context.signals.isListening() &&
+      context.clock.getNow() < session.expiresAt &&
+      socket.bufferedAmount === 0
+    );
+  }
+
+  function sendSignal(topic: SignalTopic, { sessionId, message }: SignalDetails): void {
+    // The session that made a change learns its result from the response.
+    if (sessionId !== session.id) {
+      socket.send(message !== undefined && canSendContent() ? message : topic);
     }
   }
 
@@ -31,12 +54,7 @@ export function forwardSignals(context: ServerContext, session: ActiveSession, s
   const unsubscribeFunctions = [
     context.signals.subscribe(session.accountId, SESSIONS_TOPIC, closeIfSessionEnded),
     ...SIGNAL_TOPICS.map((topic) =>
-      context.signals.subscribe(session.accountId, topic, (sessionId) => {
-        // The session that made a change learns its result from the response.
-        if (sessionId !== session.id) {
-          socket.send(topic);
-        }
-      }),
+      context.signals.subscribe(session.accountId, topic, (details) => sendSignal(topic, details)),
     ),
   ];
   socket.on('pong', () => (isPongPending = false));

@@ -5,6 +5,7 @@ import { assertChangesAllowed } from '../subscriptions/assert-changes-allowed.ts
 import { announcePush } from './announce-push.ts';
 import { applyPush } from './apply-push.ts';
 import { runSyncTransaction } from './checkpoints.ts';
+import { parsePush } from './parse-push.ts';
 
 export async function handlePush(
   context: ServerContext,
@@ -13,10 +14,12 @@ export async function handlePush(
 ): Promise<PushResult> {
   const changeTimes = request.ops.filter((op) => op.entity !== 'settings').map((op) => op.createdAt);
   await assertChangesAllowed(context, session.accountId, changeTimes);
-  const { result, changes } = await context.accountDatabases.withDatabase(session.accountId, (database) =>
-    runSyncTransaction(database, (transaction) => applyPush(transaction, request, context.clock.getNow())),
+  // Parsing comes before the account's queue, so it overlaps with the commit of the previous batch.
+  const parsedPush = parsePush(request);
+  const push = await context.accountDatabases.withDatabase(session.accountId, (database) =>
+    runSyncTransaction(database, (transaction) => applyPush(transaction, parsedPush, context.clock.getNow())),
   );
   // When this throws, the device repeats the push, which applies nothing and announces the same rows.
-  await announcePush(context, session, changes);
-  return result;
+  await announcePush(context, session, push);
+  return push.result;
 }

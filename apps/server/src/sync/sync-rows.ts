@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import type { PulledRow } from '@planner/core/api/sync-endpoints';
 import type { AccountDatabase } from '../database/account-tables.ts';
+import { matchIds } from './match-ids.ts';
 import type { SyncRow } from './sync-tables.ts';
 
 export function getRowKey({ entity, id }: Pick<SyncRow, 'entity' | 'id'>): string {
@@ -17,6 +18,10 @@ export function createSyncRow(row: Pick<SyncRow, 'entity' | 'id' | 'fields' | 'u
   };
 }
 
+export function toPulledRow({ entity, id, updatedAt, isPurged, fields }: SyncRow): PulledRow {
+  return { entity, id, updatedAt, isPurged, fields };
+}
+
 export function selectSyncRows(database: AccountDatabase) {
   return database
     .selectFrom('syncRows')
@@ -25,5 +30,5 @@ export function selectSyncRows(database: AccountDatabase) {
 }
 
 export function selectSyncRowsById(database: AccountDatabase, ids: string[]) {
-  return selectSyncRows(database).where(sql<boolean>`id = any(${ids})`);
+  return selectSyncRows(database).where(matchIds(ids, 'text'));
 }

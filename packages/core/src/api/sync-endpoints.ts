@@ -8,7 +8,7 @@ export const MAX_PUSH_OPS = 500;
 export const CHECKPOINT_UNKNOWN = 'checkpointUnknown';
 
 export const SIGNALS_PATH = '/api/signals';
-/** The server forwards these topics of `context.signals`. Each WebSocket message is one topic. */
+/** The server forwards these topics of `context.signals`. A WebSocket message is one topic or a Commit. */
 export const SIGNAL_TOPICS = ['sync', 'calendars', 'subscription', 'backup'] as const;
 export type SignalTopic = (typeof SIGNAL_TOPICS)[number];
 export const HEARTBEAT_INTERVAL_MS = 25_000;
@@ -52,6 +52,14 @@ const pulledRowSchema = type({
   fields: 'object',
 });
 export type PulledRow = typeof pulledRowSchema.infer;
+
+/** The rows of one push. The WebSocket can deliver it as JSON in place of the topic `sync`. */
+export const commitSchema = type({
+  previousCheckpoint: checkpointSchema,
+  checkpoint: checkpointSchema,
+  rows: pulledRowSchema.array(),
+});
+export type Commit = typeof commitSchema.infer;
 
 export const pullEndpoint = defineEndpoint({
   method: 'GET',

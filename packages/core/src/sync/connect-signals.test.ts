@@ -27,6 +27,14 @@ test('topics are delivered and heartbeats are not', () => {
   expect(onSignal.mock.calls).toEqual([['calendars']]);
 });
 
+test.each(['{"rows":[]}', '{"rows'])('the invalid commit %s is delivered as a plain signal', (message) => {
+  const { sockets, onSignal } = connectToFakeSockets();
+
+  sockets[0].onMessage(message);
+
+  expect(onSignal.mock.calls).toEqual([['sync', undefined]]);
+});
+
 test('a closed socket is replaced within a second', () => {
   const { sockets } = connectToFakeSockets();
 

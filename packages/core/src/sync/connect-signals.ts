@@ -1,7 +1,10 @@
+import { type } from 'arktype';
 import {
+  commitSchema,
   HEARTBEAT_INTERVAL_MS,
   SIGNAL_TOPICS,
   SIGNALS_PATH,
+  type Commit,
   type SignalTopic,
 } from '../api/sync-endpoints.ts';
 import { MINUTE_MS } from '../time/durations.ts';
@@ -10,6 +13,8 @@ import { getBackoffMs } from './get-backoff-ms.ts';
 const MAX_BACKOFF_MS = MINUTE_MS;
 // A connection that a network change has cut reports no error.
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+
+const parseCommit = type('string.json.parse').to(commitSchema);
 
 /** Opens a WebSocket and returns the function that closes it. No listener is called after that function. */
 export type OpenSocket = (options: {
@@ -24,7 +29,8 @@ export interface SignalOptions {
   openSocket: OpenSocket;
   apiUrl: string;
   token: string | null;
-  onSignal: (topic: SignalTopic) => void;
+  /** Only the topic `sync` can have a `commit`. */
+  onSignal: (topic: SignalTopic, commit?: Commit) => void;
 }
 
 /** Keeps a WebSocket to the server open, reconnecting with backoff, until `disconnect`. */
@@ -45,6 +51,9 @@ export function connectSignals({ openSocket, apiUrl, token, onSignal }: SignalOp
     const topic = SIGNAL_TOPICS.find((name) => name === message);
     if (topic !== undefined) {
       onSignal(topic);
+    } else if (typeof message === 'string' && message.startsWith('{')) {
+      const commit = parseCommit(message);
+      onSignal('sync', commit instanceof type.errors ? undefined : commit);
     }
   }
 

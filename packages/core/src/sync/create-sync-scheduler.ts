@@ -1,9 +1,11 @@
 import { ApiError, NetworkError } from '../api/api-errors.ts';
+import type { Commit } from '../api/sync-endpoints.ts';
 import { MINUTE_MS, SECOND_MS } from '../time/durations.ts';
 import { getBackoffMs } from './get-backoff-ms.ts';
 import { pullChanges } from './pull-changes.ts';
 import { listPushableOps } from './push-batch.ts';
 import { getAttemptCount } from './push-changes.ts';
+import { storeCommit } from './store-commit.ts';
 import { syncChanges } from './sync-changes.ts';
 import type { SyncContext } from './sync-context.ts';
 
@@ -106,13 +108,27 @@ export function createSyncScheduler(context: SyncContext, { onStatus, onError }:
     reportProgress(null);
   }
 
+  function handleSignal(commit?: Commit): void {
+    if (phase === 'offline') {
+      // A signal also proves that the server is reachable again.
+      void enqueueWork(runSync);
+    } else if (commit === undefined) {
+      void enqueueWork(runPull);
+    } else {
+      void enqueueWork(async () => {
+        if (!(await storeCommit(context, commit))) {
+          void enqueueWork(runPull);
+        }
+      });
+    }
+  }
+
   return {
     /** Pushes and pulls without waiting for a backoff. */
     syncNow: () => enqueueWork(runSync),
     /** Pushes at once after a pause, and once per PUSH_INTERVAL_MS during continuous typing. */
     handleLocalWrite: () => void enqueueWork(runSyncIfQueued),
-    /** A signal also proves that the server is reachable again. */
-    handleSignal: () => void enqueueWork(phase === 'offline' ? runSync : runPull),
+    handleSignal,
     stop() {
       isStopped = true;
       clearTimeout(timer);

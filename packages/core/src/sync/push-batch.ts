@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
+import { MAX_PUSH_OPS } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { getCachedUploadCutoff } from '../subscriptions/read-only.ts';
 import type { SyncOp } from './sync-op.ts';
 import { getSyncState } from './sync-state.ts';
-import type { SyncState } from './sync-tables.ts';
 
 /** A larger op is sent alone. */
 const MAX_BATCH_BYTES = 768 * 1024;
@@ -14,7 +14,8 @@ export interface PushBatch {
   byteCount: number;
   /** False when the batch held the whole queue. */
   hasMore: boolean;
-  state: SyncState;
+  /** True when the next batch may be sent before the response to this one. */
+  canOverlapNext: boolean;
 }
 
 export function matchOps(ops: { sequence: number }[]) {
@@ -22,13 +23,17 @@ export function matchOps(ops: { sequence: number }[]) {
   return sql<boolean>`sequence in (select value from json_each(${JSON.stringify(sequences)}))`;
 }
 
-/** Returns the start of the queue, without rejected ops and those that wait for a subscription. */
-export async function listPushableOps(context: CoreContext, limit: number) {
+/** Returns the start of the queue, without `excludedOps`, rejected ops and those that wait for a subscription. */
+export async function listPushableOps(
+  context: CoreContext,
+  limit: number,
+  excludedOps: PushBatch['ops'] = [],
+) {
   const cutoff = await getCachedUploadCutoff(context);
   return context.database
     .selectFrom('syncOps')
-    .select(['sequence', sql<number>`octet_length(payload)`.as('byteCount')])
-    .where('isRejected', '=', false)
+    .select(['sequence', 'entityId', sql<number>`octet_length(payload)`.as('byteCount')])
+    .where(sql<boolean>`not isRejected and not ${matchOps(excludedOps)}`)
     .where(sql<boolean>`(${cutoff} is null or createdAt < ${cutoff} or entity = 'settings')`)
     .orderBy('sequence')
     .limit(limit)
@@ -37,22 +42,29 @@ export async function listPushableOps(context: CoreContext, limit: number) {
 
 /**
  * Marks the start of the queue as sent and returns it, or null when the queue is empty. Every tab starts at
- * the same op, so concurrent pushes repeat ops and never reorder them.
+ * the same op, so concurrent pushes repeat ops and never reorder those of one row.
+ *
+ * With `pendingOps`, the ops of a running request, it returns the batch after them. That batch can overtake
+ * them, so it is null when both name one row.
  */
-export function claimBatch(context: CoreContext, maxOpCount: number): Promise<PushBatch | null> {
+export function claimBatch(
+  context: CoreContext,
+  pendingOps: PushBatch['ops'] = [],
+): Promise<PushBatch | null> {
   return runTransaction(context, async (transaction) => {
-    const candidates = await listPushableOps(transaction, maxOpCount + 1);
+    const candidates = await listPushableOps(transaction, MAX_PUSH_OPS + 1, pendingOps);
     const [firstOp] = candidates;
-    if (firstOp === undefined) {
+    const pendingIds = new Set(pendingOps.map(({ entityId }) => entityId));
+    if (firstOp === undefined || candidates.some(({ entityId }) => pendingIds.has(entityId))) {
       return null;
     }
-    const state = await getSyncState(transaction);
-    const isRetry = firstOp.sequence <= state.sentSequence;
+    const { sentSequence } = await getSyncState(transaction);
+    const isRetry = firstOp.sequence <= sentSequence;
     const claimedOps = [firstOp];
     let { byteCount, sequence: lastSequence } = firstOp;
-    for (const op of candidates.slice(1, maxOpCount)) {
+    for (const op of candidates.slice(1, MAX_PUSH_OPS)) {
       // A retry takes no new ops, so those continue to coalesce while the device is offline.
-      if ((isRetry && op.sequence > state.sentSequence) || byteCount + op.byteCount > MAX_BATCH_BYTES) {
+      if ((isRetry && op.sequence > sentSequence) || byteCount + op.byteCount > MAX_BATCH_BYTES) {
         break;
       }
       claimedOps.push(op);
@@ -68,6 +80,13 @@ export function claimBatch(context: CoreContext, maxOpCount: number): Promise<Pu
       .where(matchOps(claimedOps))
       .orderBy('sequence')
       .execute();
-    return { ops, byteCount, hasMore: ops.length < candidates.length, state };
+    const hasLaterOps = ops.length < candidates.length;
+    return {
+      ops,
+      byteCount,
+      hasMore: hasLaterOps || pendingOps.length > 0,
+      // The server refuses a second large request while an oversized one is pending.
+      canOverlapNext: hasLaterOps && !isRetry && byteCount <= MAX_BATCH_BYTES,
+    };
   });
 }

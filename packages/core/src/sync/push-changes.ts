@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ApiError } from '../api/api-errors.ts';
-import { MAX_PUSH_OPS, pushEndpoint, type PushResult } from '../api/sync-endpoints.ts';
+import { pushEndpoint, type PushResult } from '../api/sync-endpoints.ts';
+import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import { refreshSubscription } from '../subscriptions/cached-subscription.ts';
 import { isSubscriptionRefusal } from '../subscriptions/read-only.ts';
 import { SECOND_MS } from '../time/durations.ts';
@@ -8,9 +9,10 @@ import { callWithCheckpoint } from './call-with-checkpoint.ts';
 import { claimBatch, matchOps, type PushBatch } from './push-batch.ts';
 import { markOpsRejected, settleBatch } from './settle-batch.ts';
 import type { SyncContext } from './sync-context.ts';
+import { getSyncState } from './sync-state.ts';
 
 const BASE_TIMEOUT_MS = 30 * SECOND_MS;
-const MIN_UPLOAD_BYTES_PER_MS = 10;
+const MIN_UPLOAD_BYTES_PER_MS = 5;
 
 interface PushOutcome {
   hasMore: boolean;
@@ -18,9 +20,9 @@ interface PushOutcome {
   isUpToDate: boolean;
 }
 
-function sendBatch(context: SyncContext, { ops, byteCount, state }: PushBatch): Promise<PushResult> {
+async function sendBatch(context: SyncContext, { ops, byteCount }: PushBatch): Promise<PushResult> {
   const timeoutMs = BASE_TIMEOUT_MS + byteCount / MIN_UPLOAD_BYTES_PER_MS;
-  return callWithCheckpoint(context, state, (input) =>
+  return callWithCheckpoint(context, await getSyncState(context), (input) =>
     context.api.call(pushEndpoint, { ...input, ops }, { timeoutMs }),
   );
 }
@@ -48,12 +50,8 @@ function isBodyRefusal({ status, code }: ApiError): boolean {
   return status === 413 || (status === 400 && code === 'invalidInput');
 }
 
-/** Pushes one batch of at most `maxOpCount` ops. */
-async function pushNextBatch(context: SyncContext, maxOpCount: number): Promise<PushOutcome> {
-  const batch = await claimBatch(context, maxOpCount);
-  if (batch === null) {
-    return { hasMore: false, isUpToDate: false };
-  }
+/** When this resolves, each op of `batch` has been applied or rejected. */
+async function pushBatch(context: SyncContext, batch: PushBatch): Promise<PushOutcome> {
   try {
     const result = await sendBatch(context, batch);
     const isUpToDate = await settleBatch(context, batch, result);
@@ -68,23 +66,42 @@ async function pushNextBatch(context: SyncContext, maxOpCount: number): Promise<
     }
   }
   // The server or a proxy refused the body as a whole. Halving the batch isolates the cause.
-  if (batch.ops.length > 1) {
-    return pushNextBatch(context, Math.ceil(batch.ops.length / 2));
+  if (batch.ops.length === 1) {
+    await markOpsRejected(context, batch.ops);
+  } else {
+    for (const ops of splitIntoBatches(batch.ops, Math.ceil(batch.ops.length / 2))) {
+      await pushBatch(context, { ...batch, ops });
+    }
   }
-  await markOpsRejected(context, batch.ops);
-  return { hasMore: batch.hasMore, isUpToDate: false };
+  return { hasMore: true, isUpToDate: false };
 }
 
-async function pushAllBatches(context: SyncContext): Promise<PushOutcome> {
-  let outcome: PushOutcome;
-  do {
-    outcome = await pushNextBatch(context, MAX_PUSH_OPS);
-  } while (outcome.hasMore);
-  return outcome;
+async function startNextPush(context: SyncContext, pendingOps?: PushBatch['ops']) {
+  const batch = await claimBatch(context, pendingOps);
+  if (batch === null) {
+    return null;
+  }
+  const outcome = pushBatch(context, batch);
+  // Nothing awaits this push when the one before it fails. Its ops then stay queued unless it succeeds.
+  outcome.catch(() => {});
+  return { batch, outcome };
+}
+
+/** Runs up to two requests at once, so a batch is read, uploaded and parsed while the previous one commits. */
+async function pushAllBatches(context: SyncContext): Promise<Pick<PushOutcome, 'isUpToDate'>> {
+  let push = await startNextPush(context);
+  let isUpToDate = push !== null;
+  while (push !== null) {
+    const nextPush = push.batch.canOverlapNext ? await startNextPush(context, push.batch.ops) : null;
+    const outcome = await push.outcome;
+    isUpToDate &&= outcome.isUpToDate;
+    push = nextPush ?? (outcome.hasMore ? await startNextPush(context) : null);
+  }
+  return { isUpToDate };
 }
 
 /** Uploads the queue. An edit made during the last request waits for the next call. */
-export async function pushChanges(context: SyncContext): Promise<PushOutcome> {
+export async function pushChanges(context: SyncContext): Promise<Pick<PushOutcome, 'isUpToDate'>> {
   try {
     return await pushAllBatches(context);
   } catch (error) {

@@ -8,7 +8,8 @@ export function startLiveSync(context: SyncContext & LocalDatabase, options: Sig
   const scheduler = createSyncScheduler(context, options);
   const signals = connectSignals({
     ...options,
-    onSignal: (topic) => (topic === 'sync' ? scheduler.handleSignal() : options.onSignal(topic)),
+    onSignal: (topic, commit) =>
+      topic === 'sync' ? scheduler.handleSignal(commit) : options.onSignal(topic),
   });
   const unsubscribe = context.subscribeToChanges((tables) => {
     // A purchase releases the ops that were queued after an expiry.

@@ -33,9 +33,10 @@ export function validateFields<Name extends EntityName>(
   entity: Name,
   fields: object,
 ): Partial<EntityFields<Name>> {
-  const sanitizedFields: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(fields)) {
-    const sanitizedValue = sanitizeValue(value);
+  // Adding the keys one by one would turn the copy into a hash table, which is slower to check and serialize.
+  const sanitizedFields: Record<string, unknown> = { ...fields };
+  for (const name in sanitizedFields) {
+    const sanitizedValue = sanitizeValue(sanitizedFields[name]);
     if (typeof sanitizedValue === 'string' && isTextOversized(sanitizedValue)) {
       throw new UserError('This text is too long to save. A note can hold up to 2 MB.');
     }
