@@ -28,6 +28,9 @@ export async function insertTestEvent({ database, createId }, fields) {
     allDay: false,
     ...fields,
   };
-  await database.insertInto('events').values(event).execute();
+  await database
+    .insertInto('events')
+    .values({ ...event, searchId: event.id })
+    .execute();
   return event;
 }

@@ -12,7 +12,11 @@ export interface CalendarTables {
   };
   calendars: Calendar & { isVisibilityPending: Generated<boolean> };
   /** What the user sees: the provider's events with the queued changes applied. */
-  events: CalendarEvent & { maxDurationDays: GeneratedAlways<number | null> };
+  events: CalendarEvent & {
+    /** The id of the event's search document. */
+    searchId: string;
+    maxDurationDays: GeneratedAlways<number | null>;
+  };
   /** Event edits that the provider has not accepted yet. */
   eventChanges: {
     sequence: Generated<number>;

@@ -5,33 +5,44 @@ import { extractLinkedTitles, toLinkKey } from './markdown/wiki-links.ts';
 import type { Note } from './note.ts';
 import { toNameKey } from './to-name-key.ts';
 
+const MAX_TAG_DEPTH = 50;
+
 /** Templates and notes in Trash are absent from lists, search, tags and backlinks. */
 export function isNoteListed(note: Note): boolean {
   return !note.deleted && note.kind !== 'template';
 }
 
-async function replaceRows(
-  { database }: CoreContext,
-  table: 'noteTags' | 'noteLinks',
-  notes: Note[],
-  listKeys: (note: Note) => string[],
-): Promise<void> {
-  const ids = notes.map(({ id }) => id);
-  const rows = notes.filter(isNoteListed).flatMap((note) => listKeys(note).map((key) => [note.id, key]));
-  await sql`delete from ${sql.table(table)}
-    where noteId in (select value from json_each(${JSON.stringify(ids)}))`.execute(database);
-  if (rows.length > 0) {
-    await sql`insert or ignore into ${sql.table(table)}
-      select value ->> 0, value ->> 1 from json_each(${JSON.stringify(rows)})`.execute(database);
-  }
+/** A nested tag implies its parents: "home/garden" also gives "home". */
+function listTagKeys(note: Note): string[] {
+  return [...note.tags, ...extractTags(note.bodyMarkdown)].flatMap((tag) => {
+    const key = toNameKey(tag);
+    const segments = key.split('/', MAX_TAG_DEPTH);
+    const parentKeys = segments.map((_segment, index) => segments.slice(0, index).join('/'));
+    return [...parentKeys.filter((parentKey) => parentKey !== ''), key];
+  });
 }
 
 /** Replaces the noteTags and noteLinks rows of `notes`. */
-export async function indexNoteReferences(transaction: CoreContext, notes: Note[]): Promise<void> {
-  await replaceRows(transaction, 'noteTags', notes, (note) =>
-    [...note.tags, ...extractTags(note.bodyMarkdown)].map(toNameKey),
+export async function indexNoteReferences({ database }: CoreContext, notes: Note[]): Promise<void> {
+  const ids = JSON.stringify(notes.map(({ id }) => id));
+  await sql`delete from noteTags where noteId in (select value from json_each(${ids}))`.execute(database);
+  await sql`delete from noteLinks where noteId in (select value from json_each(${ids}))`.execute(database);
+
+  const listedNotes = notes.filter(isNoteListed);
+  const tags = listedNotes.flatMap((note) =>
+    listTagKeys(note).map((tag) => [note.id, tag, note.archived, note.editedAt]),
   );
-  await replaceRows(transaction, 'noteLinks', notes, (note) =>
-    extractLinkedTitles(note.bodyMarkdown).map(toLinkKey),
+  const links = listedNotes.flatMap((note) =>
+    extractLinkedTitles(note.bodyMarkdown).map((title) => [note.id, toLinkKey(title)]),
   );
+  if (tags.length > 0) {
+    await sql`insert or ignore into noteTags (noteId, tag, archived, editedAt)
+      select value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${JSON.stringify(tags)})`.execute(
+      database,
+    );
+  }
+  if (links.length > 0) {
+    await sql`insert or ignore into noteLinks (noteId, targetTitle)
+      select value ->> 0, value ->> 1 from json_each(${JSON.stringify(links)})`.execute(database);
+  }
 }

@@ -1,7 +1,8 @@
 import { createTestContext } from '@planner/test/create-test-context';
 import { storeEntityRows } from '../database/entity-rows.ts';
+import { updateEntity } from '../database/write-entities.ts';
 import { createNote } from './create-note.ts';
-import { listNotes, listTags } from './list-notes.ts';
+import { countNotes, listNotes, listTags } from './list-notes.ts';
 
 const DEFAULT_FILTER = { searchText: '', tag: null, isArchived: false, limit: 50 };
 
@@ -49,6 +50,29 @@ test('listTags ignores case and puts the most used tag first', async () => {
   await createNote(context, { bodyMarkdown: '#work' });
 
   expect(await listTags(context)).toEqual(['work', 'admin']);
+});
+
+test('listTags includes the parents of a nested tag', async () => {
+  await createNote(context, { bodyMarkdown: '#home/garden/roses' });
+
+  expect(await listTags(context)).toEqual(['home', 'home/garden', 'home/garden/roses']);
+});
+
+test('countNotes counts a note with two nested tags once', async () => {
+  await createNote(context, { bodyMarkdown: '#home/garden #home/kitchen' });
+
+  expect(await countNotes(context, { tag: 'home', isArchived: false })).toBe(1);
+});
+
+test('archiving moves a note to the archived list of its tag', async () => {
+  const { id } = await createNote(context, { bodyMarkdown: '#home' });
+
+  await updateEntity(context, 'notes', id, { archived: true });
+
+  expect(await listNotes(context, { ...DEFAULT_FILTER, tag: 'home' })).toEqual([]);
+  expect(await listNotes(context, { ...DEFAULT_FILTER, tag: 'home', isArchived: true })).toMatchObject([
+    { id },
+  ]);
 });
 
 test("a pulled row replaces its note's tags", async () => {

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
 import { createPreview, PREVIEW_SOURCE_LENGTH } from '../search/create-snippet.ts';
+import { compareRanks, findTopMatches } from '../search/find-top-matches.ts';
 import { parseSearchQuery } from '../search/parse-search-query.ts';
-import { searchNotes } from '../search/search-notes.ts';
+import { readNoteResults } from '../search/read-results.ts';
 import type { NoteResult } from '../search/search-result.ts';
 
 export type NoteSummary = Pick<NoteResult, 'id' | 'title' | 'snippet' | 'editedAt'>;
@@ -18,17 +19,11 @@ export const isListedCondition = sql<boolean>`not deleted and kind != 'template'
 
 export const bodyStartColumn = sql<string>`substr(bodyMarkdown, 1, ${PREVIEW_SOURCE_LENGTH})`.as('bodyStart');
 
-function selectFilteredNotes({ database }: CoreContext, { tag, isArchived }: NoteFilter) {
-  const notes = database.selectFrom('notes').where(isListedCondition).where('archived', '=', isArchived);
-  if (tag === null) {
-    return notes;
-  }
-  const taggedNoteIds = database
-    .selectFrom('noteTags')
-    .select('noteId')
-    // "0" is the character after "/".
-    .where((eb) => eb('tag', '=', tag).or(eb('tag', '>', `${tag}/`).and('tag', '<', `${tag}0`)));
-  return notes.where('id', 'in', taggedNoteIds);
+/** Selects the `id` of the notes that pass the filter. Either query reads one index, in the order of editedAt. */
+function selectNoteIds({ tag, isArchived }: NoteFilter) {
+  return tag === null
+    ? sql`select id from notes where ${isListedCondition} and archived = ${isArchived}`
+    : sql`select noteId as id from noteTags where tag = ${tag} and archived = ${isArchived}`;
 }
 
 /** Returns the first `limit` notes: by rank when there is search text, otherwise the last edited first. */
@@ -36,15 +31,23 @@ export async function listNotes(
   context: CoreContext,
   { searchText, limit, ...filter }: NoteFilter & { searchText: string; limit: number },
 ): Promise<NoteSummary[]> {
-  const notes = selectFilteredNotes(context, filter);
+  const noteIds = selectNoteIds(filter);
   const query = parseSearchQuery(searchText);
   if (query !== null) {
-    return searchNotes(context, query, limit, notes.select('id'));
+    const matches = await findTopMatches(
+      context,
+      [{ kind: 'note', entityIds: sql`(${noteIds})` }],
+      query,
+      limit,
+    );
+    return (await readNoteResults(context, query, matches)).sort(compareRanks);
   }
-  const rows = await notes
+  const rows = await context.database
+    .selectFrom('notes')
     .select(['id', 'title', 'editedAt', bodyStartColumn])
+    .where(sql<boolean>`id in (${noteIds} order by editedAt desc, id desc limit ${limit})`)
     .orderBy('editedAt', 'desc')
-    .limit(limit)
+    .orderBy('id', 'desc')
     .execute();
   return rows.map(({ id, title, editedAt, bodyStart }) => ({
     id,
@@ -54,8 +57,9 @@ export async function listNotes(
   }));
 }
 
-export async function countNotes(context: CoreContext, filter: NoteFilter): Promise<number> {
-  const { noteCount } = await selectFilteredNotes(context, filter)
+export async function countNotes({ database }: CoreContext, filter: NoteFilter): Promise<number> {
+  const { noteCount } = await database
+    .selectFrom(sql`(${selectNoteIds(filter)})`.as('noteIds'))
     .select((eb) => eb.fn.countAll<number>().as('noteCount'))
     .executeTakeFirstOrThrow();
   return noteCount;
@@ -64,10 +68,9 @@ export async function countNotes(context: CoreContext, filter: NoteFilter): Prom
 /** Returns every tag in use, the most used first. */
 export async function listTags({ database }: CoreContext): Promise<string[]> {
   const rows = await database
-    .selectFrom('noteTags')
+    .selectFrom('tagCounts')
     .select('tag')
-    .groupBy('tag')
-    .orderBy((eb) => eb.fn.countAll(), 'desc')
+    .orderBy('noteCount', 'desc')
     .orderBy('tag')
     .execute();
   return rows.map(({ tag }) => tag);

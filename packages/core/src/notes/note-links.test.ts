@@ -42,6 +42,14 @@ test('suggestLinkTitles matches any word of a title, and no body', async () => {
   expect(await suggestLinkTitles(context, 'cafe')).toEqual(['Lisbon cafés']);
 });
 
+test('suggestLinkTitles lists the titles that start with the text first', async () => {
+  await createNote(context, { title: 'Plan' });
+  context.clock.advanceTime(1000);
+  await createNote(context, { title: 'Garden plan' });
+
+  expect(await suggestLinkTitles(context, 'pla')).toEqual(['Plan', 'Garden plan']);
+});
+
 test.each([
   [{ bodyMarkdown: 'see [[plan]]' }, 1],
   [{ bodyMarkdown: '[[Plan#Goals]]' }, 1],

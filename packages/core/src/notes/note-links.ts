@@ -1,8 +1,8 @@
 import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { updateEntities } from '../database/write-entities.ts';
+import { findTitleMatches, selectMatches } from '../search/find-top-matches.ts';
 import { parseSearchQuery } from '../search/parse-search-query.ts';
-import { selectTopMatches } from '../search/select-top-matches.ts';
 import { createNote } from './create-note.ts';
 import { isListedCondition } from './list-notes.ts';
 import { removeSection, renameWikiLinks, toLinkKey, toLinkTitle } from './markdown/wiki-links.ts';
@@ -10,41 +10,60 @@ import type { Note } from './note.ts';
 
 const MAX_SUGGESTION_COUNT = 20;
 const MAX_BACKLINK_COUNT = 200;
+const NO_LIMIT = -1;
 
 type NoteName = Pick<Note, 'id' | 'title'>;
 
-/** Selects the notes whose title matches `text`, best first, or all notes when `text` has no word. */
-function selectTitleMatches({ database }: CoreContext, text: string) {
+function selectTitledNotes({ database }: CoreContext) {
+  return database
+    .selectFrom('notes')
+    .select(['id', 'title'])
+    .where('title', '!=', '')
+    .where(isListedCondition);
+}
+
+/** Returns the latest notes whose title matches `text`, or any titled notes when `text` has no word. */
+async function listTitleMatches(context: CoreContext, text: string, limit: number): Promise<NoteName[]> {
   const query = parseSearchQuery(text);
   if (query === null) {
-    return database
-      .selectFrom('notes')
-      .select(['id', 'title'])
-      .where('title', '!=', '')
-      .where(isListedCondition)
-      .orderBy('editedAt', 'desc');
+    return selectTitledNotes(context).orderBy('editedAt', 'desc').limit(limit).execute();
   }
-  const titleQuery = { ...query, matchExpression: `title : (${query.matchExpression})` };
+  const entryIds = await findTitleMatches(context, { kind: 'note' }, query, limit);
   // With an inner join, SQLite scans all notes once for each match.
-  return database
-    .selectFrom(selectTopMatches('note', titleQuery, {}))
+  return context.database
+    .selectFrom(selectMatches(entryIds.map((entryId, rank) => ({ entryId, rank }))))
     .crossJoin('notes')
     .select(['id', 'title'])
     .whereRef('entityId', '=', 'notes.id')
-    .orderBy((eb) => eb.fn('length', ['title']))
-    .orderBy('editedAt', 'desc');
+    .orderBy('editedAt', 'desc')
+    .execute();
 }
 
 async function findNoteIdByTitle(context: CoreContext, title: string): Promise<string | null> {
   const key = toLinkKey(title);
-  const candidates = await selectTitleMatches(context, title).execute();
+  const candidates = await listTitleMatches(context, title, NO_LIMIT);
   return candidates.find((note) => toLinkKey(note.title) === key)?.id ?? null;
 }
 
-/** Returns the titles that complete a `[[` followed by `text`. */
+/** The column's collation ignores the case of ASCII letters. */
+function listNotesByTitleStart(context: CoreContext, text: string): Promise<NoteName[]> {
+  return selectTitledNotes(context)
+    .where((eb) => eb.between('title', text, `${text}\u{10FFFF}`))
+    .groupBy('title')
+    .orderBy('title')
+    .limit(MAX_SUGGESTION_COUNT)
+    .execute();
+}
+
+/** Returns the titles that complete a `[[` followed by `text`. Those that start with `text` come first. */
 export async function suggestLinkTitles(context: CoreContext, text: string): Promise<string[]> {
-  const notes = await selectTitleMatches(context, text).limit(MAX_SUGGESTION_COUNT).execute();
-  return [...new Set(notes.map(({ title }) => toLinkTitle(title)))];
+  const prefixMatches = text === '' ? [] : await listNotesByTitleStart(context, text);
+  const wordMatches =
+    prefixMatches.length < MAX_SUGGESTION_COUNT
+      ? await listTitleMatches(context, text, MAX_SUGGESTION_COUNT)
+      : [];
+  const titles = [...prefixMatches, ...wordMatches].map(({ title }) => toLinkTitle(title));
+  return [...new Set(titles)].slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Returns the id of the note that `[[title]]` refers to, and creates that note when there is none. */

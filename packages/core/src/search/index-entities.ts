@@ -1,41 +1,48 @@
+import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
 import { indexNoteReferences, isNoteListed } from '../notes/index-note-references.ts';
 import type { Note } from '../notes/note.ts';
 import type { Entity, EntityName } from '../sync/entities.ts';
 import type { Step } from '../tasks/step.ts';
 import type { Task } from '../tasks/task.ts';
-import { getNoteSearchBody, taskSearchBodyColumn } from './search-bodies.ts';
+import { getNoteSearchBody, getTaskSearchBody, readStepTitles } from './search-bodies.ts';
 import { addToSearchIndex, removeFromSearchIndex } from './update-search-index.ts';
 
-async function indexTasksById(transaction: CoreContext, ids: string[]): Promise<void> {
-  const tasks = await transaction.database
-    .selectFrom('tasks')
-    .select(['id', 'title', 'deleted', taskSearchBodyColumn])
-    .where('id', 'in', ids)
-    .execute();
-  const documents = tasks.filter((task) => !task.deleted);
+/** Open tasks are found before completed ones. */
+const OPEN_TASK_DATE = '9999-12-31';
+
+async function indexTasks(transaction: CoreContext, tasks: Task[]): Promise<void> {
+  const stepTitles = await readStepTitles(transaction, tasks);
+  const documents = tasks
+    .filter((task) => !task.deleted)
+    .map((task) => ({
+      id: task.id,
+      title: task.title,
+      body: getTaskSearchBody(task, stepTitles),
+      date: task.status === 'open' ? OPEN_TASK_DATE : (task.completedAt ?? task.createdAt),
+    }));
   const deletedIds = tasks.filter((task) => task.deleted).map(({ id }) => id);
   await addToSearchIndex(transaction, 'task', documents);
-  await removeFromSearchIndex(transaction, deletedIds);
+  await removeFromSearchIndex(transaction, 'task', deletedIds);
 }
 
-function indexTasks(transaction: CoreContext, tasks: Task[]): Promise<void> {
-  const taskIds = tasks.map(({ id }) => id);
-  return indexTasksById(transaction, taskIds);
-}
-
-function indexSteps(transaction: CoreContext, steps: Step[]): Promise<void> {
+async function indexSteps(transaction: CoreContext, steps: Step[]): Promise<void> {
   const taskIds = steps.map(({ taskId }) => taskId);
-  return indexTasksById(transaction, taskIds);
+  const tasks = await transaction.database
+    .selectFrom('tasks')
+    .selectAll()
+    .where(sql<boolean>`id in (select value from json_each(${JSON.stringify(taskIds)}))`)
+    .execute();
+  await indexTasks(transaction, tasks);
 }
 
 async function indexNotes(transaction: CoreContext, notes: Note[]): Promise<void> {
   const documents = notes
     .filter(isNoteListed)
-    .map((note) => ({ id: note.id, title: note.title, body: getNoteSearchBody(note) }));
+    .map((note) => ({ id: note.id, title: note.title, body: getNoteSearchBody(note), date: note.editedAt }));
   const unlistedIds = notes.filter((note) => !isNoteListed(note)).map(({ id }) => id);
   await addToSearchIndex(transaction, 'note', documents);
-  await removeFromSearchIndex(transaction, unlistedIds);
+  await removeFromSearchIndex(transaction, 'note', unlistedIds);
   await indexNoteReferences(transaction, notes);
 }
 

@@ -16,6 +16,10 @@ const FOLDED_LETTERS: Record<string, string> = {
 };
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_LETTERS).join('')}]`, 'g');
 
+export const TOKEN_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+// FTS5 takes this private-use character for a letter, and TOKEN_PATTERN does not.
+const TITLE_MARK = '\uE000';
+
 export function isAscii(text: string): boolean {
   return !NON_ASCII_PATTERN.test(text);
 }
@@ -36,6 +40,11 @@ export function foldText(text: string): string {
 /** Returns true when `text` has a character of a script that is written without spaces between words. */
 export function hasUnspacedCharacter(text: string): boolean {
   return text.search(UNSPACED_CHARACTER_PATTERN) !== -1;
+}
+
+/** Makes the tokens of a title distinct from those of a body, so a title search reads no body's occurrences. */
+export function markTitleTokens(normalizedText: string): string {
+  return normalizedText.replace(TOKEN_PATTERN, `${TITLE_MARK}$&`);
 }
 
 /** Normalizes indexed text and queries alike, so FTS5 matches across case, accents and unspaced CJK. */

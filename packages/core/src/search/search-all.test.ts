@@ -1,7 +1,7 @@
 import { createTestContext } from '@planner/test/create-test-context';
 import { insertTestEvent } from '@planner/test/insert-test-event';
 import * as fc from 'fast-check';
-import { writeEventRows } from '../calendar/event-rows.ts';
+import { deleteEventRows, writeEventRows } from '../calendar/event-rows.ts';
 import { insertEntities, updateEntity } from '../database/write-entities.ts';
 import { createNote } from '../notes/create-note.ts';
 import { deleteNote } from '../notes/note-status.ts';
@@ -20,7 +20,9 @@ async function searchTitles(text, kind = undefined) {
 
 async function createEvent(date, fields) {
   const time = { start: `${date}T09:00:00.000Z`, end: `${date}T10:00:00.000Z` };
-  await writeEventRows(context, [await insertTestEvent(context, { ...time, ...fields })]);
+  const event = await insertTestEvent(context, { ...time, ...fields });
+  await writeEventRows(context, [event]);
+  return event;
 }
 
 function markMatches({ text, matches }) {
@@ -119,6 +121,33 @@ test.each([
   }
 
   expect(await searchAll(context, { text: 'standup' })).toMatchObject([{ start }]);
+});
+
+test('a recurring event is still found after one occurrence is deleted', async () => {
+  const { id } = await createEvent('2027-03-14', { title: 'Standup', seriesKey: 'standup' });
+  const { start } = await createEvent('2027-03-21', { title: 'Standup', seriesKey: 'standup' });
+
+  await deleteEventRows(context, [id]);
+
+  expect(await searchAll(context, { text: 'standup' })).toMatchObject([{ start }]);
+});
+
+test('a renamed occurrence is found by its own title only', async () => {
+  const event = await createEvent('2027-03-14', { title: 'Standup', seriesKey: 'standup' });
+  await createEvent('2027-03-21', { title: 'Standup', seriesKey: 'standup' });
+
+  await writeEventRows(context, [{ ...event, title: 'Retro' }]);
+
+  expect(await searchTitles('retro')).toEqual(['Retro']);
+  expect(await searchTitles('standup')).toEqual(['Standup']);
+});
+
+test('an event of a hidden calendar is not found', async () => {
+  await createEvent('2027-03-14', { title: 'Standup' });
+
+  await context.database.updateTable('calendars').set({ visible: false }).execute();
+
+  expect(await searchTitles('standup')).toEqual([]);
 });
 
 test('a task is found by one of its steps', async () => {

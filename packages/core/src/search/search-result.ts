@@ -7,8 +7,8 @@ interface ResultFields {
   id: string;
   title: HighlightedText;
   snippet: HighlightedText;
-  /** BM25, where a lower value is a better match. */
-  score: number;
+  /** The index in the results. */
+  rank: number;
 }
 
 export type NoteResult = ResultFields & { kind: 'note' } & Pick<Note, 'editedAt' | 'archived' | 'logDate'>;

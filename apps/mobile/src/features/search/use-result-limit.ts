@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-const PAGE_SIZE = 50;
+/** About three screens of rows on a phone. */
+export const RESULT_PAGE_SIZE = 25;
 
 /** Returns the number of results to load. It starts at one page again whenever `listKey` changes. */
 export function useResultLimit(listKey: string) {
-  const [state, setState] = useState({ listKey, limit: PAGE_SIZE });
-  const limit = state.listKey === listKey ? state.limit : PAGE_SIZE;
+  const [state, setState] = useState({ listKey, limit: RESULT_PAGE_SIZE });
+  const limit = state.listKey === listKey ? state.limit : RESULT_PAGE_SIZE;
 
   function raiseLimit(loadedCount: number): void {
     if (loadedCount >= limit) {

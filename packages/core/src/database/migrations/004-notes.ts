@@ -22,7 +22,7 @@ export const notesMigration = [
     bodyMarkdown text not null
   ) strict`,
   `create index notesByEditedAt on notes (editedAt)`,
-  // The trailing columns let a count or a tag filter run without reading the table.
+  // The trailing columns let a count run without reading the table.
   `create index listedNotes on notes (archived, editedAt, id, deleted, kind)
     where not deleted and kind != 'template'`,
   `create index trashedNotes on notes (deletedAt) where deletedAt is not null`,
@@ -33,9 +33,19 @@ export const notesMigration = [
   `create table noteTags (
     noteId text not null references notes on delete cascade,
     tag text not null,
+    archived integer not null,
+    editedAt text not null,
     primary key (noteId, tag)
   ) strict, without rowid`,
-  `create index noteTagsByTag on noteTags (tag)`,
+  `create index noteTagsByTag on noteTags (tag, archived, editedAt)`,
+  `create table tagCounts (tag text primary key, noteCount integer not null) strict, without rowid`,
+  `create trigger incrementTagCount after insert on noteTags begin
+    insert into tagCounts values (new.tag, 1) on conflict do update set noteCount = noteCount + 1;
+  end`,
+  `create trigger decrementTagCount after delete on noteTags begin
+    update tagCounts set noteCount = noteCount - 1 where tag = old.tag;
+    delete from tagCounts where tag = old.tag and noteCount = 0;
+  end`,
   `create table noteLinks (
     noteId text not null references notes on delete cascade,
     targetTitle text not null,

@@ -1,11 +1,13 @@
 export const searchMigration = [
+  // indexRowId starts with the day, so FTS5 can list the latest matches without reading the others.
   `create table searchEntries (
     id integer primary key,
-    kind text not null,
-    entityId text not null unique
+    entityId text not null unique,
+    julianDay integer not null,
+    indexRowId integer as ((julianDay << 28) + id)
   ) strict`,
-  // One table per kind, so the occurrences of a recurring event cannot displace notes from the top results.
-  // The rowid is searchEntries.id. The tables are contentless, so text is not stored twice.
+  // One table per kind, so that one kind cannot displace another from the top results.
+  // The rowid is searchEntries.indexRowId. The tables are contentless, so text is not stored twice.
   ...['noteSearchIndex', 'taskSearchIndex', 'eventSearchIndex'].map(
     (table) => `create virtual table ${table} using fts5(title, body, content = '', contentless_delete = 1)`,
   ),

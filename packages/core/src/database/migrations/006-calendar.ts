@@ -35,6 +35,7 @@ export const calendarMigration = [
     location text,
     meetingUrl text,
     description text,
+    searchId text not null,
     maxDurationDays integer as (case
       when julianday("end") - julianday(start) <= 1 then 1
       when julianday("end") - julianday(start) <= 14 then 14
@@ -43,6 +44,7 @@ export const calendarMigration = [
   ) strict`,
   `create index eventsByDuration on events (maxDurationDays, start)`,
   `create index eventsBySeries on events (seriesKey, start) where seriesKey is not null`,
+  `create index eventsBySearchId on events (searchId, "end")`,
   `create index eventsByKey on events (eventKey)`,
   `create table eventChanges (
     sequence integer primary key autoincrement,
