@@ -2,6 +2,7 @@ import { pullEndpoint, pushEndpoint } from '@planner/core/api/sync-endpoints';
 import { signOutEndpoint } from '@planner/core/api/auth-endpoints';
 import { createNote } from '@planner/core/notes/create-note';
 import { createSession } from '@planner/server/auth/sessions';
+import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { connectSocket, getHeaders } from './connect-socket.ts';
 import { createSyncClient, listRows, signInWithTrial, syncClients } from './create-sync-client.ts';
@@ -65,6 +66,17 @@ test("signing out closes the session's WebSocket", async ({ server, user }) => {
   await user.api.call(signOutEndpoint, {});
 
   await expect.poll(() => socket.readyState).toBe(WebSocket.CLOSED);
+});
+
+test('signing out ends a session that another server has cached', async ({ server, user }) => {
+  const secondServer = await server.startSecondServer();
+  onTestFinished(secondServer.stop);
+  const { api } = await createSyncClient(secondServer, user);
+  const { socket } = await connectSocket(secondServer, getHeaders(user));
+
+  await Promise.all([user.api.call(signOutEndpoint, {}), once(socket, 'close')]);
+
+  await expect(api.call(pullEndpoint, { cursor: '0' })).rejects.toMatchObject({ status: 401 });
 });
 
 test('logs contain no content or token', async ({ server, user, phone }) => {

@@ -1,4 +1,6 @@
+import type { Subscription } from '@planner/core/subscriptions/subscription';
 import type { FastifyBaseLogger } from 'fastify';
+import { SESSIONS_TOPIC, type ActiveSession } from './auth/sessions.ts';
 import { createAccountDatabases, type AccountDatabases } from './database/account-databases.ts';
 import type { ControlDatabase } from './database/control-tables.ts';
 import { openControlDatabase } from './database/open-control-database.ts';
@@ -7,6 +9,7 @@ import { createJobQueue, type JobQueue } from './jobs/job-queue.ts';
 import type { ReportError } from './logging/report-error.ts';
 import type { ServerDependencies } from './server-dependencies.ts';
 import { createAccountSignals, type AccountSignals } from './signals/account-signals.ts';
+import { createControlCache, type ControlCache } from './signals/create-control-cache.ts';
 
 /** The first argument of the server's functions: its dependencies and the services built on them. */
 export interface ServerContext extends ServerDependencies {
@@ -14,6 +17,10 @@ export interface ServerContext extends ServerDependencies {
   accountDatabases: AccountDatabases;
   jobs: JobQueue;
   signals: AccountSignals;
+  /** Keyed by token hash. */
+  sessionCache: ControlCache<ActiveSession | undefined>;
+  /** Keyed by account id. */
+  subscriptionCache: ControlCache<Subscription>;
   /** Logs an unexpected error and passes it to the injected `reportError`. */
   reportError: ReportError;
 }
@@ -30,12 +37,15 @@ export async function openServerContext(
   const { postgres, clock, jobClock } = dependencies;
   const connectionString = getDatabaseUrl(postgres.url, postgres.databaseName);
   const controlDatabase = await openControlDatabase(postgres);
+  const signals = createAccountSignals({ connectionString, controlDatabase, reportError });
   return {
     ...dependencies,
     controlDatabase,
     accountDatabases: createAccountDatabases(postgres, controlDatabase),
     jobs: createJobQueue({ connectionString, clock, jobClock, reportError }),
-    signals: createAccountSignals({ connectionString, controlDatabase, reportError }),
+    signals,
+    sessionCache: createControlCache(signals, SESSIONS_TOPIC),
+    subscriptionCache: createControlCache(signals, 'subscription'),
     reportError,
   };
 }

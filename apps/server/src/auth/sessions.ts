@@ -35,8 +35,16 @@ function selectActiveSessions({ controlDatabase, clock }: ServerContext) {
     .where('expiresAt', '>', clock.getNow());
 }
 
+function isRenewalDue({ clock }: ServerContext, session: ActiveSession): boolean {
+  return getExpiry(clock, SESSION_LIFETIME_MS).getTime() - session.expiresAt.getTime() >= RENEWAL_INTERVAL_MS;
+}
+
 export function findSession(context: ServerContext, token: string): Promise<ActiveSession | undefined> {
-  return selectActiveSessions(context).where('tokenHash', '=', hashToken(token)).executeTakeFirst();
+  const tokenHash = hashToken(token);
+  return context.sessionCache.getValue(tokenHash, {
+    loadValue: () => selectActiveSessions(context).where('tokenHash', '=', tokenHash).executeTakeFirst(),
+    isReusable: (session) => session !== undefined && !isRenewalDue(context, session),
+  });
 }
 
 export async function isSessionActive(context: ServerContext, sessionId: string): Promise<boolean> {
@@ -44,15 +52,16 @@ export async function isSessionActive(context: ServerContext, sessionId: string)
 }
 
 /** Restarts the session's lifetime, at most once per RENEWAL_INTERVAL_MS. Returns true when it did. */
-export async function renewSession(
-  { controlDatabase, clock }: ServerContext,
-  session: ActiveSession,
-): Promise<boolean> {
-  const expiresAt = getExpiry(clock, SESSION_LIFETIME_MS);
-  if (expiresAt.getTime() - session.expiresAt.getTime() < RENEWAL_INTERVAL_MS) {
+export async function renewSession(context: ServerContext, session: ActiveSession): Promise<boolean> {
+  if (!isRenewalDue(context, session)) {
     return false;
   }
-  await controlDatabase.updateTable('sessions').set({ expiresAt }).where('id', '=', session.id).execute();
+  const expiresAt = getExpiry(context.clock, SESSION_LIFETIME_MS);
+  await context.controlDatabase
+    .updateTable('sessions')
+    .set({ expiresAt })
+    .where('id', '=', session.id)
+    .execute();
   return true;
 }
 

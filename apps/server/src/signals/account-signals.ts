@@ -27,6 +27,8 @@ export interface AccountSignals extends ChannelListener {
     topic: string,
     listener: (details: SignalDetails) => void | Promise<void>,
   ) => () => void;
+  /** Like `subscribe`, for the lifetime of the process. */
+  subscribeToAllAccounts: (topic: string, listener: () => void) => void;
 }
 
 interface AccountSignalsOptions {
@@ -36,7 +38,8 @@ interface AccountSignalsOptions {
 }
 
 interface Signal {
-  eventName: string;
+  accountId: string;
+  topic: string;
   sessionId?: string;
   publisherId: string;
 }
@@ -50,10 +53,15 @@ export function createAccountSignals(options: AccountSignalsOptions): AccountSig
   const emitter = new EventEmitter().setMaxListeners(0);
   const publisherId = randomUUID();
 
+  function emitSignal({ accountId, topic, sessionId }: Signal, message?: string): void {
+    emitter.emit(topic);
+    emitter.emit(formatEventName(accountId, topic), { sessionId, message });
+  }
+
   function handleNotification(payload: string): void {
     const signal = JSON.parse(payload) as Signal;
     if (signal.publisherId !== publisherId) {
-      emitter.emit(signal.eventName, { sessionId: signal.sessionId });
+      emitSignal(signal);
     }
   }
 
@@ -68,9 +76,9 @@ export function createAccountSignals(options: AccountSignalsOptions): AccountSig
   return {
     ...channelListener,
     async publish(accountId, topic, { sessionId, message } = {}) {
-      const signal: Signal = { eventName: formatEventName(accountId, topic), sessionId, publisherId };
+      const signal: Signal = { accountId, topic, sessionId, publisherId };
       // This process's listeners do not wait for the round trip through PostgreSQL.
-      emitter.emit(signal.eventName, { sessionId, message });
+      emitSignal(signal, message);
       await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(controlDatabase);
     },
     subscribe(accountId, topic, listener) {
@@ -86,5 +94,6 @@ export function createAccountSignals(options: AccountSignalsOptions): AccountSig
       emitter.on(eventName, handleSignal);
       return () => emitter.off(eventName, handleSignal);
     },
+    subscribeToAllAccounts: (topic, listener) => emitter.on(topic, listener),
   };
 }

@@ -11,7 +11,13 @@ export async function assertChangesAllowed(
   accountId: string,
   changeTimes: Instant[],
 ): Promise<void> {
-  const cutoff = getUploadCutoff(await getSubscription(context, accountId));
+  const now = context.clock.getNow().toISOString();
+  const subscription = await context.subscriptionCache.getValue(accountId, {
+    loadValue: () => getSubscription(context, accountId),
+    // A refusal is never based on the cache.
+    isReusable: ({ state, expiresAt }) => state !== 'expired' && expiresAt !== null && now < expiresAt,
+  });
+  const cutoff = getUploadCutoff(subscription);
   if (cutoff !== null && changeTimes.some((changeTime) => changeTime >= cutoff)) {
     throw new HttpError(
       402,

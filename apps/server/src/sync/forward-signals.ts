@@ -7,7 +7,11 @@ import type { SignalDetails } from '../signals/account-signals.ts';
 const POLICY_VIOLATION_CODE = 1008;
 
 /** Sends the account's signals to `socket` until it closes, stops answering pings or loses its session. */
-export function forwardSignals(context: ServerContext, session: ActiveSession, socket: WebSocket): void {
+export async function forwardSignals(
+  context: ServerContext,
+  session: ActiveSession,
+  socket: WebSocket,
+): Promise<void> {
   /** The revocations in this account that may have ended this session. */
   let uncheckedRevocationCount = 0;
 
@@ -62,6 +66,8 @@ export function forwardSignals(context: ServerContext, session: ActiveSession, s
     clearInterval(heartbeatTimer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   });
+  // The session may have been revoked between its authentication and the subscription above.
+  await closeIfSessionEnded();
   // The device may have missed any topic while it was disconnected.
   SIGNAL_TOPICS.forEach((topic) => socket.send(topic));
 }
