@@ -2,10 +2,12 @@ import {
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  ValueNode,
   type CompiledQuery,
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
 } from 'kysely';
 import { decodeRows, encodeParameter } from './column-codec.ts';
 import type { TableName } from './local-tables.ts';
@@ -18,6 +20,16 @@ const WRITTEN_TABLE_PATTERN =
 
 // Random ids spread a bulk write over whole indexes, which outgrow SQLite's default cache of 2 MB.
 const PAGE_CACHE_KIB = 16 * 1024;
+// For the same reason, the default of 1,000 would cause a checkpoint for nearly every page of a large pull.
+const CHECKPOINT_PAGE_COUNT = 4000;
+
+/** SQLite prepares a statement again for each run when its limit is a parameter. */
+class LiteralLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    const limit = ValueNode.is(node.limit) ? ValueNode.createImmediate(node.limit.value) : node.limit;
+    super.visitLimit({ ...node, limit });
+  }
+}
 
 function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Driver {
   const writtenTables = new Set<TableName>();
@@ -41,6 +53,7 @@ function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Drive
     async init() {
       await sqlite.execute('pragma foreign_keys = on', []);
       await sqlite.execute(`pragma cache_size = -${PAGE_CACHE_KIB}`, []);
+      await sqlite.execute(`pragma wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`, []);
     },
     // Kysely serializes connection use for SQLite, so no query joins another caller's transaction.
     acquireConnection: () => Promise.resolve(connection),
@@ -72,7 +85,7 @@ export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeLi
   return {
     createDriver: () => createDriver(sqlite, onChange),
     createAdapter: () => new SqliteAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new LiteralLimitCompiler(),
     createIntrospector: (database) => new SqliteIntrospector(database),
   };
 }

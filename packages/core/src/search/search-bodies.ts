@@ -12,9 +12,9 @@ export async function readStepTitles(
 ): Promise<Map<string, string>> {
   const ids = tasks.map(({ id }) => id);
   const { rows } = await sql<{ taskId: string; titles: string }>`
-    select taskId, group_concat(title, char(10)) as titles from steps
-    where not deleted and taskId in (select value from json_each(${JSON.stringify(ids)}))
-    group by taskId`.execute(database);
+    select taskId, group_concat(title, char(10)) as titles
+    from json_each(${JSON.stringify(ids)}) cross join steps on taskId = value
+    where not deleted group by taskId`.execute(database);
   return new Map(rows.map(({ taskId, titles }) => [taskId, titles]));
 }
 

@@ -5,7 +5,7 @@ import { markTitleTokens, normalizeSearchText } from './normalize-search-text.ts
 import { SEARCH_INDEX_TABLES, type SearchKind } from './search-tables.ts';
 
 // FTS5 writes a segment for each statement, so fewer statements leave less to merge.
-const DOCUMENTS_PER_STATEMENT = 1000;
+const DOCUMENTS_PER_STATEMENT = 500;
 
 export interface SearchDocument {
   id: string;
@@ -13,6 +13,16 @@ export interface SearchDocument {
   body: string;
   /** An ISO date or instant. A document with a later date is found first. */
   date: string;
+}
+
+function compileEntryUpsert(documents: SearchDocument[]): CompiledQuery {
+  const placeholders = documents.map(() => '(?, ?)').join();
+  return CompiledQuery.raw(
+    `insert into searchEntries (entityId, julianDay)
+     select column1, cast(julianday(column2) as integer) from (values ${placeholders}) where true
+     on conflict (entityId) do update set julianDay = excluded.julianDay`,
+    documents.flatMap(({ id, date }) => [id, date]),
+  );
 }
 
 // The text is bound directly, because passing it as JSON would copy and parse each body several times.
@@ -32,13 +42,13 @@ function compileIndexInsert(kind: SearchKind, documents: SearchDocument[]): Comp
   );
 }
 
-function matchEntries(ids: string[]) {
-  return sql`entityId in (select value from json_each(${JSON.stringify(ids)}))`;
+function joinEntries(ids: string[]) {
+  return sql`json_each(${JSON.stringify(ids)}) cross join searchEntries on entityId = value`;
 }
 
 async function deleteIndexRows({ database }: CoreContext, kind: SearchKind, ids: string[]): Promise<void> {
   await sql`delete from ${sql.table(SEARCH_INDEX_TABLES[kind])}
-    where rowid in (select indexRowId from searchEntries where ${matchEntries(ids)})`.execute(database);
+    where rowid in (select indexRowId from ${joinEntries(ids)})`.execute(database);
 }
 
 /** Adds `documents`, whose ids are distinct, to the full-text index, replacing their previous text. */
@@ -49,12 +59,8 @@ export async function addToSearchIndex(
 ): Promise<void> {
   for (const batch of splitIntoBatches(documents, DOCUMENTS_PER_STATEMENT)) {
     const ids = batch.map(({ id }) => id);
-    const entries = batch.map(({ id, date }) => [id, date]);
     await deleteIndexRows(transaction, kind, ids);
-    await sql`insert into searchEntries (entityId, julianDay)
-      select value ->> 0, cast(julianday(value ->> 1) as integer)
-      from json_each(${JSON.stringify(entries)}) where true
-      on conflict (entityId) do update set julianDay = excluded.julianDay`.execute(transaction.database);
+    await transaction.database.executeQuery(compileEntryUpsert(batch));
     await transaction.database.executeQuery(compileIndexInsert(kind, batch));
   }
 }
@@ -66,6 +72,8 @@ export async function removeFromSearchIndex(
 ): Promise<void> {
   if (ids.length > 0) {
     await deleteIndexRows(transaction, kind, ids);
-    await sql`delete from searchEntries where ${matchEntries(ids)}`.execute(transaction.database);
+    await sql`delete from searchEntries where id in (select searchEntries.id from ${joinEntries(ids)})`.execute(
+      transaction.database,
+    );
   }
 }

@@ -8,8 +8,9 @@ import { ENTITY_NAMES, type Entity, type EntityName } from './entities.ts';
 async function getQueuedFieldNames({ database }: CoreContext, ids: string[]): Promise<Map<string, string[]>> {
   const { rows } = await sql<{ entityId: string; fieldNames: string }>`
     select entityId, group_concat(distinct field.key) as fieldNames
-    from syncOps, json_each(payload, '$.fields') as field
-    where entityId in (select value from json_each(${JSON.stringify(ids)}))
+    from json_each(${JSON.stringify(ids)}) as ids
+    cross join syncOps on entityId = ids.value
+    cross join json_each(payload, '$.fields') as field
     group by entityId
   `.execute(database);
   return new Map(rows.map(({ entityId, fieldNames }) => [entityId, fieldNames.split(',')]));
