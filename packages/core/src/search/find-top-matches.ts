@@ -3,7 +3,7 @@ import type { CoreContext } from '../core-context.ts';
 import type { SearchQuery } from './parse-search-query.ts';
 import { ENTRY_ID_MASK, SEARCH_INDEX_TABLES, type SearchKind } from './search-tables.ts';
 
-/** BM25 takes time for each match, so it ranks only this many of a kind's latest matches. */
+/** BM25 takes time for each match, so it ranks only this many of the latest matching notes. */
 export const RANKED_MATCH_COUNT = 100;
 const TITLE_WEIGHT = 10;
 
@@ -57,17 +57,21 @@ export async function findTitleMatches(
   return rows.map(({ entryId }) => entryId);
 }
 
-/** Returns the entry ids of the latest matches by BM25, and then of earlier ones by date. */
+/**
+ * Returns the entry ids of the latest notes by BM25, and then of earlier ones by date. The text of tasks and
+ * events is too short for term frequency to matter, so they are in the order of their dates.
+ */
 async function findRankedMatches(
   context: CoreContext,
   scope: SearchScope,
   query: SearchQuery,
   limit: number,
 ) {
+  const isScored = scope.kind === 'note';
   const rows = await listLatestMatches(context, scope, {
     matchExpression: query.matchExpression,
-    limit: Math.max(limit, RANKED_MATCH_COUNT),
-    isScored: true,
+    limit: isScored ? Math.max(limit, RANKED_MATCH_COUNT) : limit,
+    isScored,
   });
   const rankedRows = rows.slice(0, RANKED_MATCH_COUNT).sort((left, right) => left.score - right.score);
   return [...rankedRows, ...rows.slice(RANKED_MATCH_COUNT)].map(({ entryId }) => entryId);

@@ -3,6 +3,9 @@ import type { Note } from '../notes/note.ts';
 import type { Task } from '../tasks/task.ts';
 import type { HighlightedText } from './highlight-matches.ts';
 
+/** About three screens of rows on a phone. */
+export const RESULT_PAGE_SIZE = 25;
+
 interface ResultFields {
   id: string;
   title: HighlightedText;

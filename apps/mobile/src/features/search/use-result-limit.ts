@@ -1,7 +1,5 @@
+import { RESULT_PAGE_SIZE } from '@planner/core/search/search-result';
 import { useState } from 'react';
-
-/** About three screens of rows on a phone. */
-export const RESULT_PAGE_SIZE = 25;
 
 /** Returns the number of results to load. It starts at one page again whenever `listKey` changes. */
 export function useResultLimit(listKey: string) {
