@@ -1,7 +1,7 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { HelmetOptions } from 'helmet';
 import type { HttpDependencies } from './http-dependencies.ts';
 
-export function createHelmetOptions({ publicUrl, webSentryDsn }: HttpDependencies): FastifyHelmetOptions {
+export function createHelmetOptions({ publicUrl, webSentryDsn }: HttpDependencies): HelmetOptions {
   const isHttps = publicUrl.startsWith('https:');
   const sentryOrigins = webSentryDsn === undefined ? [] : [new URL(webSentryDsn).origin];
   return {

@@ -1,9 +1,9 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@planner/core/time/durations';
 import { fastify, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { createLoggerOptions } from '../logging/create-logger-options.ts';
 import type { ServerDependencies } from '../server-dependencies.ts';
 import { createHelmetOptions } from './create-helmet-options.ts';
@@ -41,7 +41,11 @@ export async function createHttpApp(dependencies: ServerDependencies): Promise<F
     },
   });
   disableKeepAliveOnClose(app);
-  await app.register(helmet, createHelmetOptions(dependencies));
+  // @fastify/helmet would parse the options again for each request.
+  const setSecurityHeaders = helmet(createHelmetOptions(dependencies));
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(cookie);
   await app.register(cors, {
     origin: dependencies.webOrigins,

@@ -27,12 +27,11 @@ function listChanges(storedRows: Map<string, SyncRow>, rows: Map<string, SyncRow
 /** Reads everything that `ops` depend on in one statement. */
 async function readStoredState(database: AccountDatabase, ops: ValidOp[], checkpointId?: string) {
   const entityIds = ops.map(({ entityId }) => entityId);
-  const { id, sequence, isCheckpointKnown, rows, repeatedOps } = await selectLatestCheckpoint(
-    database,
-    checkpointId,
-  )
-    .select(jsonArrayFrom(selectSyncRowsById(database, entityIds)).$castTo<SyncRow[]>().as('rows'))
-    .select(jsonArrayFrom(selectProcessedOps(database, ops)).as('repeatedOps'))
+  const { id, sequence, isCheckpointKnown, rows, repeatedOps } = await database
+    .selectFrom(selectLatestCheckpoint(checkpointId))
+    .selectAll()
+    .select(jsonArrayFrom(selectSyncRowsById(entityIds)).$castTo<SyncRow[]>().as('rows'))
+    .select(jsonArrayFrom(selectProcessedOps(ops)).as('repeatedOps'))
     .executeTakeFirstOrThrow();
   assertCheckpointKnown(isCheckpointKnown);
   const storedRows = new Map(rows.map((row) => [getRowKey(row), row]));

@@ -1,21 +1,24 @@
-import { CHECKPOINT_UNKNOWN } from '@planner/core/api/sync-endpoints';
+import { CHECKPOINT_UNKNOWN, type Checkpoint } from '@planner/core/api/sync-endpoints';
 import { sql } from 'kysely';
 import type { AccountDatabase } from '../database/account-tables.ts';
 import { UNIQUE_VIOLATION } from '../database/database-errors.ts';
 import { hasErrorCode } from '../error-code.ts';
 import { HttpError } from '../http/http-error.ts';
 
-/** `isCheckpointKnown` is false when the history lacks `checkpointId`, the last one that a device received. */
-export function selectLatestCheckpoint(database: AccountDatabase, checkpointId?: string) {
+export interface LatestCheckpoint extends Checkpoint {
+  /** False when the history lacks `checkpointId`, the last one that a device received. */
+  isCheckpointKnown: boolean;
+}
+
+export function selectLatestCheckpoint(checkpointId?: string) {
   const isCheckpointKnown =
     checkpointId === undefined
-      ? sql<boolean>`true`
-      : sql<boolean>`exists (select from "syncCheckpoints" where id = ${checkpointId})`;
-  return database
-    .selectFrom('syncCheckpoints')
-    .select(['id', 'sequence', isCheckpointKnown.as('isCheckpointKnown')])
-    .orderBy('previousSequence', 'desc')
-    .limit(1);
+      ? sql`true`
+      : sql`exists (select from "syncCheckpoints" where id = ${checkpointId})`;
+  return sql<LatestCheckpoint>`(
+    select id, sequence, ${isCheckpointKnown} as "isCheckpointKnown" from "syncCheckpoints"
+    order by "previousSequence" desc limit 1
+  )`.as('checkpoint');
 }
 
 export function assertCheckpointKnown(isCheckpointKnown: boolean): void {

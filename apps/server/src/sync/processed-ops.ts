@@ -1,12 +1,12 @@
 import type { Rejection } from '@planner/core/api/sync-endpoints';
-import type { AccountDatabase } from '../database/account-tables.ts';
+import { sql } from 'kysely';
 import { matchIds } from './match-ids.ts';
 import type { ValidOp } from './parse-op.ts';
 import type { ProcessedOp } from './sync-tables.ts';
 
-export function selectProcessedOps(database: AccountDatabase, ops: ValidOp[]) {
+export function selectProcessedOps(ops: ValidOp[]) {
   const ids = ops.map(({ id }) => id);
-  return database.selectFrom('processedOps').selectAll().where(matchIds(ids, 'uuid'));
+  return sql<ProcessedOp>`(select * from "processedOps" where ${matchIds(ids, 'uuid')})`;
 }
 
 /** Returns the ops that arrive for the first time, each once. */

@@ -34,12 +34,12 @@ function createTombstone(row: SyncRow): SyncRow {
 
 /** Returns expired rows, and the steps of the tasks among them. */
 async function listExpiredRows(transaction: AccountDatabase, now: Date): Promise<SyncRow[]> {
-  const rows = await selectSyncRows(transaction).where('purgeAt', '<=', now).limit(ROWS_PER_JOB).execute();
+  const expiredRows = selectSyncRows(sql`"purgeAt" <= ${now}`);
+  const { rows } = await sql<SyncRow>`${expiredRows} limit ${ROWS_PER_JOB}`.execute(transaction);
   const ids = rows.map(({ id }) => id);
-  const steps = await selectSyncRows(transaction)
-    .where('entity', '=', 'steps')
-    .where(sql<boolean>`fields ->> 'taskId' = any(${ids}) and id <> all(${ids})`)
-    .execute();
+  const { rows: steps } = await selectSyncRows(
+    sql`entity = 'steps' and fields ->> 'taskId' = any(${ids}) and id <> all(${ids})`,
+  ).execute(transaction);
   return [...rows, ...steps];
 }
 
@@ -48,7 +48,10 @@ export async function purgeTrash(context: ServerContext, accountId: string): Pro
   const now = context.clock.getNow();
   const { nextPurgeAt } = await context.accountDatabases.withDatabase(accountId, (database) =>
     runSyncTransaction(database, async (transaction) => {
-      const checkpoint = await selectLatestCheckpoint(transaction).executeTakeFirstOrThrow();
+      const checkpoint = await transaction
+        .selectFrom(selectLatestCheckpoint())
+        .selectAll()
+        .executeTakeFirstOrThrow();
       const rows = (await listExpiredRows(transaction, now)).map(createTombstone);
       await commitChanges(transaction, checkpoint, { rows, processedOps: [] }, now);
       return transaction

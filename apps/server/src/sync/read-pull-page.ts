@@ -25,7 +25,9 @@ export async function readPullPage(
   database: AccountDatabase,
   { checkpointId, cursor }: PullRequest,
 ): Promise<PullPage> {
-  const { rows, isCheckpointKnown, ...checkpoint } = await selectLatestCheckpoint(database, checkpointId)
+  const { rows, isCheckpointKnown, ...checkpoint } = await database
+    .selectFrom(selectLatestCheckpoint(checkpointId))
+    .selectAll()
     .select(selectPageRows(cursor).as('rows'))
     .executeTakeFirstOrThrow();
   assertCheckpointKnown(isCheckpointKnown);

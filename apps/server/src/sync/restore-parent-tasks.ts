@@ -15,7 +15,7 @@ export async function restoreParentTasks(
   if (taskIds.length === 0) {
     return [];
   }
-  const storedTasks = await selectSyncRowsById(database, taskIds).execute();
+  const { rows: storedTasks } = await selectSyncRowsById(taskIds).execute(database);
   return storedTasks
     .filter((task) => task.entity === 'tasks' && (rows.get(getRowKey(task)) ?? task).isPurged)
     .map((task) => ({ ...task, fields: { ...task.fields, deletedAt: now }, isPurged: false }));

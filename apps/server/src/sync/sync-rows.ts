@@ -1,5 +1,5 @@
 import type { PulledRow } from '@planner/core/api/sync-endpoints';
-import type { AccountDatabase } from '../database/account-tables.ts';
+import { sql, type Expression } from 'kysely';
 import { matchIds } from './match-ids.ts';
 import type { SyncRow } from './sync-tables.ts';
 
@@ -22,13 +22,14 @@ export function toPulledRow({ entity, id, updatedAt, isPurged, fields }: SyncRow
   return { entity, id, updatedAt, isPurged, fields };
 }
 
-export function selectSyncRows(database: AccountDatabase) {
-  return database
-    .selectFrom('syncRows')
-    .select(['entity', 'id', 'fields', 'updatedAt', 'fieldTimes', 'initialLineHashes'])
-    .select(['lastCreatedAt', 'isWithdrawn', 'isPurged']);
+export function selectSyncRows(condition: Expression<unknown>) {
+  return sql<SyncRow>`(
+    select entity, id, fields, "updatedAt", "fieldTimes", "initialLineHashes", "lastCreatedAt", "isWithdrawn",
+      "isPurged"
+    from "syncRows" where ${condition}
+  )`;
 }
 
-export function selectSyncRowsById(database: AccountDatabase, ids: string[]) {
-  return selectSyncRows(database).where(matchIds(ids, 'text'));
+export function selectSyncRowsById(ids: string[]) {
+  return selectSyncRows(matchIds(ids, 'text'));
 }

@@ -30,14 +30,12 @@ export async function listPushableOps(
   excludedOps: PushBatch['ops'] = [],
 ) {
   const cutoff = await getCachedUploadCutoff(context);
-  return context.database
-    .selectFrom('syncOps')
-    .select(['sequence', 'entityId', sql<number>`octet_length(payload)`.as('byteCount')])
-    .where(sql<boolean>`not isRejected and not ${matchOps(excludedOps)}`)
-    .where(sql<boolean>`(${cutoff} is null or createdAt < ${cutoff} or entity = 'settings')`)
-    .orderBy('sequence')
-    .limit(limit)
-    .execute();
+  const { rows } = await sql<{ sequence: number; entityId: string; byteCount: number }>`
+    select sequence, entityId, octet_length(payload) as byteCount from syncOps
+    where not isRejected and not ${matchOps(excludedOps)}
+      and (${cutoff} is null or createdAt < ${cutoff} or entity = 'settings')
+    order by sequence limit ${sql.lit(limit)}`.execute(context.database);
+  return rows;
 }
 
 /**
