@@ -1,31 +1,32 @@
-import { CompiledQuery, sql } from 'kysely';
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
 import { indexEntities } from '../search/index-entities.ts';
 import { listEntityColumns, type Entity, type EntityName } from '../sync/entities.ts';
+import { executeSql, formatPlaceholders } from './execute-sql.ts';
 
 // Preparing a statement takes as long as running it, so a bulk write repeats a small one.
 const ROWS_PER_STATEMENT = 100;
 
 /** Returns the rows with the given ids, deleted ones included, in no particular order. */
 export async function readEntityRows<Name extends EntityName>(
-  { database }: CoreContext,
+  context: CoreContext,
   entity: Name,
   ids: string[],
 ): Promise<Entity<Name>[]> {
   if (ids.length === 0) {
     return [];
   }
-  const query = sql<Entity<Name>>`
-    select * from ${sql.table(entity)} where id in (select value from json_each(${JSON.stringify(ids)}))`;
-  return (await query.execute(database)).rows;
+  const sql = `select * from ${entity} where id in (select value from json_each(?))`;
+  return executeSql(context, sql, [JSON.stringify(ids)]);
 }
 
-// Compiled by hand: the query builder allocates a node for each value, which dominates bulk writes.
-function compileUpsert<Name extends EntityName>(entity: Name, rows: Entity<Name>[]): CompiledQuery {
+async function upsertRows<Name extends EntityName>(
+  transaction: CoreContext,
+  entity: Name,
+  rows: Entity<Name>[],
+): Promise<void> {
   const columns = listEntityColumns(entity);
-  const columnNames = columns.map((column) => `"${column}"`);
-  const placeholders = `(${columns.map(() => '?').join()})`;
+  const columnNames = columns.map((column) => `"${String(column)}"`);
   const assignments = columnNames
     .filter((name) => name !== '"id"')
     .map((name) => `${name} = excluded.${name}`);
@@ -35,8 +36,9 @@ function compileUpsert<Name extends EntityName>(entity: Name, rows: Entity<Name>
       parameters.push(row[column]);
     }
   }
-  return CompiledQuery.raw(
-    `insert into ${entity} (${columnNames.join()}) values ${rows.map(() => placeholders).join()}
+  await executeSql(
+    transaction,
+    `insert into ${entity} (${columnNames.join()}) values ${formatPlaceholders(rows.length, columns.length)}
      on conflict (id) do update set ${assignments.join()}`,
     parameters,
   );
@@ -52,7 +54,7 @@ export async function storeEntityRows<Name extends EntityName>(
   rows: Entity<Name>[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
-    await transaction.database.executeQuery(compileUpsert(entity, batch));
+    await upsertRows(transaction, entity, batch);
   }
   await indexEntities(transaction, entity, rows);
 }

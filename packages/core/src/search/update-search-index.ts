@@ -1,11 +1,14 @@
-import { CompiledQuery, sql } from 'kysely';
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
+import { executeSql, formatPlaceholders } from '../database/execute-sql.ts';
 import { markTitleTokens, normalizeSearchText } from './normalize-search-text.ts';
 import { SEARCH_INDEX_TABLES, type SearchKind } from './search-tables.ts';
 
 // FTS5 writes a segment for each statement, so fewer statements leave less to merge.
 const DOCUMENTS_PER_STATEMENT = 500;
+
+/** The parameter is a JSON array of entity ids. */
+const MATCHED_ENTRIES = 'json_each(?) cross join searchEntries on entityId = value';
 
 export interface SearchDocument {
   id: string;
@@ -15,11 +18,12 @@ export interface SearchDocument {
   date: string;
 }
 
-function compileEntryUpsert(documents: SearchDocument[]): CompiledQuery {
-  const placeholders = documents.map(() => '(?, ?)').join();
-  return CompiledQuery.raw(
+async function upsertEntries(transaction: CoreContext, documents: SearchDocument[]): Promise<void> {
+  await executeSql(
+    transaction,
     `insert into searchEntries (entityId, julianDay)
-     select column1, cast(julianday(column2) as integer) from (values ${placeholders}) where true
+     select column1, cast(julianday(column2) as integer)
+     from (values ${formatPlaceholders(documents.length, 2)}) where true
      on conflict (entityId) do update set julianDay = excluded.julianDay`,
     documents.flatMap(({ id, date }) => [id, date]),
   );
@@ -27,12 +31,16 @@ function compileEntryUpsert(documents: SearchDocument[]): CompiledQuery {
 
 // The text is bound directly, because passing it as JSON would copy and parse each body several times.
 // FTS5 also writes a segment whenever a rowid is lower than the previous one.
-function compileIndexInsert(kind: SearchKind, documents: SearchDocument[]): CompiledQuery {
-  const placeholders = documents.map(() => '(?, ?, ?)').join();
-  return CompiledQuery.raw(
+async function insertIndexRows(
+  transaction: CoreContext,
+  kind: SearchKind,
+  documents: SearchDocument[],
+): Promise<void> {
+  await executeSql(
+    transaction,
     `insert into ${SEARCH_INDEX_TABLES[kind]} (rowid, title, body)
      select indexRowId, column2, column3
-     from (values ${placeholders}) cross join searchEntries on entityId = column1
+     from (values ${formatPlaceholders(documents.length, 3)}) cross join searchEntries on entityId = column1
      order by indexRowId`,
     documents.flatMap(({ id, title, body }) => [
       id,
@@ -42,13 +50,12 @@ function compileIndexInsert(kind: SearchKind, documents: SearchDocument[]): Comp
   );
 }
 
-function joinEntries(ids: string[]) {
-  return sql`json_each(${JSON.stringify(ids)}) cross join searchEntries on entityId = value`;
-}
-
-async function deleteIndexRows({ database }: CoreContext, kind: SearchKind, ids: string[]): Promise<void> {
-  await sql`delete from ${sql.table(SEARCH_INDEX_TABLES[kind])}
-    where rowid in (select indexRowId from ${joinEntries(ids)})`.execute(database);
+async function deleteIndexRows(transaction: CoreContext, kind: SearchKind, ids: string[]): Promise<void> {
+  await executeSql(
+    transaction,
+    `delete from ${SEARCH_INDEX_TABLES[kind]} where rowid in (select indexRowId from ${MATCHED_ENTRIES})`,
+    [JSON.stringify(ids)],
+  );
 }
 
 /** Adds `documents`, whose ids are distinct, to the full-text index, replacing their previous text. */
@@ -60,8 +67,8 @@ export async function addToSearchIndex(
   for (const batch of splitIntoBatches(documents, DOCUMENTS_PER_STATEMENT)) {
     const ids = batch.map(({ id }) => id);
     await deleteIndexRows(transaction, kind, ids);
-    await transaction.database.executeQuery(compileEntryUpsert(batch));
-    await transaction.database.executeQuery(compileIndexInsert(kind, batch));
+    await upsertEntries(transaction, batch);
+    await insertIndexRows(transaction, kind, batch);
   }
 }
 
@@ -72,8 +79,10 @@ export async function removeFromSearchIndex(
 ): Promise<void> {
   if (ids.length > 0) {
     await deleteIndexRows(transaction, kind, ids);
-    await sql`delete from searchEntries where id in (select searchEntries.id from ${joinEntries(ids)})`.execute(
-      transaction.database,
+    await executeSql(
+      transaction,
+      `delete from searchEntries where id in (select searchEntries.id from ${MATCHED_ENTRIES})`,
+      [JSON.stringify(ids)],
     );
   }
 }

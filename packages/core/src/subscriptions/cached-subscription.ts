@@ -1,6 +1,7 @@
 import type { ApiClient } from '../api/create-api-client.ts';
 import { getSubscriptionEndpoint, startTrialEndpoint } from '../api/subscription-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
+import { executeSql } from '../database/execute-sql.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { subscriptionSchema, type Subscription } from './subscription.ts';
 
@@ -9,8 +10,9 @@ function isSameSubscription(left: Subscription | null, right: Subscription | nul
 }
 
 /** Returns the server's latest answer, or null when this device has not received one. */
-export async function getCachedSubscription({ database }: CoreContext): Promise<Subscription | null> {
-  return (await database.selectFrom('subscription').selectAll().executeTakeFirst()) ?? null;
+export async function getCachedSubscription(context: CoreContext): Promise<Subscription | null> {
+  const [subscription] = await executeSql<Subscription>(context, 'select * from subscription');
+  return subscription ?? null;
 }
 
 export function cacheSubscription(context: CoreContext, subscription: Subscription): Promise<void> {

@@ -97,9 +97,15 @@ export function createSyncScheduler(context: SyncContext, { onStatus, onError }:
     scheduleWork(runSyncIfQueued, PUSH_INTERVAL_MS);
   }
 
-  async function runSyncIfQueued(): Promise<void> {
-    if (timer === undefined && (await listPushableOps(context, 1)).length > 0) {
+  async function runSyncIfIdle(): Promise<void> {
+    if (timer === undefined) {
       await runSync();
+    }
+  }
+
+  async function runSyncIfQueued(): Promise<void> {
+    if ((await listPushableOps(context, 1)).length > 0) {
+      await runSyncIfIdle();
     }
   }
 
@@ -127,7 +133,7 @@ export function createSyncScheduler(context: SyncContext, { onStatus, onError }:
     /** Pushes and pulls without waiting for a backoff. */
     syncNow: () => enqueueWork(runSync),
     /** Pushes at once after a pause, and once per PUSH_INTERVAL_MS during continuous typing. */
-    handleLocalWrite: () => void enqueueWork(runSyncIfQueued),
+    handleLocalWrite: () => void enqueueWork(runSyncIfIdle),
     handleSignal,
     stop() {
       isStopped = true;

@@ -1,16 +1,17 @@
 import { sql } from 'kysely';
 import { MAX_PUSH_OPS } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
+import { executeSql } from '../database/execute-sql.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { getCachedUploadCutoff } from '../subscriptions/read-only.ts';
-import type { SyncOp } from './sync-op.ts';
+import type { QueuedOp } from './sync-op.ts';
 import { getSyncState } from './sync-state.ts';
 
 /** A larger op is sent alone. */
 const MAX_BATCH_BYTES = 768 * 1024;
 
 export interface PushBatch {
-  ops: (SyncOp & { sequence: number })[];
+  ops: QueuedOp[];
   byteCount: number;
   /** False when the batch held the whole queue. */
   hasMore: boolean;
@@ -24,11 +25,7 @@ export function matchOps(ops: { sequence: number }[]) {
 }
 
 /** Returns the start of the queue, without `excludedOps`, rejected ops and those that wait for a subscription. */
-export async function listPushableOps(
-  context: CoreContext,
-  limit: number,
-  excludedOps: PushBatch['ops'] = [],
-) {
+export async function listPushableOps(context: CoreContext, limit: number, excludedOps: QueuedOp[] = []) {
   const cutoff = await getCachedUploadCutoff(context);
   const { rows } = await sql<{ sequence: number; entityId: string; byteCount: number }>`
     select sequence, entityId, octet_length(payload) as byteCount from syncOps
@@ -45,10 +42,7 @@ export async function listPushableOps(
  * With `pendingOps`, the ops of a running request, it returns the batch after them. That batch can overtake
  * them, so it is null when both name one row.
  */
-export function claimBatch(
-  context: CoreContext,
-  pendingOps: PushBatch['ops'] = [],
-): Promise<PushBatch | null> {
+export function claimBatch(context: CoreContext, pendingOps: QueuedOp[] = []): Promise<PushBatch | null> {
   return runTransaction(context, async (transaction) => {
     const candidates = await listPushableOps(transaction, MAX_PUSH_OPS + 1, pendingOps);
     const [firstOp] = candidates;
@@ -70,14 +64,11 @@ export function claimBatch(
       lastSequence = op.sequence;
     }
     if (!isRetry) {
-      await transaction.database.updateTable('syncState').set({ sentSequence: lastSequence }).execute();
+      await executeSql(transaction, 'update syncState set sentSequence = ?', [lastSequence]);
     }
-    const ops = await transaction.database
-      .selectFrom('syncOps')
-      .select(['sequence', 'id', 'entity', 'entityId', 'op', 'payload', 'createdAt'])
-      .where(matchOps(claimedOps))
-      .orderBy('sequence')
-      .execute();
+    const { rows: ops } = await sql<QueuedOp>`
+      select sequence, id, entity, entityId, op, payload, createdAt from syncOps
+      where ${matchOps(claimedOps)} order by sequence`.execute(transaction.database);
     const hasLaterOps = ops.length < candidates.length;
     return {
       ops,

@@ -1,9 +1,10 @@
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
+import { executeSql, formatPlaceholders } from '../database/execute-sql.ts';
 import { getCachedSubscription } from '../subscriptions/cached-subscription.ts';
 import { completeFieldGroups } from './complete-field-groups.ts';
 import { getText, type Entity, type EntityFields, type EntityName } from './entities.ts';
-import type { SyncOp } from './sync-op.ts';
+import type { QueuedOp, SyncOp } from './sync-op.ts';
 
 const OPS_PER_STATEMENT = 500;
 
@@ -30,16 +31,12 @@ function createPayload(
 
 /** Removes the row's last op when it is unsent and `op` overwrites all of it. Returns the op to queue. */
 async function coalesceWithLastOp(transaction: CoreContext, op: SyncOp): Promise<SyncOp> {
-  const { database } = transaction;
-  const lastOp = await database
-    .selectFrom('syncOps')
-    .select(['sequence', 'payload', 'createdAt'])
-    .where('entityId', '=', op.entityId)
-    .where('entity', '=', op.entity)
-    .where('sequence', '>', database.selectFrom('syncState').select('sentSequence'))
-    .orderBy('sequence', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const [lastOp] = await executeSql<QueuedOp>(
+    transaction,
+    `select * from syncOps where entityId = ? and entity = ? and sequence > (select sentSequence from syncState)
+     order by sequence desc limit 1`,
+    [op.entityId, op.entity],
+  );
   if (lastOp === undefined) {
     return op;
   }
@@ -52,13 +49,17 @@ async function coalesceWithLastOp(transaction: CoreContext, op: SyncOp): Promise
   if (expiresAt !== null && lastOp.createdAt < expiresAt && expiresAt <= op.createdAt) {
     return op;
   }
-  await database.deleteFrom('syncOps').where('sequence', '=', lastOp.sequence).execute();
+  await transaction.database.deleteFrom('syncOps').where('sequence', '=', lastOp.sequence).execute();
   return { ...op, payload: { fields: op.payload.fields, baseText } };
 }
 
-export async function insertSyncOps({ database }: CoreContext, ops: SyncOp[]): Promise<void> {
+export async function insertSyncOps(transaction: CoreContext, ops: SyncOp[]): Promise<void> {
   for (const batch of splitIntoBatches(ops, OPS_PER_STATEMENT)) {
-    await database.insertInto('syncOps').values(batch).execute();
+    await executeSql(
+      transaction,
+      `insert into syncOps (id, entity, entityId, op, payload, createdAt) values ${formatPlaceholders(batch.length, 6)}`,
+      batch.flatMap((op) => [op.id, op.entity, op.entityId, op.op, op.payload, op.createdAt]),
+    );
   }
 }
 

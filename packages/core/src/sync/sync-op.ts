@@ -19,3 +19,5 @@ export const syncOpSchema = type({
 });
 
 export type SyncOp = typeof syncOpSchema.infer;
+
+export type QueuedOp = SyncOp & { sequence: number };
