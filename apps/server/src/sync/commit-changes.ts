@@ -5,32 +5,40 @@ import type { AccountDatabase } from '../database/account-tables.ts';
 import type { ProcessedOp, SyncRow } from './sync-tables.ts';
 import { getPurgeTime } from './trash.ts';
 
+/**
+ * Returns a table with one text column for each of `columns`, whose values have no line break. Lines are faster
+ * than array or JSON parameters, which are escaped and parsed value by value.
+ */
+function buildTable(columns: (string | boolean | null | undefined)[][]) {
+  const functions = columns.map((values) => sql`string_to_table(${values.join('\n')}, chr(10), '')`);
+  return sql`rows from (${sql.join(functions)})`;
+}
+
 function buildOpInsert(processedOps: ProcessedOp[]) {
-  const ids = processedOps.map(({ id }) => id);
-  const reasons = processedOps.map(({ rejectionReason }) => rejectionReason);
-  return sql`insert into "processedOps" select * from unnest(${ids}::uuid[], ${reasons}::text[])`;
+  const table = buildTable([processedOps.map((op) => op.id), processedOps.map((op) => op.rejectionReason)]);
+  return sql`insert into "processedOps" select id::uuid, reason from ${table} as "newOps" (id, reason)`;
 }
 
 function buildRowUpsert(rows: SyncRow[], previousSequence: number, now: Date) {
-  // PostgreSQL would parse a JSON array of rows three times. JSON text has no line break, so lines are parsed once.
-  const fieldLines = rows.map((row) => JSON.stringify(row.fields)).join('\n');
+  const table = buildTable([
+    rows.map((row) => row.entity),
+    rows.map((row) => row.id),
+    rows.map((row) => JSON.stringify(row.fields)),
+    rows.map((row) => row.updatedAt),
+    rows.map((row) => JSON.stringify(row.fieldTimes)),
+    rows.map((row) => row.initialLineHashes && JSON.stringify(row.initialLineHashes)),
+    rows.map((row) => row.lastCreatedAt),
+    rows.map((row) => row.isWithdrawn),
+    rows.map((row) => row.isPurged),
+    rows.map((row) => getPurgeTime(row, now)?.toISOString()),
+  ]);
   return sql`
     insert into "syncRows"
-    select entity, id, ${previousSequence} + ordinality, fields::json, "updatedAt", "fieldTimes",
-      "initialLineHashes", "lastCreatedAt", "isWithdrawn", "isPurged", octet_length(fields), "purgeAt"
-    from unnest(
-      ${rows.map((row) => row.entity)}::text[],
-      ${rows.map((row) => row.id)}::text[],
-      string_to_array(${fieldLines}, chr(10)),
-      ${rows.map((row) => row.updatedAt)}::text[],
-      ${rows.map((row) => row.fieldTimes)}::json[],
-      ${rows.map((row) => row.initialLineHashes && JSON.stringify(row.initialLineHashes))}::json[],
-      ${rows.map((row) => row.lastCreatedAt)}::text[],
-      ${rows.map((row) => row.isWithdrawn)}::boolean[],
-      ${rows.map((row) => row.isPurged)}::boolean[],
-      ${rows.map((row) => getPurgeTime(row, now))}::timestamptz[]
-    ) with ordinality as "changedRows" (entity, id, fields, "updatedAt", "fieldTimes", "initialLineHashes",
-      "lastCreatedAt", "isWithdrawn", "isPurged", "purgeAt")
+    select entity, id, ${previousSequence} + ordinality, fields::json, "updatedAt", "fieldTimes"::json,
+      "initialLineHashes"::json, "lastCreatedAt", "isWithdrawn"::boolean, "isPurged"::boolean,
+      octet_length(fields), "purgeAt"::timestamptz
+    from ${table} with ordinality as "changedRows" (entity, id, fields, "updatedAt", "fieldTimes",
+      "initialLineHashes", "lastCreatedAt", "isWithdrawn", "isPurged", "purgeAt")
     on conflict (id, entity) do update set
       sequence = excluded.sequence,
       fields = excluded.fields,
