@@ -44,7 +44,7 @@ export function hasUnspacedCharacter(text: string): boolean {
 
 /** Makes the tokens of a title distinct from those of a body, so a title search reads no body's occurrences. */
 export function markTitleTokens(normalizedText: string): string {
-  return normalizedText.replace(TOKEN_PATTERN, `${TITLE_MARK}$&`);
+  return TITLE_MARK + (normalizedText.match(TOKEN_PATTERN) ?? []).join(` ${TITLE_MARK}`);
 }
 
 /** Normalizes indexed text and queries alike, so FTS5 matches across case, accents and unspaced CJK. */

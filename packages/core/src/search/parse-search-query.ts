@@ -28,10 +28,10 @@ export function parseSearchQuery(text: string): SearchQuery | null {
   const alternatives = terms
     .map((tokens) => tokens.join(TOKEN_SEPARATOR))
     .sort((left, right) => right.length - left.length);
-  const phrases = terms.map((tokens) => `"${tokens.join(' ')}"*`);
+  const phrases = terms.map((tokens) => tokens.join(' '));
   return {
-    matchExpression: phrases.map((phrase) => `(${phrase} OR ${markTitleTokens(phrase)})`).join(' AND '),
-    titleMatchExpression: phrases.map(markTitleTokens).join(' AND '),
+    matchExpression: phrases.map((phrase) => `("${phrase}"* OR "${markTitleTokens(phrase)}"*)`).join(' AND '),
+    titleMatchExpression: phrases.map((phrase) => `"${markTitleTokens(phrase)}"*`).join(' AND '),
     termPattern: new RegExp(alternatives.join('|'), 'gi'),
     termCount: terms.length,
   };
