@@ -13,7 +13,7 @@ function selectPageRows(cursor: number) {
       select *, sum("byteCount") over (order by sequence) - "byteCount" as "byteOffset" from "syncRows"
       where sequence > ${cursor} order by sequence limit ${MAX_PAGE_ROWS}
     ), page as (
-      select entity, id, sequence, fields, "updatedAt", "isPurged" from candidates
+      select entity, id, sequence, json_strip_nulls(fields) as fields, "updatedAt", "isPurged" from candidates
       where "byteOffset" < ${MAX_PAGE_BYTES}
     )
     select coalesce(json_agg(page order by sequence), '[]') from page

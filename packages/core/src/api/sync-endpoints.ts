@@ -48,7 +48,7 @@ const pulledRowSchema = type({
   id: 'string',
   updatedAt: 'string',
   isPurged: 'boolean',
-  /** The server validated these when they were pushed. */
+  /** The server validated these when they were pushed. An absent field is null. */
   fields: 'object',
 });
 export type PulledRow = typeof pulledRowSchema.infer;

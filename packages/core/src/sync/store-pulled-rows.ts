@@ -2,7 +2,14 @@ import { sql } from 'kysely';
 import type { PulledRow } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
 import { readEntityRows, storeEntityRows } from '../database/entity-rows.ts';
-import { ENTITY_NAMES, type Entity, type EntityName } from './entities.ts';
+import { ENTITY_NAMES, listEntityColumns, type Entity, type EntityName } from './entities.ts';
+
+const NULL_ROWS = new Map(
+  ENTITY_NAMES.map((entity) => [
+    entity,
+    Object.fromEntries(listEntityColumns(entity).map((name) => [name, null])),
+  ]),
+);
 
 /** Returns, by row id, the names of the fields that queued ops have edited. */
 async function getQueuedFieldNames({ database }: CoreContext, ids: string[]): Promise<Map<string, string[]>> {
@@ -16,8 +23,8 @@ async function getQueuedFieldNames({ database }: CoreContext, ids: string[]): Pr
   return new Map(rows.map(({ entityId, fieldNames }) => [entityId, fieldNames.split(',')]));
 }
 
-function toEntity({ id, updatedAt, fields }: PulledRow): Entity<EntityName> {
-  return { ...fields, id, updatedAt } as Entity<EntityName>;
+function toEntity({ entity, id, updatedAt, fields }: PulledRow): Entity<EntityName> {
+  return { ...NULL_ROWS.get(entity), ...fields, id, updatedAt } as Entity<EntityName>;
 }
 
 function keepQueuedEdits(
