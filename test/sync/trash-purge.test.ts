@@ -98,3 +98,18 @@ test('a late step returns its purged task to Trash', async ({ server, phone, lap
   expect(await getTask(phone, taskId)).toMatchObject({ deleted: true, deletedAt: expect.any(String) });
   expect(await listSteps(phone, taskId)).toMatchObject([{ title: 'Late' }]);
 });
+
+test('a late edit keeps its text when a late step has returned the task to Trash', async ({
+  server,
+  phone,
+  laptop,
+  taskId,
+}) => {
+  await addStep(phone, { taskId, title: 'Late step' });
+  await updateEntity(laptop, 'tasks', taskId, { notes: 'Secret notes\nLate' });
+  await advanceDays(server, 31);
+
+  await syncClients(phone, laptop);
+
+  expect(await getTask(phone, taskId)).toMatchObject({ title: 'Secret title', notes: 'Secret notes\nLate' });
+});

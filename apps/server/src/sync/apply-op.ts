@@ -60,6 +60,14 @@ function keepContentInTrash(row: SyncRow, now: Instant): SyncRow {
   return { ...row, fields, isPurged: false };
 }
 
+/** A task that `restoreParentTasks` returned to Trash is no longer purged, but still lacks its text. */
+function isContentErased({ entity, fields, isPurged }: SyncRow): boolean {
+  return (
+    isPurged ||
+    (entity === 'tasks' && fields.deleted === true && isTombstone(entity, { ...fields, deletedAt: null }))
+  );
+}
+
 /** Returns the row after `op`, or 'rowMissing' when its sender must supply the whole row. */
 export function applyOp(storedRow: SyncRow | undefined, op: ValidOp, now: Instant): OpResult | 'rowMissing' {
   const { fields, snapshot } = op.payload;
@@ -67,8 +75,12 @@ export function applyOp(storedRow: SyncRow | undefined, op: ValidOp, now: Instan
   if (storedRow === undefined) {
     return snapshot === undefined ? 'rowMissing' : { row: createRow(op, time) };
   }
-  if (storedRow.isPurged && snapshot === undefined) {
-    return hasContentField(fields) || fields.deleted === false ? 'rowMissing' : { row: storedRow };
+  const needsContent = hasContentField(fields) || fields.deleted === false;
+  if (snapshot === undefined && needsContent && isContentErased(storedRow)) {
+    return 'rowMissing';
+  }
+  if (snapshot === undefined && storedRow.isPurged) {
+    return { row: storedRow };
   }
   if (snapshot === 'recover' && isTombstone(op.entity, fields)) {
     return { row: storedRow };
