@@ -2,7 +2,8 @@ import { signOutEndpoint } from '@planner/core/api/auth-endpoints';
 import { createNote } from '@planner/core/notes/create-note';
 import { createSyncScheduler } from '@planner/core/sync/create-sync-scheduler';
 import { syncChanges } from '@planner/core/sync/sync-changes';
-import { createSession, SESSION_LIFETIME_MS, SESSIONS_TOPIC } from '@planner/server/auth/sessions';
+import { createSession, SESSION_LIFETIME_MS } from '@planner/server/auth/sessions';
+import { CONTROL_CACHE_TTL_MS } from '@planner/server/signals/create-control-cache';
 import { connectSocket, getHeaders } from './connect-socket.ts';
 import { createSyncClient, listRows, syncClients } from './create-sync-client.ts';
 import { test as syncTest } from './fixtures.ts';
@@ -56,13 +57,21 @@ test('a signed-out session receives no content', async ({ phone, tablet }) => {
   expect(await pushNote(phone, tablet, { title: 'Confidential' })).toBe('sync');
 });
 
-test('no content is sent until a revocation has been checked', async ({ server, user, tablet }) => {
-  const { signals } = server.context;
+test('a session that was revoked without a signal receives no content after the cache TTL', async ({
+  server,
+  user,
+  phone,
+  tablet,
+}) => {
+  await pushNote(phone, tablet, { title: 'Plan' });
+  await server.context.controlDatabase
+    .deleteFrom('sessions')
+    .where('accountId', '=', user.accountId)
+    .execute();
+  vi.setSystemTime(Date.now() + CONTROL_CACHE_TTL_MS);
+  onTestFinished(() => vi.useRealTimers());
 
-  await Promise.all([
-    signals.publish(user.accountId, SESSIONS_TOPIC),
-    signals.publish(user.accountId, 'sync', { message: 'Confidential' }),
-  ]);
+  await server.context.signals.publish(user.accountId, 'sync', { message: 'Confidential' });
 
   await expect.poll(() => tablet.messages).toEqual(['sync']);
 });

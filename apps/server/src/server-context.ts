@@ -17,9 +17,7 @@ export interface ServerContext extends ServerDependencies {
   accountDatabases: AccountDatabases;
   jobs: JobQueue;
   signals: AccountSignals;
-  /** Keyed by token hash. */
   sessionCache: ControlCache<ActiveSession | undefined>;
-  /** Keyed by account id. */
   subscriptionCache: ControlCache<Subscription>;
   /** Logs an unexpected error and passes it to the injected `reportError`. */
   reportError: ReportError;

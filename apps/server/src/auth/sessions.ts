@@ -28,27 +28,29 @@ export async function createSession(
   return token;
 }
 
-function selectActiveSessions({ controlDatabase, clock }: ServerContext) {
-  return controlDatabase
-    .selectFrom('sessions')
-    .select(['id', 'accountId', 'expiresAt'])
-    .where('expiresAt', '>', clock.getNow());
-}
-
 function isRenewalDue({ clock }: ServerContext, session: ActiveSession): boolean {
   return getExpiry(clock, SESSION_LIFETIME_MS).getTime() - session.expiresAt.getTime() >= RENEWAL_INTERVAL_MS;
 }
 
-export function findSession(context: ServerContext, token: string): Promise<ActiveSession | undefined> {
-  const tokenHash = hashToken(token);
-  return context.sessionCache.getValue(tokenHash, {
-    loadValue: () => selectActiveSessions(context).where('tokenHash', '=', tokenHash).executeTakeFirst(),
+function findActiveSession(context: ServerContext, column: 'id' | 'tokenHash', value: string) {
+  return context.sessionCache.getValue(`${column}:${value}`, {
+    loadValue: () =>
+      context.controlDatabase
+        .selectFrom('sessions')
+        .select(['id', 'accountId', 'expiresAt'])
+        .where(column, '=', value)
+        .where('expiresAt', '>', context.clock.getNow())
+        .executeTakeFirst(),
     isReusable: (session) => session !== undefined && !isRenewalDue(context, session),
   });
 }
 
+export function findSession(context: ServerContext, token: string): Promise<ActiveSession | undefined> {
+  return findActiveSession(context, 'tokenHash', hashToken(token));
+}
+
 export async function isSessionActive(context: ServerContext, sessionId: string): Promise<boolean> {
-  return (await selectActiveSessions(context).where('id', '=', sessionId).executeTakeFirst()) !== undefined;
+  return (await findActiveSession(context, 'id', sessionId)) !== undefined;
 }
 
 /** Restarts the session's lifetime, at most once per RENEWAL_INTERVAL_MS. Returns true when it did. */

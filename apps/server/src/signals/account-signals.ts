@@ -27,7 +27,7 @@ export interface AccountSignals extends ChannelListener {
     topic: string,
     listener: (details: SignalDetails) => void | Promise<void>,
   ) => () => void;
-  /** Like `subscribe`, for the lifetime of the process. */
+  /** Like `subscribe`, for the lifetime of the process. `listener` runs before those of the account. */
   subscribeToAllAccounts: (topic: string, listener: () => void) => void;
 }
 

@@ -7,38 +7,24 @@ import type { SignalDetails } from '../signals/account-signals.ts';
 const POLICY_VIOLATION_CODE = 1008;
 
 /** Sends the account's signals to `socket` until it closes, stops answering pings or loses its session. */
-export async function forwardSignals(
-  context: ServerContext,
-  session: ActiveSession,
-  socket: WebSocket,
-): Promise<void> {
-  /** The revocations in this account that may have ended this session. */
-  let uncheckedRevocationCount = 0;
-
+export function forwardSignals(context: ServerContext, session: ActiveSession, socket: WebSocket): void {
   async function closeIfSessionEnded(): Promise<void> {
-    uncheckedRevocationCount++;
     if (!(await isSessionActive(context, session.id))) {
       // The pull that follows gets 401, which signs the device out.
       socket.send('sync');
       socket.close(POLICY_VIOLATION_CODE);
     }
-    uncheckedRevocationCount--;
   }
 
   /** Content goes only to a session that is known to be valid, on a socket that has no backlog. */
-  function canSendContent(): boolean {
-    return (
-      uncheckedRevocationCount === 0 &&
-      context.signals.isListening() &&
-      context.clock.getNow() < session.expiresAt &&
-      socket.bufferedAmount === 0
-    );
+  async function canSendContent(): Promise<boolean> {
+    return socket.bufferedAmount === 0 && (await isSessionActive(context, session.id).catch(() => false));
   }
 
-  function sendSignal(topic: SignalTopic, { sessionId, message }: SignalDetails): void {
+  async function sendSignal(topic: SignalTopic, { sessionId, message }: SignalDetails): Promise<void> {
     // The session that made a change learns its result from the response.
     if (sessionId !== session.id) {
-      socket.send(message !== undefined && canSendContent() ? message : topic);
+      socket.send(message !== undefined && (await canSendContent()) ? message : topic);
     }
   }
 
@@ -66,8 +52,6 @@ export async function forwardSignals(
     clearInterval(heartbeatTimer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   });
-  // The session may have been revoked between its authentication and the subscription above.
-  await closeIfSessionEnded();
   // The device may have missed any topic while it was disconnected.
   SIGNAL_TOPICS.forEach((topic) => socket.send(topic));
 }
