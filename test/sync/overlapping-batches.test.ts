@@ -1,5 +1,6 @@
 import { MAX_PUSH_OPS } from '@planner/core/api/sync-endpoints';
 import { insertEntities, updateEntity } from '@planner/core/database/write-entities';
+import { createNote } from '@planner/core/notes/create-note';
 import { syncChanges } from '@planner/core/sync/sync-changes';
 import { buildTask } from '@planner/core/tasks/create-task';
 import { getTask } from '@planner/core/tasks/get-task';
@@ -20,6 +21,16 @@ async function waitForSecondBatch(client) {
   await expect.poll(() => listRows(client, 'syncOps'), { timeout: 10_000 }).toHaveLength(MAX_PUSH_OPS);
 }
 
+async function traceSync(client) {
+  const events = [];
+  client.fetch = (url, init) => {
+    events.push('request');
+    return fetch(url, init).finally(() => events.push('response'));
+  };
+  await syncChanges(client);
+  return events;
+}
+
 test('a batch can overtake one that shares no row with it', async ({ phone, laptop, tasks }) => {
   interceptRequest(phone, '/push', (sendRequest) => waitForSecondBatch(phone).then(sendRequest));
 
@@ -31,15 +42,15 @@ test('a batch can overtake one that shares no row with it', async ({ phone, lapt
 
 test('a batch waits for one that shares a row with it', async ({ phone, tasks }) => {
   await updateEntity(phone, 'tasks', tasks[0].id, { title: 'Renamed' });
-  const events = [];
-  phone.fetch = (url, init) => {
-    events.push('request');
-    return fetch(url, init).finally(() => events.push('response'));
-  };
 
-  await syncChanges(phone);
+  expect(await traceSync(phone)).toEqual(['request', 'response', 'request', 'response']);
+});
 
-  expect(events).toEqual(['request', 'response', 'request', 'response']);
+test('a batch waits when both together exceed the byte limit', async ({ phone }) => {
+  await createNote(phone, { bodyMarkdown: 'a'.repeat(100_000) });
+  await createNote(phone, { bodyMarkdown: 'a'.repeat(700_000) });
+
+  expect(await traceSync(phone)).toEqual(['request', 'response', 'request', 'response']);
 });
 
 test.for([

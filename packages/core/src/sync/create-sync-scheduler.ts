@@ -26,7 +26,7 @@ export interface SyncListeners {
   onError: (error: unknown) => void;
 }
 
-/** Decides when to push and pull. One request runs at a time, and no returned promise rejects. */
+/** Decides when to push and pull. One sync runs at a time, and no returned promise rejects. */
 export function createSyncScheduler(context: SyncContext, { onStatus, onError }: SyncListeners) {
   const waitingRuns = new Map<() => Promise<void>, Promise<void>>();
   let lastRun = Promise.resolve();

@@ -7,7 +7,7 @@ import { getCachedUploadCutoff } from '../subscriptions/read-only.ts';
 import type { QueuedOp } from './sync-op.ts';
 import { getSyncState } from './sync-state.ts';
 
-/** A larger op is sent alone. */
+/** Overlapping batches share this limit. A larger op is sent alone. */
 const MAX_BATCH_BYTES = 768 * 1024;
 
 export interface PushBatch {
@@ -39,15 +39,20 @@ export async function listPushableOps(context: CoreContext, limit: number, exclu
  * Marks the start of the queue as sent and returns it, or null when the queue is empty. Every tab starts at
  * the same op, so concurrent pushes repeat ops and never reorder those of one row.
  *
- * With `pendingOps`, the ops of a running request, it returns the batch after them. That batch can overtake
- * them, so it is null when both name one row.
+ * With `pendingBatch`, which is being sent, it returns the batch after that one. Either can arrive first, so the
+ * result is null when both name one row.
  */
-export function claimBatch(context: CoreContext, pendingOps: QueuedOp[] = []): Promise<PushBatch | null> {
+export function claimBatch(context: CoreContext, pendingBatch?: PushBatch): Promise<PushBatch | null> {
+  const pendingOps = pendingBatch?.ops ?? [];
+  const maxByteCount = MAX_BATCH_BYTES - (pendingBatch?.byteCount ?? 0);
   return runTransaction(context, async (transaction) => {
     const candidates = await listPushableOps(transaction, MAX_PUSH_OPS + 1, pendingOps);
     const [firstOp] = candidates;
     const pendingIds = new Set(pendingOps.map(({ entityId }) => entityId));
     if (firstOp === undefined || candidates.some(({ entityId }) => pendingIds.has(entityId))) {
+      return null;
+    }
+    if (pendingBatch !== undefined && firstOp.byteCount > maxByteCount) {
       return null;
     }
     const { sentSequence } = await getSyncState(transaction);
@@ -56,7 +61,7 @@ export function claimBatch(context: CoreContext, pendingOps: QueuedOp[] = []): P
     let { byteCount, sequence: lastSequence } = firstOp;
     for (const op of candidates.slice(1, MAX_PUSH_OPS)) {
       // A retry takes no new ops, so those continue to coalesce while the device is offline.
-      if ((isRetry && op.sequence > sentSequence) || byteCount + op.byteCount > MAX_BATCH_BYTES) {
+      if ((isRetry && op.sequence > sentSequence) || byteCount + op.byteCount > maxByteCount) {
         break;
       }
       claimedOps.push(op);
@@ -74,8 +79,7 @@ export function claimBatch(context: CoreContext, pendingOps: QueuedOp[] = []): P
       ops,
       byteCount,
       hasMore: hasLaterOps || pendingOps.length > 0,
-      // The server refuses a second large request while an oversized one is pending.
-      canOverlapNext: hasLaterOps && !isRetry && byteCount <= MAX_BATCH_BYTES,
+      canOverlapNext: hasLaterOps && !isRetry && byteCount <= MAX_BATCH_BYTES / 2,
     };
   });
 }

@@ -76,8 +76,8 @@ async function pushBatch(context: SyncContext, batch: PushBatch): Promise<PushOu
   return { hasMore: true, isUpToDate: false };
 }
 
-async function startNextPush(context: SyncContext, pendingOps?: PushBatch['ops']) {
-  const batch = await claimBatch(context, pendingOps);
+async function startNextPush(context: SyncContext, pendingBatch?: PushBatch) {
+  const batch = await claimBatch(context, pendingBatch);
   if (batch === null) {
     return null;
   }
@@ -92,7 +92,7 @@ async function pushAllBatches(context: SyncContext): Promise<Pick<PushOutcome, '
   let push = await startNextPush(context);
   let isUpToDate = push !== null;
   while (push !== null) {
-    const nextPush = push.batch.canOverlapNext ? await startNextPush(context, push.batch.ops) : null;
+    const nextPush = push.batch.canOverlapNext ? await startNextPush(context, push.batch) : null;
     const outcome = await push.outcome;
     isUpToDate &&= outcome.isUpToDate;
     push = nextPush ?? (outcome.hasMore ? await startNextPush(context) : null);
