@@ -26,8 +26,8 @@ function assignSearchIds(events: CalendarEvent[]) {
 /** Indexes the last event of each of `searchIds`, and removes those that have no event left. */
 async function indexEvents(transaction: CoreContext, searchIds: string[]): Promise<void> {
   const unusedIds = new Set(searchIds);
-  const { rows } = await sql<Pick<CalendarEvent, 'id' | 'title' | 'location' | 'description' | 'start'>>`
-    select searchId as id, title, location, description, start
+  const { rows } = await sql<Pick<CalendarEvent, 'id' | 'title' | 'location' | 'description' | 'end'>>`
+    select searchId as id, title, location, description, "end"
     from json_each(${JSON.stringify([...unusedIds])})
     cross join events on events.rowid = (select rowid from events where searchId = value order by "end" desc limit 1)
   `.execute(transaction.database);
@@ -35,7 +35,7 @@ async function indexEvents(transaction: CoreContext, searchIds: string[]): Promi
     id: row.id,
     title: row.title,
     body: getEventSearchBody(row),
-    date: row.start,
+    date: row.end,
   }));
   documents.forEach(({ id }) => unusedIds.delete(id));
   await addToSearchIndex(transaction, 'event', documents);

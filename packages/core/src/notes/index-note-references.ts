@@ -6,6 +6,8 @@ import type { Note } from './note.ts';
 import { toNameKey } from './to-name-key.ts';
 
 const MAX_TAG_DEPTH = 50;
+// An imported label can be any text, such as a URL.
+const PARENT_TAG_PATTERN = /[^/:]$/;
 
 /** Templates and notes in Trash are absent from lists, search, tags and backlinks. */
 export function isNoteListed(note: Note): boolean {
@@ -17,8 +19,8 @@ function listTagKeys(note: Note): string[] {
   return [...note.tags, ...extractTags(note.bodyMarkdown)].flatMap((tag) => {
     const key = toNameKey(tag);
     const segments = key.split('/', MAX_TAG_DEPTH);
-    const parentKeys = segments.map((_segment, index) => segments.slice(0, index).join('/'));
-    return [...parentKeys.filter((parentKey) => parentKey !== ''), key];
+    const parentKeys = segments.map((_segment, index) => segments.slice(0, index).join('/').trim());
+    return [...parentKeys.filter((parentKey) => PARENT_TAG_PATTERN.test(parentKey)), key];
   });
 }
 

@@ -52,10 +52,14 @@ test('listTags ignores case and puts the most used tag first', async () => {
   expect(await listTags(context)).toEqual(['work', 'admin']);
 });
 
-test('listTags includes the parents of a nested tag', async () => {
-  await createNote(context, { bodyMarkdown: '#home/garden/roses' });
+test.each([
+  ['home/garden/roses', ['home', 'home/garden', 'home/garden/roses']],
+  ['Work / Clients', ['work', 'work / clients']],
+  ['https://example.com', ['https://example.com']],
+])('the label %j gives the tags %j', async (label, expectedTags) => {
+  await createNote(context, { tags: [label] });
 
-  expect(await listTags(context)).toEqual(['home', 'home/garden', 'home/garden/roses']);
+  expect(await listTags(context)).toEqual(expectedTags);
 });
 
 test('countNotes counts a note with two nested tags once', async () => {

@@ -42,12 +42,20 @@ test('suggestLinkTitles matches any word of a title, and no body', async () => {
   expect(await suggestLinkTitles(context, 'cafe')).toEqual(['Lisbon cafés']);
 });
 
-test('suggestLinkTitles lists the titles that start with the text first', async () => {
-  await createNote(context, { title: 'Plan' });
-  context.clock.advanceTime(1000);
-  await createNote(context, { title: 'Garden plan' });
+test('suggestLinkTitles lists the exact title, and then the latest of many', async () => {
+  await createNote(context, { title: 'Meeting' });
+  for (let day = 1; day <= 30; day++) {
+    await createNote(context, {
+      title: `Meeting ${day}`,
+      editedAt: new Date(Date.UTC(2027, 3, day)).toISOString(),
+    });
+  }
 
-  expect(await suggestLinkTitles(context, 'pla')).toEqual(['Plan', 'Garden plan']);
+  expect((await suggestLinkTitles(context, 'meeting')).slice(0, 3)).toEqual([
+    'Meeting',
+    'Meeting 30',
+    'Meeting 29',
+  ]);
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { updateEntities } from '../database/write-entities.ts';
-import { findTitleMatches, selectMatches } from '../search/find-top-matches.ts';
+import { selectMatches } from '../search/find-top-matches.ts';
+import { listMatchesByDate } from '../search/list-matches.ts';
 import { parseSearchQuery } from '../search/parse-search-query.ts';
 import { createNote } from './create-note.ts';
 import { isListedCondition } from './list-notes.ts';
@@ -28,7 +29,11 @@ async function listTitleMatches(context: CoreContext, text: string, limit: numbe
   if (query === null) {
     return selectTitledNotes(context).orderBy('editedAt', 'desc').limit(limit).execute();
   }
-  const entryIds = await findTitleMatches(context, { kind: 'note' }, query, limit);
+  const entryIds = await listMatchesByDate(context, {
+    kind: 'note',
+    matchExpression: query.titleMatchExpression,
+    limit,
+  });
   // With an inner join, SQLite scans all notes once for each match.
   return context.database
     .selectFrom(selectMatches(entryIds.map((entryId, rank) => ({ entryId, rank }))))
@@ -45,24 +50,12 @@ async function findNoteIdByTitle(context: CoreContext, title: string): Promise<s
   return candidates.find((note) => toLinkKey(note.title) === key)?.id ?? null;
 }
 
-/** The column's collation ignores the case of ASCII letters. */
-function listNotesByTitleStart(context: CoreContext, text: string): Promise<NoteName[]> {
-  return selectTitledNotes(context)
-    .where((eb) => eb.between('title', text, `${text}\u{10FFFF}`))
-    .groupBy('title')
-    .orderBy('title')
-    .limit(MAX_SUGGESTION_COUNT)
-    .execute();
-}
-
-/** Returns the titles that complete a `[[` followed by `text`. Those that start with `text` come first. */
+/** Returns the titles that complete a `[[` followed by `text`: the one equal to it, and then the latest. */
 export async function suggestLinkTitles(context: CoreContext, text: string): Promise<string[]> {
-  const prefixMatches = text === '' ? [] : await listNotesByTitleStart(context, text);
-  const wordMatches =
-    prefixMatches.length < MAX_SUGGESTION_COUNT
-      ? await listTitleMatches(context, text, MAX_SUGGESTION_COUNT)
-      : [];
-  const titles = [...prefixMatches, ...wordMatches].map(({ title }) => toLinkTitle(title));
+  // The column's collation ignores the case of ASCII letters.
+  const exactMatches = await selectTitledNotes(context).where('title', '=', text).limit(1).execute();
+  const wordMatches = await listTitleMatches(context, text, MAX_SUGGESTION_COUNT);
+  const titles = [...exactMatches, ...wordMatches].map(({ title }) => toLinkTitle(title));
   return [...new Set(titles)].slice(0, MAX_SUGGESTION_COUNT);
 }
 

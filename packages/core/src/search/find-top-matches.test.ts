@@ -2,7 +2,7 @@ import { createTestContext } from '@planner/test/create-test-context';
 import { insertEntities, updateEntity } from '../database/write-entities.ts';
 import { buildNote, createNote } from '../notes/create-note.ts';
 import { createTask } from '../tasks/create-task.ts';
-import { RANKED_MATCH_COUNT } from './find-top-matches.ts';
+import { RANKED_MATCH_COUNT } from './list-matches.ts';
 import { searchAll } from './search-all.ts';
 
 const EARLIER_TIME = '2020-01-01T00:00:00.000Z';
@@ -30,6 +30,16 @@ test('an open task ranks before a completed one', async () => {
   await createTask(context, { title: 'Pay March rent', status: 'done' });
 
   expect(await searchTitles('rent')).toEqual(['Pay April rent', 'Pay March rent']);
+});
+
+test('the kinds alternate after the matches in titles', async () => {
+  for (const title of ['Rent', 'Note']) {
+    await createNote(context, { title, bodyMarkdown: 'rent' });
+    await createNote(context, { title, bodyMarkdown: 'rent' });
+    await createTask(context, { title: 'Task', notes: 'rent' });
+  }
+
+  expect(await searchTitles('rent')).toEqual(['Rent', 'Rent', 'Note', 'Task', 'Note', 'Task']);
 });
 
 test('one term can match the title and another the body', async () => {

@@ -48,7 +48,7 @@ export async function readTaskResults(
   });
 }
 
-/** A recurring event is one result: its next occurrence or, when none remains, its last. */
+/** Of the occurrences that share a search document, the result is the next or, when none remains, the last. */
 export async function readEventResults(
   context: CoreContext,
   query: SearchQuery,

@@ -123,6 +123,31 @@ test.each([
   expect(await searchAll(context, { text: 'standup' })).toMatchObject([{ start }]);
 });
 
+test('upcoming events run from the next, and past ones from the latest', async () => {
+  for (const date of ['2027-01-04', '2027-03-01', '2027-03-10', '2027-04-01']) {
+    await createEvent(date, { title: 'Shift' });
+  }
+  for (const date of ['2027-03-12', '2027-12-01']) {
+    await createEvent(date, { title: 'Night shift', seriesKey: 'night' });
+  }
+
+  const results = await searchAll(context, { text: 'shift' });
+
+  expect(results.map(({ start }) => start.slice(5, 10))).toEqual([
+    '03-10',
+    '03-12',
+    '04-01',
+    '03-01',
+    '01-04',
+  ]);
+});
+
+test('an event after the year 9999 is found', async () => {
+  await createEvent('+010000-01-01', { title: 'Standup' });
+
+  expect(await searchTitles('standup')).toEqual(['Standup']);
+});
+
 test('a recurring event is still found after one occurrence is deleted', async () => {
   const { id } = await createEvent('2027-03-14', { title: 'Standup', seriesKey: 'standup' });
   const { start } = await createEvent('2027-03-21', { title: 'Standup', seriesKey: 'standup' });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
-import { compareRanks, findTopMatches, type SearchScope } from './find-top-matches.ts';
+import { compareRanks, findTopMatches } from './find-top-matches.ts';
+import type { SearchScope } from './list-matches.ts';
 import { parseSearchQuery } from './parse-search-query.ts';
 import { readEventResults, readNoteResults, readTaskResults } from './read-results.ts';
 import type { SearchResult } from './search-result.ts';

@@ -9,8 +9,8 @@ export const SEARCH_INDEX_TABLES = {
 
 export type SearchKind = keyof typeof SEARCH_INDEX_TABLES;
 
-/** The bits of an indexRowId that hold the entry's id. */
-export const ENTRY_ID_MASK = 2 ** 28 - 1;
+/** The low bits of an indexRowId hold the entry's id, and the others its julianDay. */
+export const ENTRY_ID_BIT_COUNT = 28;
 
 export interface SearchTables {
   searchEntries: {

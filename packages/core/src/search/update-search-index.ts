@@ -14,7 +14,7 @@ export interface SearchDocument {
   id: string;
   title: string;
   body: string;
-  /** An ISO date or instant. A document with a later date is found first. */
+  /** An ISO date or instant. Matches are listed by its day in UTC. */
   date: string;
 }
 
@@ -22,7 +22,7 @@ async function upsertEntries(transaction: CoreContext, documents: SearchDocument
   await executeSql(
     transaction,
     `insert into searchEntries (entityId, julianDay)
-     select column1, cast(julianday(column2) as integer)
+     select column1, coalesce(round(julianday(column2)), 0)
      from (values ${formatPlaceholders(documents.length, 2)}) where true
      on conflict (entityId) do update set julianDay = excluded.julianDay`,
     documents.flatMap(({ id, date }) => [id, date]),
@@ -38,7 +38,7 @@ async function insertIndexRows(
 ): Promise<void> {
   await executeSql(
     transaction,
-    `insert into ${SEARCH_INDEX_TABLES[kind]} (rowid, title, body)
+    `insert or replace into ${SEARCH_INDEX_TABLES[kind]} (rowid, title, body)
      select indexRowId, column2, column3
      from (values ${formatPlaceholders(documents.length, 3)}) cross join searchEntries on entityId = column1
      order by indexRowId`,
@@ -58,7 +58,7 @@ async function deleteIndexRows(transaction: CoreContext, kind: SearchKind, ids: 
   );
 }
 
-/** Adds `documents`, whose ids are distinct, to the full-text index, replacing their previous text. */
+/** Adds `documents` to the full-text index, replacing their previous text. */
 export async function addToSearchIndex(
   transaction: CoreContext,
   kind: SearchKind,
