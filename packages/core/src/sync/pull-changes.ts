@@ -2,7 +2,7 @@ import { pullEndpoint, type PullPage } from '../api/sync-endpoints.ts';
 import { MINUTE_MS } from '../time/durations.ts';
 import { callWithCheckpoint } from './call-with-checkpoint.ts';
 import { storePulledRows } from './store-pulled-rows.ts';
-import { storeResponse } from './store-response.ts';
+import { runNonDurableTransaction } from './run-non-durable-transaction.ts';
 import type { SyncContext } from './sync-context.ts';
 import { advanceSyncState, getSyncState } from './sync-state.ts';
 import type { SyncState } from './sync-tables.ts';
@@ -27,7 +27,7 @@ function requestPage(context: SyncContext, start: PageStart): Promise<PullPage> 
 
 /** Returns false, and stores nothing, when another tab has synced since the request: `page` may be older. */
 function storePage(context: SyncContext, start: PageStart, page: PullPage): Promise<boolean> {
-  return storeResponse(context, async (transaction) => {
+  return runNonDurableTransaction(context, async (transaction) => {
     const state = await getSyncState(transaction);
     if (state.revision !== start.revision) {
       return false;

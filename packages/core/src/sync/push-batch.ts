@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { MAX_PUSH_OPS } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
 import { executeSql } from '../database/execute-sql.ts';
-import { runTransaction } from '../database/run-transaction.ts';
 import { getCachedUploadCutoff } from '../subscriptions/read-only.ts';
+import { runNonDurableTransaction } from './run-non-durable-transaction.ts';
 import type { QueuedOp } from './sync-op.ts';
 import { getSyncState } from './sync-state.ts';
 
@@ -45,7 +45,7 @@ export async function listPushableOps(context: CoreContext, limit: number, exclu
 export function claimBatch(context: CoreContext, pendingBatch?: PushBatch): Promise<PushBatch | null> {
   const pendingOps = pendingBatch?.ops ?? [];
   const maxByteCount = MAX_BATCH_BYTES - (pendingBatch?.byteCount ?? 0);
-  return runTransaction(context, async (transaction) => {
+  return runNonDurableTransaction(context, async (transaction) => {
     const candidates = await listPushableOps(transaction, MAX_PUSH_OPS + 1, pendingOps);
     const [firstOp] = candidates;
     const pendingIds = new Set(pendingOps.map(({ entityId }) => entityId));

@@ -2,7 +2,7 @@ import type { PushResult } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
 import { matchOps, type PushBatch } from './push-batch.ts';
 import { recoverRows } from './recover-rows.ts';
-import { storeResponse } from './store-response.ts';
+import { runNonDurableTransaction } from './run-non-durable-transaction.ts';
 import { advanceSyncState, getSyncState } from './sync-state.ts';
 
 export async function markOpsRejected({ database }: CoreContext, ops: PushBatch['ops']): Promise<void> {
@@ -39,7 +39,7 @@ async function applyRejections(
  * device has every change that the server had at its response.
  */
 export function settleBatch(context: CoreContext, batch: PushBatch, result: PushResult): Promise<boolean> {
-  return storeResponse(context, async (transaction) => {
+  return runNonDurableTransaction(context, async (transaction) => {
     if (result.rejections.length > 0) {
       await applyRejections(transaction, batch, result);
     }

@@ -2,7 +2,7 @@ import type { Commit } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
 import { executeSql } from '../database/execute-sql.ts';
 import { storePulledRows } from './store-pulled-rows.ts';
-import { storeResponse } from './store-response.ts';
+import { runNonDurableTransaction } from './run-non-durable-transaction.ts';
 import { advanceSyncState, getSyncState } from './sync-state.ts';
 
 /** The response to a running push would hide that a commit stored meanwhile was lost in a server restore. */
@@ -19,7 +19,7 @@ export function storeCommit(
   context: CoreContext,
   { previousCheckpoint, checkpoint, rows }: Commit,
 ): Promise<boolean> {
-  return storeResponse(context, async (transaction) => {
+  return runNonDurableTransaction(context, async (transaction) => {
     const state = await getSyncState(transaction);
     const isNext =
       state.checkpointId === previousCheckpoint.id && state.cursor === previousCheckpoint.sequence;

@@ -3,10 +3,10 @@ import type { CoreContext } from '../core-context.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 
 /**
- * Stores a server response in a transaction that does not wait for the disk. A power loss can undo it as a
+ * Records a request or response in a transaction that does not wait for the disk. A power loss can undo it as a
  * whole, and the device then repeats the request. The user's edits cannot be repeated, so they do wait.
  */
-export function storeResponse<Result>(
+export function runNonDurableTransaction<Result>(
   context: CoreContext,
   work: (transaction: CoreContext) => Promise<Result>,
 ): Promise<Result> {
