@@ -15,7 +15,11 @@ export async function openControlDatabase({ url, databaseName }: PostgresOptions
     await cluster.close();
   }
 
-  const database = openDatabase<ControlTables>(getDatabaseUrl(url, databaseName), { max: MAX_CONNECTIONS });
+  const database = openDatabase<ControlTables>(getDatabaseUrl(url, databaseName), {
+    max: MAX_CONNECTIONS,
+    // Reconnecting takes as long as a whole push, so idle connections stay open.
+    idleTimeoutMillis: 0,
+  });
   try {
     await migrateDatabase(database, await loadMigrations('control'));
   } catch (error) {
