@@ -1,19 +1,10 @@
-import { lazy, useState, type ComponentProps } from 'react';
-import type DomEditor from './dom/markdown-editor';
+import { lazy, useDeferredValue, type ComponentProps } from 'react';
 
-let loadedEditor: typeof DomEditor | undefined;
+// CodeMirror is a separate bundle, so start-up does not wait for it. The service worker caches it.
+const LazyEditor = lazy(() => import('./dom/markdown-editor'));
 
-// CodeMirror is a separate bundle, so start-up does not wait for it. The download starts now and not with
-// the first note, because by then the browser can be offline.
-const editorModule = import('./dom/markdown-editor').then((module) => {
-  loadedEditor = module.default;
-  return module;
-});
-
-const LazyEditor = lazy(() => editorModule);
-
-export function MarkdownEditor(props: ComponentProps<typeof DomEditor>) {
-  // `lazy` suspends even when its module has loaded, and React then keeps the fallback for 300 ms.
-  const [Editor] = useState(() => loadedEditor ?? LazyEditor);
-  return <Editor {...props} />;
+export function MarkdownEditor(props: ComponentProps<typeof LazyEditor>) {
+  // A deferred render suspends without showing the fallback, which React would keep for 300 ms.
+  const isMounted = useDeferredValue(true, false);
+  return isMounted && <LazyEditor {...props} />;
 }
