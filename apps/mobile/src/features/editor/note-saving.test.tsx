@@ -70,6 +70,16 @@ test('backgrounding saves at once', async () => {
   expect(await findNote(context, id)).toMatchObject({ bodyMarkdown: 'Plan\nbring keys' });
 });
 
+test('opening another screen saves at once', async () => {
+  const { context, editor } = await openNote();
+
+  await editor.appendText('bring keys');
+  await act(async () => router.push('/trash'));
+  await advanceTime(0);
+
+  expect(await findNote(context, id)).toMatchObject({ bodyMarkdown: 'Plan\nbring keys' });
+});
+
 test('opening and leaving a note does not change editedAt', async () => {
   const { context } = await openNote();
 

@@ -1,7 +1,7 @@
 import { createEditorBuffer, type ExternalEdit } from '@planner/core/notes/create-editor-buffer';
 import { getNoteBody } from '@planner/core/notes/get-note-detail';
-import { usePreventRemove } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, usePreventRemove } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useAccount } from '../../account/use-account';
 import { useAppDispatch } from '../../store/store-hooks';
 import { confirmAction } from '../../ui/confirm-action';
@@ -38,8 +38,15 @@ export function useEditorBuffer(
     }),
   );
 
+  const saveUnsavedText = useCallback(
+    () => (buffer.hasUnsavedText() ? buffer.flushText() : Promise.resolve()),
+    [buffer],
+  );
+
+  // A screen that opens above this one can change the note: completing a task checks its line.
+  useFocusEffect(useCallback(() => () => void saveUnsavedText(), [saveUnsavedText]));
+
   useEffect(() => {
-    const saveUnsavedText = () => (buffer.hasUnsavedText() ? buffer.flushText() : Promise.resolve());
     const unsubscribeFunctions = [
       account.subscribeToChanges((tables) => tables.includes('notes') && buffer.scheduleFlush()),
       account.services.device.subscribeToBackground(() => void saveUnsavedText()),
@@ -51,7 +58,7 @@ export function useEditorBuffer(
         () => newNoteKind && dispatch(deleteNoteIfEmpty.initiate(id, { track: false })),
       );
     };
-  }, [account, buffer, dispatch, id, newNoteKind]);
+  }, [account, buffer, dispatch, id, newNoteKind, saveUnsavedText]);
 
   usePreventRemove(hasSaveFailed, ({ repeat }) => {
     void confirmAction(DISCARD_CONFIRMATION).then((isConfirmed) => {
