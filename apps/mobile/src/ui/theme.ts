@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { useColorScheme } from './use-color-scheme';
 
 const lightColors = {
   background: '#F7F6F3',
