@@ -31,7 +31,7 @@ async function traceSync(client) {
   return events;
 }
 
-test('a batch can overtake one that shares no row with it', async ({ phone, laptop, tasks }) => {
+test('batches that share no row can arrive out of order', async ({ phone, laptop, tasks }) => {
   interceptRequest(phone, '/push', (sendRequest) => waitForSecondBatch(phone).then(sendRequest));
 
   await syncChanges(phone);
@@ -56,7 +56,7 @@ test('a batch waits when both together exceed the byte limit', async ({ phone })
 test.for([
   ['request', () => Promise.reject(new TypeError('Network request failed'))],
   ['response', dropResponse],
-])('an overtaken batch whose %s is lost is sent again', async ([, injectFault], { phone, laptop, tasks }) => {
+])('a reordered batch whose %s is lost is sent again', async ([, injectFault], { phone, laptop, tasks }) => {
   interceptRequest(phone, '/push', (sendRequest) =>
     waitForSecondBatch(phone).then(() => injectFault(sendRequest)),
   );

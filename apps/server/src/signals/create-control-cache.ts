@@ -15,7 +15,7 @@ export interface ControlCache<Value> {
 }
 
 /**
- * Spares the control database the reads that each push repeats while a user types. A signal of `topic`, for
+ * Caches the control database reads that each push repeats while a user types. A signal of `topic`, for
  * any account, invalidates every value that was loaded or loading before it.
  */
 export function createControlCache<Value>(signals: AccountSignals, topic: string): ControlCache<Value> {

@@ -1,6 +1,6 @@
 import type { Commit } from '@planner/core/api/sync-endpoints';
 
-// A bulk change is pulled, so that a slow device sets the pace.
+// A bulk change is pulled, because paging provides backpressure.
 const MAX_COMMIT_ROWS = 50;
 const MAX_MESSAGE_LENGTH = 64 * 1024;
 

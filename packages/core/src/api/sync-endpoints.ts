@@ -19,7 +19,6 @@ export type Checkpoint = typeof checkpointSchema.infer;
 
 // The server checks each op against syncOpSchema separately, so that an invalid op fails alone.
 const pushedOpSchema = type({ id: 'string.uuid', entity: 'string', createdAt: 'string' });
-export type PushedOp = typeof pushedOpSchema.infer;
 
 const rejectionSchema = type({ opId: 'string', reason: "'invalid' | 'tooLarge' | 'rowMissing'" });
 export type Rejection = typeof rejectionSchema.infer;

@@ -2,7 +2,7 @@ import { createCachingConnection, MAX_CACHED_STATEMENTS } from './create-caching
 
 function createRecordingConnection() {
   const calls = [];
-  async function prepare(sql) {
+  async function prepareStatement(sql) {
     calls.push(`prepare ${sql}`);
     return {
       execute: () =>
@@ -10,7 +10,13 @@ function createRecordingConnection() {
       finalize: async () => calls.push(`finalize ${sql}`),
     };
   }
-  return { calls, connection: createCachingConnection({ prepare, close: async () => calls.push('close') }) };
+  return {
+    calls,
+    connection: createCachingConnection({
+      prepare: prepareStatement,
+      close: async () => calls.push('close'),
+    }),
+  };
 }
 
 test('a repeated statement is prepared once', async () => {

@@ -26,7 +26,7 @@ async function upsertRows<Name extends EntityName>(
   rows: Entity<Name>[],
 ): Promise<void> {
   const columns = listEntityColumns(entity);
-  const columnNames = columns.map((column) => `"${String(column)}"`);
+  const columnNames = columns.map((column) => `"${column}"`);
   const assignments = columnNames
     .filter((name) => name !== '"id"')
     .map((name) => `${name} = excluded.${name}`);

@@ -3,7 +3,7 @@ import { createEventLoopYielder } from '../import/create-event-loop-yielder.ts';
 import { createZipWriter, type ByteSink, type ZipWriter } from './create-zip-writer.ts';
 import { formatNoteFile } from './format-note-file.ts';
 import { createFileNameAllocator } from './note-file-name.ts';
-import { readExportedLists, readNotePage, readTaskPage } from './read-export-pages.ts';
+import { readEntityPage, readExportedLists, readTaskPage } from './read-export-pages.ts';
 import { TASKS_FILE_FORMAT, TASKS_FILE_NAME, TASKS_FILE_VERSION } from './tasks-file.ts';
 
 /** Passes every row to `writeRow`, and flushes `zip` after each page so that memory use stays constant. */
@@ -28,7 +28,7 @@ function writeNoteFiles(context: CoreContext, zip: ZipWriter): Promise<void> {
   const allocateFileName = createFileNameAllocator();
   return writePages(
     zip,
-    (afterId) => readNotePage(context, afterId),
+    (afterId) => readEntityPage(context, 'notes', afterId),
     (note) =>
       zip.addFile(`notes/${allocateFileName(note.title)}`, new Date(note.editedAt), formatNoteFile(note)),
   );

@@ -1,22 +1,19 @@
 import type { CoreContext } from '../core-context.ts';
-import type { Note } from '../notes/note.ts';
+import { executeSql } from '../database/execute-sql.ts';
+import type { Entity } from '../sync/entities.ts';
 import type { ExportedList, ExportedTask } from './tasks-file.ts';
 
 const PAGE_SIZE = 200;
 
-/** Returns the next notes outside Trash whose id sorts after `afterId`. */
-export function readNotePage({ database }: CoreContext, afterId: string): Promise<Note[]> {
-  return (
-    database
-      .selectFrom('notes')
-      .selectAll()
-      .where('id', '>', afterId)
-      // With an equality, SQLite could use an index on `deleted` and sort every page.
-      .where('deleted', '!=', true)
-      .orderBy('id')
-      .limit(PAGE_SIZE)
-      .execute()
-  );
+/** Returns the next rows outside Trash whose id sorts after `afterId`. */
+export function readEntityPage<Name extends 'notes' | 'tasks'>(
+  context: CoreContext,
+  entity: Name,
+  afterId: string,
+): Promise<Entity<Name>[]> {
+  // With an equality, SQLite would use an index that starts with `deleted` and sort every page.
+  const sql = `select * from ${entity} where id > ? and deleted != 1 order by id limit ${PAGE_SIZE}`;
+  return executeSql(context, sql, [afterId]);
 }
 
 export function readExportedLists({ database }: CoreContext): Promise<ExportedList[]> {
@@ -30,21 +27,13 @@ export function readExportedLists({ database }: CoreContext): Promise<ExportedLi
 
 /** Returns the next tasks outside Trash whose id sorts after `afterId`, with their steps. */
 export async function readTaskPage(
-  { database }: CoreContext,
+  context: CoreContext,
   afterId: string,
   listNamesById: Map<string | null, string>,
 ): Promise<ExportedTask[]> {
-  const tasks = await database
-    .selectFrom('tasks')
-    .selectAll()
-    .where('id', '>', afterId)
-    // With an equality, SQLite would use an index that starts with `deleted` and sort every page.
-    .where('deleted', '!=', true)
-    .orderBy('id')
-    .limit(PAGE_SIZE)
-    .execute();
+  const tasks = await readEntityPage(context, 'tasks', afterId);
   const stepsByTaskId = new Map<string, ExportedTask['steps']>(tasks.map(({ id }) => [id, []]));
-  const steps = await database
+  const steps = await context.database
     .selectFrom('steps')
     .select(['taskId', 'id', 'title', 'done', 'order'])
     .where('taskId', 'in', [...stepsByTaskId.keys()])

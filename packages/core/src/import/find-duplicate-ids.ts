@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
+import { matchValues } from '../database/match-values.ts';
 
 /**
  * Returns those of `ids` that the account already has as a note or task, Trash included. An imported
  * item's id comes from its importKey, or from this app's export, so an equal id is the same item.
  */
 export async function findDuplicateIds({ database }: CoreContext, ids: string[]): Promise<Set<string>> {
-  const isMatch = sql<boolean>`id in (select value from json_each(${JSON.stringify(ids)}))
-    and (not deleted or deletedAt is not null)`;
+  const isMatch = sql<boolean>`${matchValues('id', ids)} and (not deleted or deletedAt is not null)`;
   const rows = await database
     .selectFrom('notes')
     .select('id')

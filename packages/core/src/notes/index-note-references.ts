@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
+import { matchValues } from '../database/match-values.ts';
 import { extractTags } from './extract-tags.ts';
 import { extractLinkedTitles, toLinkKey } from './markdown/wiki-links.ts';
 import type { Note } from './note.ts';
@@ -26,9 +27,10 @@ function listTagKeys(note: Note): string[] {
 
 /** Replaces the noteTags and noteLinks rows of `notes`. */
 export async function indexNoteReferences({ database }: CoreContext, notes: Note[]): Promise<void> {
-  const ids = JSON.stringify(notes.map(({ id }) => id));
-  await sql`delete from noteTags where noteId in (select value from json_each(${ids}))`.execute(database);
-  await sql`delete from noteLinks where noteId in (select value from json_each(${ids}))`.execute(database);
+  const ids = notes.map(({ id }) => id);
+  const isReplaced = matchValues('noteId', ids);
+  await sql`delete from noteTags where ${isReplaced}`.execute(database);
+  await sql`delete from noteLinks where ${isReplaced}`.execute(database);
 
   const listedNotes = notes.filter(isNoteListed);
   const tags = listedNotes.flatMap((note) =>

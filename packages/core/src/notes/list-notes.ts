@@ -45,7 +45,7 @@ export async function listNotes(
   const rows = await context.database
     .selectFrom('notes')
     .select(['id', 'title', 'editedAt', bodyStartColumn])
-    .where(sql<boolean>`id in (${noteIds} order by editedAt desc, id desc limit ${limit})`)
+    .where(sql<boolean>`id in (${noteIds} order by editedAt desc, id desc limit ${sql.lit(limit)})`)
     .orderBy('editedAt', 'desc')
     .orderBy('id', 'desc')
     .execute();

@@ -32,7 +32,6 @@ export async function findTopMatches(
       const entryIds = await listMatches(context, { ...scope, matchExpression, limit });
       entryIds
         .filter((entryId) => !matches.has(entryId))
-        .slice(0, limit - matches.size)
         .forEach((entryId, rank) => candidates.push({ kind: scope.kind, entryId, rank }));
     }
     for (const { kind, entryId } of candidates.sort(compareRanks).slice(0, limit - matches.size)) {

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { CoreContext } from '../core-context.ts';
+import { matchValues } from '../database/match-values.ts';
 import { indexNoteReferences, isNoteListed } from '../notes/index-note-references.ts';
 import type { Note } from '../notes/note.ts';
 import type { Entity, EntityName } from '../sync/entities.ts';
@@ -31,7 +31,7 @@ async function indexSteps(transaction: CoreContext, steps: Step[]): Promise<void
   const tasks = await transaction.database
     .selectFrom('tasks')
     .selectAll()
-    .where(sql<boolean>`id in (select value from json_each(${JSON.stringify(taskIds)}))`)
+    .where(matchValues('id', taskIds))
     .execute();
   await indexTasks(transaction, tasks);
 }

@@ -53,7 +53,7 @@ async function queryEventIndex(context: CoreContext, request: MatchRequest) {
   return [...upcomingRows, ...pastRows];
 }
 
-/** Returns the entry ids of at least `limit` matches: upcoming events from the next, and all else from the latest. */
+/** Returns entry ids by descending date. Upcoming events come first, ascending, and have their own `limit`. */
 export async function listMatchesByDate(context: CoreContext, request: MatchRequest): Promise<number[]> {
   const rows = await (request.kind === 'event' ? queryEventIndex : queryIndex)(context, request);
   return rows.map(({ entryId }) => entryId);

@@ -123,7 +123,7 @@ test.each([
   expect(await searchAll(context, { text: 'standup' })).toMatchObject([{ start }]);
 });
 
-test('upcoming events run from the next, and past ones from the latest', async () => {
+test('upcoming events sort ascending, before past events in descending order', async () => {
   for (const date of ['2027-01-04', '2027-03-01', '2027-03-10', '2027-04-01']) {
     await createEvent(date, { title: 'Shift' });
   }

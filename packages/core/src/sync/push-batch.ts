@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { MAX_PUSH_OPS } from '../api/sync-endpoints.ts';
 import type { CoreContext } from '../core-context.ts';
 import { executeSql } from '../database/execute-sql.ts';
+import { matchValues } from '../database/match-values.ts';
 import { getCachedUploadCutoff } from '../subscriptions/read-only.ts';
 import { runNonDurableTransaction } from './run-non-durable-transaction.ts';
 import type { QueuedOp } from './sync-op.ts';
@@ -21,7 +22,7 @@ export interface PushBatch {
 
 export function matchOps(ops: { sequence: number }[]) {
   const sequences = ops.map(({ sequence }) => sequence);
-  return sql<boolean>`sequence in (select value from json_each(${JSON.stringify(sequences)}))`;
+  return matchValues('sequence', sequences);
 }
 
 /** Returns the start of the queue, without `excludedOps`, rejected ops and those that wait for a subscription. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { splitIntoBatches } from '../collections/split-into-batches.ts';
 import type { CoreContext } from '../core-context.ts';
 import { readEntityRows } from '../database/entity-rows.ts';
+import { matchValues } from '../database/match-values.ts';
 import { runTransaction } from '../database/run-transaction.ts';
 import { ENTITY_NAMES, type EntityName } from './entities.ts';
 import { insertSyncOps } from './queue-sync-ops.ts';
@@ -31,7 +32,7 @@ export async function recoverRows(transaction: CoreContext, ops: Pick<SyncOp, 'e
   const steps = await transaction.database
     .selectFrom('steps')
     .select('id')
-    .where(sql<boolean>`taskId in (select value from json_each(${JSON.stringify(ids)}))`)
+    .where(matchValues('taskId', ids))
     .execute();
   for (const entity of ENTITY_NAMES) {
     await queueSnapshots(transaction, entity, [...ids, ...steps.map(({ id }) => id)]);

@@ -3,9 +3,10 @@ import type { CoreContext } from '../core-context.ts';
 import { matchOps, type PushBatch } from './push-batch.ts';
 import { recoverRows } from './recover-rows.ts';
 import { runNonDurableTransaction } from './run-non-durable-transaction.ts';
+import type { QueuedOp } from './sync-op.ts';
 import { advanceSyncState, getSyncState } from './sync-state.ts';
 
-export async function markOpsRejected({ database }: CoreContext, ops: PushBatch['ops']): Promise<void> {
+export async function markOpsRejected({ database }: CoreContext, ops: QueuedOp[]): Promise<void> {
   await database.updateTable('syncOps').set({ isRejected: true }).where(matchOps(ops)).execute();
 }
 
